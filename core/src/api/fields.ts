@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { daysBetween, type Day } from '../calendar/day.ts';
+import { LIMITS } from '../limits.ts';
+
+export const LEVELS = ['foundation', 'intermediate', 'final'] as const;
+export const level = z.enum(LEVELS, 'Choose your exam level');
+export type Level = z.infer<typeof level>;
+
+export const ORDER_MODES = ['syllabus', 'hardest', 'custom'] as const;
+export const orderMode = z.enum(ORDER_MODES, 'Choose an order');
+export type OrderMode = z.infer<typeof orderMode>;
+
+export const day = z.iso.date('Enter a date as YYYY-MM-DD');
+export const instant = z.iso.datetime({ offset: true, error: 'Enter a time in ISO 8601 form' });
+
+const characters = (text: string) => [...text].length;
+
+/** Typed text that both databases can store: no NUL or other control code, and no half of a surrogate pair. */
+export const storableText = (missing: string) =>
+  z.string(missing).regex(/^(?:[^\p{Cc}\p{Cs}]|[\t\n\r])*$/u, 'Remove the characters that cannot be shown');
+
+/** One line of text in any script, with stray spaces taken out. */
+const line = (min: number, max: number, tooShort: string) =>
+  storableText(tooShort)
+    .overwrite((text) => text.normalize('NFC').replace(/\s+/g, ' ').trim())
+    .refine((text) => characters(text.replace(/\p{Cf}/gu, '').trim()) >= min, tooShort)
+    .refine((text) => characters(text) <= max, `Use at most ${max} characters`);
+
+export const displayName = line(
+  LIMITS.displayName.min,
+  LIMITS.displayName.max,
+  `Enter a name of at least ${LIMITS.displayName.min} characters`,
+);
+export const title = line(1, LIMITS.titleLength, 'Enter a title');
+
+export const email = z
+  .string('Enter your email')
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use at most 254 characters')
+  .pipe(z.email('Enter one email address, such as you@example.com'));
+
+/** Hours as a number, or as people type them: `2.5`, `2,5`, ` 3 `. */
+function hours({ min, max }: { min: number; max: number }) {
+  const message = `Enter hours from ${min} to ${max}`;
+  const typed = z
+    .string()
+    .trim()
+    .regex(/^(?:\d+[.,]?|\d*[.,]\d{1,2})$/, message)
+    .transform((text) => Number(text.replace(',', '.')));
+  return z.union([z.number(), typed], message).pipe(z.number().min(min, message).max(max, message));
+}
+
+export const chapterHours = hours(LIMITS.chapterHours);
+export const dailyHours = hours(LIMITS.dailyHours).refine(
+  (value) => Number.isInteger(value / LIMITS.dailyHours.step),
+  'Enter whole or half hours',
+);
+
+const DIFFICULTY_RANGE = 'Choose a difficulty from 1 to 5';
+export const difficulty = z.int(DIFFICULTY_RANGE).min(1, DIFFICULTY_RANGE).max(5, DIFFICULTY_RANGE);
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    // `Intl.supportedValuesOf` leaves out names in daily use, such as Asia/Kolkata.
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+export const timeZone = z.string().max(64).refine(isTimeZone, 'Give a time zone such as Asia/Kolkata');
+
+/** Why an exam date cannot be chosen on the student's `today`, or null when it can. */
+export function examDateProblem(examDate: Day, today: Day): string | null {
+  const ahead = daysBetween(today, examDate);
+  if (ahead < LIMITS.examDaysAhead.min) return `Choose a date at least ${LIMITS.examDaysAhead.min} days from today`;
+  return ahead > LIMITS.examDaysAhead.max ? 'Choose a date within 3 years' : null;
+}

@@ -1,0 +1,35 @@
+export const TEST_LENGTHS = [5, 10, 20] as const;
+export type TestLength = (typeof TEST_LENGTHS)[number];
+
+/** A question as its source writes it, before any check. */
+export interface WrittenQuestion {
+  stem: string;
+  explanation: string;
+  calculation?: string;
+  options: string[];
+  answer?: string;
+  correctIndex: number;
+  optionNotes?: string[];
+}
+
+/** A question that has passed every check. */
+export interface Question {
+  stem: string;
+  options: string[];
+  correctIndex: number;
+  explanation: string;
+  /** One for each option: the mistake that leads to it, or '' where there is none to give. */
+  optionNotes: string[];
+  /** True only when the question's calculation singles out the key. */
+  arithmeticChecked: boolean;
+}
+
+export type FaultRule = 'wrapping' | 'shape' | 'distinct' | 'readable' | 'answer' | 'calculation' | 'repeats';
+
+export interface Fault {
+  rule: FaultRule;
+  /** Worded for the model, which reads it in the retry. */
+  reason: string;
+}
+
+export type Verdict = { ok: true; question: Question } | { ok: false; fault: Fault };

@@ -1,0 +1,18 @@
+import type { Level } from '../api/fields.ts';
+
+interface Answered {
+  chosenIndex: number | null;
+  correctIndex: number;
+}
+
+/** A blank is wrong. */
+export const isRight = ({ chosenIndex, correctIndex }: Answered): boolean => chosenIndex === correctIndex;
+
+export const percentOf = (part: number, whole: number): number => (whole ? Math.round((100 * part) / whole) : 0);
+
+/** The score as a percentage, divided by 10 and rounded. */
+export const practicePoints = (correct: number, questionCount: number): number =>
+  Math.round((10 * correct) / questionCount);
+
+/** The seconds that the exam allows for one multiple-choice question. */
+export const EXAM_PACE_SECONDS: Record<Level, number> = { foundation: 72, intermediate: 216, final: 216 };
