@@ -10,7 +10,7 @@ const order = {
   hours: 200,
   wage: 100,
   forgone: 40,
-  drawings: 9000,
+  design: 9000,
 };
 
 testFamilies(families, {

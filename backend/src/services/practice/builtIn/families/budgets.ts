@@ -1,28 +1,25 @@
 import { defineFamily } from '../family.ts';
-import { figure, measure, percent, rupees, wholeRupees } from '../units.ts';
-
-const units = measure('units');
-const kg = measure('kg');
-const hours = measure('hours');
+import { figure, percent, rupees, wholeRupees } from '../units.ts';
+import { hours, kg, units } from './shared/quantities.ts';
 
 export const productionBudget = defineFamily({
-  draw(dice) {
-    const rejects = dice.oneOf([10, 20]);
-    const good = dice.between(60, 160, 5) * (100 - rejects);
-    const [opening, closing] = [dice.between(600, 2000, 100), dice.between(600, 2000, 100)];
-    return { sales: good + opening - closing, opening, closing, rejects };
-  },
+  draw: (dice) => ({
+    sales: dice.between(6000, 14_000, 250),
+    opening: dice.between(600, 2000, 100),
+    closing: dice.between(600, 2000, 100),
+    rejects: dice.oneOf([8, 10, 12, 15]),
+  }),
   pose({ sales, opening, closing, rejects }) {
     const good = sales + closing - opening;
     const started = (needed: number) => (needed * 100) / (100 - rejects);
     return {
-      stem: `Budgeted sales for a quarter are ${units(sales)}. Finished stock is ${units(opening)} at the start and is to be ${units(closing)} at the end. Of the units made, ${rejects}% are rejected at inspection and scrapped. How many units must be made?`,
+      stem: `Budgeted sales for a quarter are ${units(sales)}. Finished stock is ${units(opening)} at the start and is to be ${units(closing)} at the end. Of the units made, ${rejects}% are rejected at inspection and scrapped. How many units must be made, to the nearest unit?`,
       unit: units,
       calculation: `(${sales} + ${closing} - ${opening}) * 100 / ${100 - rejects}`,
       working: [
         'Good output must cover sales and closing stock, less the stock in hand. Rejects come on top of that.',
-        `Good units needed = ${sales} + ${closing} − ${opening} = ${units(good)}`,
-        `Units to be made = ${good} ÷ ${100 - rejects}% = ${units(started(good))}`,
+        `Good units needed = ${figure(sales)} + ${figure(closing)} − ${figure(opening)} = ${units(good)}`,
+        `Units to be made = ${figure(good)} ÷ ${100 - rejects}% = ${units(started(good))}`,
       ],
       mistakes: [
         [good, 'You left out the rejects. More must be made to end with this many good units.'],
@@ -57,9 +54,9 @@ export const purchasesBudget = defineFamily({
       calculation: `((${sales} + ${stockRise}) * ${kgEach} + ${closing} - ${opening}) * ${price}`,
       working: [
         'Go from sales to production, from production to material used, and from material used to purchases.',
-        `Material used = (${sales} + ${stockRise}) × ${kgEach} = ${kg(used)}`,
-        `Material to buy = ${used} + ${closing} − ${opening} = ${kg(bought)}`,
-        `Purchases budget = ${bought} × ${rupees(price)} = ${wholeRupees(bought * price)}`,
+        `Material used = (${figure(sales)} + ${stockRise}) × ${kgEach} = ${kg(used)}`,
+        `Material to buy = ${figure(used)} + ${figure(closing)} − ${figure(opening)} = ${kg(bought)}`,
+        `Purchases budget = ${figure(bought)} × ${rupees(price)} = ${wholeRupees(bought * price)}`,
       ],
       mistakes: [
         [used * price, 'You stopped at the material used. Adjust it for the change in material stock.'],
@@ -198,8 +195,8 @@ export const budgetControlRatio = defineFamily({
       calculation: `${top.count} / ${bottom.count} * 100`,
       working: [
         rule,
-        `Budgeted hours = ${budget} × ${hoursEach} = ${hours(budgeted.count)}`,
-        `Standard hours for actual output = ${output} × ${hoursEach} = ${hours(standard.count)}`,
+        `Budgeted hours = ${figure(budget)} × ${hoursEach} = ${hours(budgeted.count)}`,
+        `Standard hours for actual output = ${figure(output)} × ${hoursEach} = ${hours(standard.count)}`,
         `Ratio = ${figure(top.count)} ÷ ${figure(bottom.count)} × 100 = ${percent((top.count / bottom.count) * 100)}`,
       ],
       mistakes: Object.entries(ratios).flatMap(([name, { top: over, bottom: under }]) => {

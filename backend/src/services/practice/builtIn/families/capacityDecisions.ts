@@ -1,8 +1,13 @@
 import { defineFamily } from '../family.ts';
-import { measure, rupees, wholeRupees } from '../units.ts';
+import { figure, rupees, wholeRupees } from '../units.ts';
+import { hours, units } from './shared/quantities.ts';
 
-const units = measure('units');
-const hours = measure('hours');
+interface Product {
+  hours: number;
+  /** Contribution a unit. */
+  margin: number;
+  demand: number;
+}
 
 export const bestProductMix = defineFamily({
   draw(dice) {
@@ -23,7 +28,7 @@ export const bestProductMix = defineFamily({
       quick,
       slow,
       quickIsX: dice.oneOf([true, false]),
-      available: quick.hours * quick.demand + slow.hours * (slow.demand - dice.between(400, 900, 100)),
+      available: quick.hours * quick.demand + slow.hours * (slow.demand - dice.between(300, 700, 100)),
       promised: dice.between(100, 500, 100),
       fixedCost: dice.between(100_000, 200_000, 10_000),
       research: dice.between(25_000, 60_000, 5000),
@@ -31,7 +36,7 @@ export const bestProductMix = defineFamily({
   },
   pose({ quick, slow, quickIsX, available, promised, fixedCost, research }) {
     const [x, y, first, second] = quickIsX ? [quick, slow, 'X', 'Y'] : [slow, quick, 'Y', 'X'];
-    const earnedFavouring = (one: typeof quick, other: typeof quick, time: number) =>
+    const earnedFavouring = (one: Product, other: Product, time: number) =>
       one.demand * one.margin + ((time - one.demand * one.hours) / other.hours) * other.margin;
     const rest = (available - quick.demand * quick.hours) / slow.hours;
     const contribution = earnedFavouring(quick, slow, available);
@@ -45,9 +50,9 @@ export const bestProductMix = defineFamily({
         `${first} earns an hour = ${rupees(quick.margin)} ÷ ${quick.hours} = ${rupees(quick.margin / quick.hours)}`,
         `${second} earns an hour = ${rupees(slow.margin)} ÷ ${slow.hours} = ${rupees(slow.margin / slow.hours)}`,
         `So meet all the demand for ${first}, and give the hours left to ${second}.`,
-        `Output of ${second} = (${available} − ${quick.demand} × ${quick.hours}) ÷ ${slow.hours} = ${units(rest)}`,
+        `Output of ${second} = (${figure(available)} − ${figure(quick.demand)} × ${quick.hours}) ÷ ${slow.hours} = ${units(rest)}`,
         'That is enough for the contract.',
-        `Profit = ${quick.demand} × ${rupees(quick.margin)} + ${rest} × ${rupees(slow.margin)} − ${rupees(fixedCost)} = ${wholeRupees(contribution - fixedCost)}`,
+        `Profit = ${figure(quick.demand)} × ${rupees(quick.margin)} + ${figure(rest)} × ${rupees(slow.margin)} − ${rupees(fixedCost)} = ${wholeRupees(contribution - fixedCost)}`,
       ],
       mistakes: [
         [
@@ -92,7 +97,7 @@ export const makeOrBuyPrice = defineFamily({
       working: [
         'The price can equal all that buying saves or earns, less the extra cost that it brings. Overhead that continues is irrelevant.',
         `Avoidable overhead a unit = ${rupees(fixedEach)} × ${avoidable}% = ${rupees(saved)}`,
-        `Rent a unit = ${rupees(rent)} ÷ ${quantity} = ${rupees(rentEach)}`,
+        `Rent a unit = ${rupees(rent)} ÷ ${figure(quantity)} = ${rupees(rentEach)}`,
         `Price = ${rupees(variableCost)} + ${rupees(saved)} + ${rupees(rentEach)} − ${rupees(inspection)} = ${rupees(price)}`,
       ],
       mistakes: [

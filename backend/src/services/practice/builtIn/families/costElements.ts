@@ -1,8 +1,6 @@
 import { defineFamily } from '../family.ts';
-import { directed, measure, rupees, wholeRupees } from '../units.ts';
-
-const units = measure('units');
-const hours = measure('hours');
+import { directed, figure, measure, rupees, wholeRupees } from '../units.ts';
+import { hours, units } from './shared/quantities.ts';
 
 export const economicOrderQuantity = defineFamily({
   draw: (dice) => ({
@@ -23,9 +21,9 @@ export const economicOrderQuantity = defineFamily({
       calculation: `sqrt(2 * ${monthly} * 12 * ${orderCost} / (${price} * ${interest} / 100 + ${storage}))`,
       working: [
         'EOQ is the square root of (2 × annual usage × cost of an order ÷ cost of carrying a unit for a year).',
-        `Annual usage = ${monthly} × 12 = ${units(yearly)}`,
+        `Annual usage = ${figure(monthly)} × 12 = ${units(yearly)}`,
         `Carrying cost = ${rupees(price)} × ${interest}% + ${rupees(storage)} = ${rupees(carrying)}`,
-        `EOQ = √(2 × ${yearly} × ${rupees(orderCost)} ÷ ${rupees(carrying)}) = ${units(best)}`,
+        `EOQ = √(2 × ${figure(yearly)} × ${rupees(orderCost)} ÷ ${rupees(carrying)}) = ${units(best)}`,
       ],
       mistakes: [
         [best / Math.sqrt(12), "You used a month's usage with a year's carrying cost. Put both on a yearly footing."],
@@ -55,7 +53,7 @@ export const maximumStockLevel = defineFamily({
       working: [
         'Stock is highest when an order arrives in the shortest time, after the least usage.',
         `Reorder level = ${most} × ${slowest} = ${units(reorder)}`,
-        `Maximum level = ${reorder} + ${order} − ${least} × ${quickest} = ${units(reorder + order - lowUse)}`,
+        `Maximum level = ${figure(reorder)} + ${figure(order)} − ${least} × ${quickest} = ${units(reorder + order - lowUse)}`,
       ],
       mistakes: [
         [reorder + order, 'You took off nothing for usage while the order is on its way.'],
@@ -96,8 +94,8 @@ export const premiumBonusEarnings = defineFamily({
           ? 'The Rowan bonus is time wages × time saved ÷ time allowed.'
           : 'The Halsey bonus is pay for half of the time saved.',
         `Time wages = ${taken} × ${rupees(rate)} = ${rupees(wages)}`,
-        `Time saved = ${allowed} − ${taken} = ${hours(saved)}`,
-        `Bonus = ${isRowan ? `${rupees(wages)} × ${saved} ÷ ${allowed}` : `50% × ${saved} × ${rupees(rate)}`} = ${rupees(bonus)}`,
+        `Time saved = ${figure(allowed)} − ${taken} = ${hours(saved)}`,
+        `Bonus = ${isRowan ? `${rupees(wages)} × ${saved} ÷ ${figure(allowed)}` : `50% × ${saved} × ${rupees(rate)}`} = ${rupees(bonus)}`,
         `Earnings = ${rupees(wages)} + ${rupees(bonus)} = ${wholeRupees(wages + bonus)}`,
       ],
       mistakes: [
@@ -137,8 +135,8 @@ export const overheadAbsorption = defineFamily({
       calculation: `${actualHours} * ${budget} / ${plannedHours} - (${spent} - ${abnormal})`,
       working: [
         'Compare the overhead absorbed on actual hours with the normal overhead incurred. A shortfall is under-absorption.',
-        `Absorption rate = ${rupees(budget)} ÷ ${plannedHours} = ${rupees(rate)}`,
-        `Overhead absorbed = ${actualHours} × ${rupees(rate)} = ${rupees(charged)}`,
+        `Absorption rate = ${rupees(budget)} ÷ ${figure(plannedHours)} = ${rupees(rate)}`,
+        `Overhead absorbed = ${figure(actualHours)} × ${rupees(rate)} = ${rupees(charged)}`,
         `Normal overhead = ${rupees(spent)} − ${rupees(abnormal)} = ${rupees(normal)}`,
         `Difference = ${rupees(charged)} − ${rupees(normal)} = ${wholeRupees(charged - normal)}`,
         `So the result is ${absorbed(charged - normal)}.`,
@@ -186,9 +184,9 @@ export const machineHourRate = defineFamily({
       calculation: `((${cost} - ${scrap}) / ${life} + ${standing}) / (${available} - ${upkeep}) + ${power}`,
       working: [
         "Spread the year's costs over the productive hours, then add the running cost of an hour.",
-        `Productive hours = ${available} − ${upkeep} = ${hours(running)}`,
+        `Productive hours = ${figure(available)} − ${upkeep} = ${hours(running)}`,
         `Depreciation = (${rupees(cost)} − ${rupees(scrap)}) ÷ ${life} = ${rupees(depreciation)}`,
-        `Rate = (${rupees(depreciation)} + ${rupees(standing)}) ÷ ${running} + ${rupees(power)} = ${rupees(yearly / running + power)}`,
+        `Rate = (${rupees(depreciation)} + ${rupees(standing)}) ÷ ${figure(running)} + ${rupees(power)} = ${rupees(yearly / running + power)}`,
       ],
       mistakes: [
         [yearly / available + power, 'You divided by all the hours available. Only productive hours can absorb cost.'],

@@ -1,7 +1,6 @@
 import { defineFamily, type Dice } from '../family.ts';
-import { measure, rupees, variance } from '../units.ts';
-
-const hours = measure('hours');
+import { figure, rupees, variance } from '../units.ts';
+import { hours, units } from './shared/quantities.ts';
 
 function drawWages(dice: Dice) {
   const output = dice.between(400, 1500, 50);
@@ -16,7 +15,7 @@ function drawWages(dice: Dice) {
 function wagesOf({ output, hoursEach, rate, actualRate, hoursPaid, idle }: ReturnType<typeof drawWages>) {
   const [allowed, worked, wages] = [output * hoursEach, hoursPaid - idle, hoursPaid * actualRate];
   return {
-    facts: `The standard for one unit is ${hours(hoursEach)} at ${rupees(rate)} an hour. In a month ${measure('units')(output)} were made. Wages of ${rupees(wages)} were paid for ${hours(hoursPaid)}, of which ${hours(idle)} were lost in a power failure.`,
+    facts: `The standard for one unit is ${hours(hoursEach)} at ${rupees(rate)} an hour. In a month ${units(output)} were made. Wages of ${rupees(wages)} were paid for ${hours(hoursPaid)}, of which ${hours(idle)} were lost in a power failure.`,
     allowed,
     worked,
     wages,
@@ -40,8 +39,8 @@ export const labourRateVariance = defineFamily({
       calculation: `${hoursPaid} * ${rate} - ${wages}`,
       working: [
         'The rate variance is (standard rate − actual rate) × hours paid, idle hours included. Paying above standard is adverse.',
-        `Actual rate = ${rupees(wages)} ÷ ${hoursPaid} = ${rupees(actualRate)}`,
-        `Rate variance = (${rupees(rate)} − ${rupees(actualRate)}) × ${hoursPaid} = ${variance(onRate)}`,
+        `Actual rate = ${rupees(wages)} ÷ ${figure(hoursPaid)} = ${rupees(actualRate)}`,
+        `Rate variance = (${rupees(rate)} − ${rupees(actualRate)}) × ${figure(hoursPaid)} = ${variance(onRate)}`,
       ],
       mistakes: [
         [saving * worked, 'You used the hours worked. The idle hours were paid at the actual rate too.'],
@@ -72,9 +71,9 @@ export const labourEfficiencyVariance = defineFamily({
       calculation: `(${output} * ${hoursEach} - (${hoursPaid} - ${idle})) * ${rate}`,
       working: [
         'The efficiency variance is (standard hours for actual output − hours worked) × standard rate. Taking longer is adverse.',
-        `Standard hours = ${output} × ${hoursEach} = ${hours(allowed)}`,
-        `Hours worked = ${hoursPaid} − ${idle} = ${hours(worked)}`,
-        `Efficiency variance = (${allowed} − ${worked}) × ${rupees(rate)} = ${variance(onEfficiency)}`,
+        `Standard hours = ${figure(output)} × ${hoursEach} = ${hours(allowed)}`,
+        `Hours worked = ${figure(hoursPaid)} − ${idle} = ${hours(worked)}`,
+        `Efficiency variance = (${figure(allowed)} − ${figure(worked)}) × ${rupees(rate)} = ${variance(onEfficiency)}`,
       ],
       mistakes: [
         [(allowed - hoursPaid) * rate, 'You used the hours paid. Take out the idle hours first.'],

@@ -14,7 +14,7 @@ const curveOf = (rate: number) => `a cumulative average time learning curve of $
 const totalAfter = (first: number, rate: number, doublings: number) => first * ((2 * rate) / 100) ** doublings;
 
 const totalStep = (first: number, rate: number, doublings: number) =>
-  `Time for the first ${2 ** doublings} = ${2 ** doublings} × ${first} × ${rate / 100}^${doublings} = ${hours(totalAfter(first, rate, doublings))}`;
+  `Time for the first ${2 ** doublings} = ${2 ** doublings} × ${figure(first)} × ${rate / 100}^${doublings} = ${hours(totalAfter(first, rate, doublings))}`;
 
 export const timeForFurtherUnits = defineFamily({
   draw: (dice) => ({ ...drawCurve(dice), done: dice.between(1, 2), wage: dice.between(100, 250, 25) }),
@@ -30,7 +30,7 @@ export const timeForFurtherUnits = defineFamily({
         `${RULE} The wage rate plays no part.`,
         totalStep(first, rate, done + 2),
         totalStep(first, rate, done),
-        `Time for the next ${further} = ${figure(after)} − ${figure(before)} = ${wholeHours(after - before)}`,
+        `Time for the next ${figure(further)} = ${figure(after)} − ${figure(before)} = ${wholeHours(after - before)}`,
       ],
       mistakes: [
         [after, `You found the time for all ${made * 4} units. Take off the time for the ${made} already built.`],
@@ -53,7 +53,8 @@ export const timeForFurtherUnits = defineFamily({
 export const learningRate = defineFamily({
   draw(dice) {
     const [first, doublings] = [dice.between(200, 1000, 50), dice.between(2, 3)];
-    const further = round(totalAfter(first, dice.between(70, 90), doublings)) - first;
+    // At most 85%, so that no mistake gives a rate over 100%.
+    const further = round(totalAfter(first, dice.between(70, 85), doublings)) - first;
     return { first, doublings, further, material: dice.between(20_000, 60_000, 5000) };
   },
   pose({ first, doublings, further, material }) {
@@ -68,9 +69,9 @@ export const learningRate = defineFamily({
       calculation: `100 * ((${first} + ${further}) / ${count} / ${first}) ^ (1 / ${doublings})`,
       working: [
         `${RULE} Material plays no part.`,
-        `Average for ${count} batches = (${first} + ${further}) ÷ ${count} = ${hours(average)}`,
+        `Average for ${count} batches = (${figure(first)} + ${figure(further)}) ÷ ${count} = ${hours(average)}`,
         `Going from 1 batch to ${count} doubles output ${doublings} times.`,
-        `Learning rate = (${figure(average)} ÷ ${first})^(1 ÷ ${doublings}) = ${percent(round(rate))}`,
+        `Learning rate = (${figure(average)} ÷ ${figure(first)})^(1 ÷ ${doublings}) = ${percent(round(rate))}`,
       ],
       mistakes: [
         [
@@ -114,7 +115,8 @@ export const timeForOneUnit = defineFamily({
       working: [
         'The formula gives an average. The time for one unit is the difference between two total times.',
         ...[nth, nth - 1].map(
-          (count) => `Time for ${count} units = ${count} × ${first} × ${factor(count)} = ${hours(total(count))}`,
+          (count) =>
+            `Time for ${count} units = ${count} × ${figure(first)} × ${factor(count)} = ${hours(total(count))}`,
         ),
         `Time for the ${nth}th unit = ${figure(total(nth))} − ${figure(total(nth - 1))} = ${wholeHours(time)}`,
       ],
@@ -158,7 +160,7 @@ export const repeatOrderPrice = defineFamily({
       working: [
         'Learning cuts labour hours and the overhead that varies with them, but not material. The moulds are sunk.',
         totalStep(first, rate, 2),
-        `Time for 3 more = ${figure(all)} − ${first} = ${hours(time)}`,
+        `Time for 3 more = ${figure(all)} − ${figure(first)} = ${hours(time)}`,
         `Variable cost = 3 × ${rupees(material)} + ${figure(time)} × (${rupees(wage)} + ${rupees(overhead)}) = ${rupees(cost)}`,
         `Price = ${rupees(cost)} × ${100 + markUp}% = ${wholeRupees(priced(cost))}`,
       ],
@@ -200,7 +202,7 @@ export const efficiencyAfterLearning = defineFamily({
       working: [
         'Judge the hours worked against the time that the curve allows, at the standard rate. Taking longer is adverse.',
         totalStep(first, rate, doublings),
-        `Efficiency variance = (${standard} − ${worked}) × ${rupees(wage)} = ${variance(against(allowed))}`,
+        `Efficiency variance = (${figure(standard)} − ${figure(worked)}) × ${rupees(wage)} = ${variance(against(allowed))}`,
       ],
       mistakes: [
         [

@@ -1,8 +1,6 @@
 import { defineFamily, type Dice } from '../family.ts';
-import { measure, rupees, variance } from '../units.ts';
-
-const kg = measure('kg');
-const units = measure('units');
+import { figure, rupees, variance } from '../units.ts';
+import { kg, units } from './shared/quantities.ts';
 
 function drawOneMaterial(dice: Dice) {
   const output = dice.between(800, 2400, 100);
@@ -31,8 +29,8 @@ export const materialPriceVariance = defineFamily({
       calculation: `(${price} - ${bought * paid} / ${bought}) * ${used}`,
       working: [
         'The price variance is (standard price − actual price) × actual quantity. Paying above standard is adverse.',
-        `Actual price = ${rupees(bought * paid)} ÷ ${bought} = ${rupees(paid)}`,
-        `Price variance = (${rupees(price)} − ${rupees(paid)}) × ${used} = ${variance(saving * used)}`,
+        `Actual price = ${rupees(bought * paid)} ÷ ${figure(bought)} = ${rupees(paid)}`,
+        `Price variance = (${rupees(price)} − ${rupees(paid)}) × ${figure(used)} = ${variance(saving * used)}`,
       ],
       mistakes: [
         [saving * bought, 'You used the quantity bought. This firm works out the variance on the quantity used.'],
@@ -65,8 +63,8 @@ export const materialUsageVariance = defineFamily({
       calculation: `(${output} * ${kgEach} - ${used}) * ${price}`,
       working: [
         'The usage variance is (standard quantity for actual output − actual quantity) × standard price. Using more is adverse.',
-        `Standard quantity = ${output} × ${kgEach} = ${kg(allowed)}`,
-        `Usage variance = (${allowed} − ${used}) × ${rupees(price)} = ${variance((allowed - used) * price)}`,
+        `Standard quantity = ${figure(output)} × ${kgEach} = ${kg(allowed)}`,
+        `Usage variance = (${figure(allowed)} − ${figure(used)}) × ${rupees(price)} = ${variance((allowed - used) * price)}`,
       ],
       mistakes: [
         [
@@ -128,9 +126,9 @@ export const materialMixVariance = defineFamily({
       calculation: `(${input} * ${shareX} / 100 - ${usedX}) * ${priceX} + (${input} * ${100 - shareX} / 100 - ${usedY}) * ${priceY}`,
       working: [
         'Split the actual input in the standard mix, and value each difference at standard price. A dearer mix is adverse.',
-        `Revised standard quantity of X = ${input} × ${shareX}% = ${kg(revisedX)}`,
-        `Revised standard quantity of Y = ${input} × ${100 - shareX}% = ${kg(input - revisedX)}`,
-        `Mix variance = (${revisedX} − ${usedX}) × ${rupees(priceX)} + (${input - revisedX} − ${usedY}) × ${rupees(priceY)} = ${variance(mix)}`,
+        `Revised standard quantity of X = ${figure(input)} × ${shareX}% = ${kg(revisedX)}`,
+        `Revised standard quantity of Y = ${figure(input)} × ${100 - shareX}% = ${kg(input - revisedX)}`,
+        `Mix variance = (${figure(revisedX)} − ${figure(usedX)}) × ${rupees(priceX)} + (${figure(input - revisedX)} − ${figure(usedY)}) × ${rupees(priceY)} = ${variance(mix)}`,
       ],
       mistakes: [
         [shift * priceX, 'You counted only X. The opposite change in Y is part of the mix variance too.'],
@@ -159,8 +157,8 @@ export const materialYieldVariance = defineFamily({
       working: [
         'Compare the input allowed for actual output with the input used, at the standard price of the mix. Using more is adverse.',
         `Standard price of a kg of input = ${shareX}% × ${rupees(priceX)} + ${100 - shareX}% × ${rupees(priceY)} = ${rupees(averagePrice)}`,
-        `Input allowed = ${output} ÷ ${100 - loss}% = ${kg(allowed)}`,
-        `Yield variance = (${allowed} − ${input}) × ${rupees(averagePrice)} = ${variance(yielded)}`,
+        `Input allowed = ${figure(output)} ÷ ${100 - loss}% = ${kg(allowed)}`,
+        `Yield variance = (${figure(allowed)} − ${figure(input)}) × ${rupees(averagePrice)} = ${variance(yielded)}`,
       ],
       mistakes: [
         [

@@ -108,8 +108,8 @@ export const costPerPassengerKm = defineFamily({
       working: [
         "Divide the month's total cost by the passenger-km really carried.",
         `Distance = ${route} × 2 × ${trips} × ${days} = ${figure(km)} km`,
-        `Passenger-km = ${km} × ${seats} × ${occupancy}% = ${figure(carried)}`,
-        `Total cost = ${rupees(standing)} + ${km} × ${rupees(running)} = ${rupees(cost)}`,
+        `Passenger-km = ${figure(km)} × ${seats} × ${occupancy}% = ${figure(carried)}`,
+        `Total cost = ${rupees(standing)} + ${figure(km)} × ${rupees(running)} = ${rupees(cost)}`,
         `Cost per passenger-km = ${rupees(cost)} ÷ ${figure(carried)} = ${rupees(cost / carried)}`,
       ],
       mistakes: [

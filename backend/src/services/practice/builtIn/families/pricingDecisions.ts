@@ -1,8 +1,6 @@
 import { defineFamily } from '../family.ts';
-import { measure, rupees, wholeRupees } from '../units.ts';
-
-const units = measure('units');
-const kg = measure('kg');
+import { figure, rupees, wholeRupees } from '../units.ts';
+import { kg, units } from './shared/quantities.ts';
 
 export const specialOrderPrice = defineFamily({
   draw(dice) {
@@ -17,10 +15,10 @@ export const specialOrderPrice = defineFamily({
       hours: dice.between(200, 500, 50),
       wage: dice.between(80, 140, 10),
       forgone: dice.between(30, 70, 5),
-      drawings: dice.between(8000, 20_000, 1000),
+      design: dice.between(8000, 20_000, 1000),
     };
   },
-  pose({ regular, needed, inStock, book, current, resale, hours, wage, forgone, drawings }) {
+  pose({ regular, needed, inStock, book, current, resale, hours, wage, forgone, design }) {
     const stockRate = regular ? current : resale;
     const material = inStock * stockRate + (needed - inStock) * current;
     const labour = hours * (wage + forgone);
@@ -30,11 +28,11 @@ export const specialOrderPrice = defineFamily({
       ? 'Stock in regular use must be replaced, so it costs the current price.'
       : 'Stock with no other use costs only the resale value given up.';
     return {
-      stem: `A special order needs ${kg(needed)} of a material. There are ${kg(inStock)} in stock, bought at ${rupees(book)} a kg, and the material ${regular ? 'is in regular use' : 'has no other use'}. It now costs ${rupees(current)} a kg and can be resold at ${rupees(resale)}. The order also needs ${hours} hours of scarce labour, paid ${rupees(wage)} an hour, taken off work that contributes ${rupees(forgone)} an hour after wages. Drawings for the order have already cost ${rupees(drawings)}. What is the minimum price for the order?`,
+      stem: `A special order needs ${kg(needed)} of a material. There are ${kg(inStock)} in stock, bought at ${rupees(book)} a kg, and the material ${regular ? 'is in regular use' : 'has no other use'}. It now costs ${rupees(current)} a kg and can be resold at ${rupees(resale)}. The order also needs ${hours} hours of scarce labour, paid ${rupees(wage)} an hour, taken off work that contributes ${rupees(forgone)} an hour after wages. Design work for the order has already cost ${rupees(design)}. What is the minimum price for the order?`,
       unit: wholeRupees,
       calculation: `${inStock} * ${stockRate} + (${needed} - ${inStock}) * ${current} + ${hours} * (${wage} + ${forgone})`,
       working: [
-        `The minimum price is the relevant cost. The drawings and the old price of the stock are sunk. ${rule}`,
+        `The minimum price is the relevant cost. The design work and the old price of the stock are sunk. ${rule}`,
         `Material = ${inStock} × ${rupees(stockRate)} + ${needed - inStock} × ${rupees(current)} = ${rupees(material)}`,
         `Labour, with the contribution lost = ${hours} × (${rupees(wage)} + ${rupees(forgone)}) = ${rupees(labour)}`,
         `Minimum price = ${rupees(material)} + ${rupees(labour)} = ${wholeRupees(total)}`,
@@ -45,10 +43,10 @@ export const specialOrderPrice = defineFamily({
           withStockAt(regular ? resale : current),
           `You charged the stock at its ${regular ? 'resale value' : 'replacement cost'}. ${rule}`,
         ],
-        [total + drawings, 'You included the drawings. They are paid for whether or not the order is taken.'],
+        [total + design, 'You included the design work. It is paid for whether or not the order is taken.'],
         [
           total + inStock * current,
-          `You bought all ${kg(needed)} and charged for the stock as well. Only the shortfall is extra.`,
+          `You bought all ${kg(needed)} and charged for the stock as well. That counts ${kg(inStock)} twice.`,
         ],
         [total - hours * forgone, 'You left out the contribution lost on the other work.'],
         [
@@ -93,9 +91,9 @@ export const minimumTransferPrice = defineFamily({
       calculation: `${variableCost} - ${packing} + (${outside} + ${wanted} - ${capacity}) * (${price} - ${variableCost}) / ${wanted}`,
       working: [
         'The minimum price is the variable cost of a transfer plus the contribution lost outside. Fixed cost does not change.',
-        `Outside sales lost = ${outside} + ${wanted} − ${capacity} = ${units(lost)}`,
-        `Contribution lost = ${lost} × (${rupees(price)} − ${rupees(variableCost)}) = ${rupees(lost * margin)}`,
-        `Minimum price = ${rupees(variableCost)} − ${rupees(packing)} + ${rupees(lost * margin)} ÷ ${wanted} = ${rupees(least)}`,
+        `Outside sales lost = ${figure(outside)} + ${figure(wanted)} − ${figure(capacity)} = ${units(lost)}`,
+        `Contribution lost = ${figure(lost)} × (${rupees(price)} − ${rupees(variableCost)}) = ${rupees(lost * margin)}`,
+        `Minimum price = ${rupees(variableCost)} − ${rupees(packing)} + ${rupees(lost * margin)} ÷ ${figure(wanted)} = ${rupees(least)}`,
       ],
       mistakes: [
         [outlay, 'You charged only variable cost. That holds only when spare capacity covers the whole transfer.'],
@@ -151,7 +149,7 @@ export const lifeCycleCostGap = defineFamily({
         'Target cost is the price less the required profit. Life-cycle cost takes in every cost from design to closure.',
         `Target cost = ${rupees(price)} × ${100 - margin}% = ${rupees(target)}`,
         `Lifetime costs to spread = ${rupees(design)} + ${rupees(fixedCost)} × ${years} + ${rupees(disposal)} = ${rupees(spread)}`,
-        `Life-cycle cost a unit = ${rupees(making)} + ${rupees(spread)} ÷ (${yearly} × ${years}) = ${rupees(cost)}`,
+        `Life-cycle cost a unit = ${rupees(making)} + ${rupees(spread)} ÷ (${figure(yearly)} × ${years}) = ${rupees(cost)}`,
         `Cost gap = ${rupees(cost)} − ${rupees(target)} = ${rupees(gap)}`,
       ],
       mistakes: [

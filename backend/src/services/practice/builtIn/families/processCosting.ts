@@ -1,8 +1,7 @@
 import { defineFamily } from '../family.ts';
-import { directed, measure, rupees, wholeRupees } from '../units.ts';
+import { directed, figure, rupees, wholeRupees } from '../units.ts';
+import { kg, units } from './shared/quantities.ts';
 
-const units = measure('units');
-const kg = measure('kg');
 const abnormal = directed(wholeRupees, 'abnormal gain', 'abnormal loss');
 
 export const abnormalLossOrGain = defineFamily({
@@ -25,10 +24,10 @@ export const abnormalLossOrGain = defineFamily({
       calculation: `(${output} - ${expected}) * (${cost} - ${normalLoss} * ${scrap}) / ${expected}`,
       working: [
         'Output short of normal is an abnormal loss, and output above it is a gain. Both are valued like good output.',
-        `Normal loss = ${input} × ${loss}% = ${kg(normalLoss)}`,
-        `Normal output = ${input} − ${normalLoss} = ${kg(expected)}`,
-        `Cost of a kg = (${rupees(cost)} − ${normalLoss} × ${rupees(scrap)}) ÷ ${expected} = ${rupees(each)}`,
-        `Value = (${output} − ${expected}) × ${rupees(each)} = ${abnormal(gap * each)}`,
+        `Normal loss = ${figure(input)} × ${loss}% = ${kg(normalLoss)}`,
+        `Normal output = ${figure(input)} − ${normalLoss} = ${kg(expected)}`,
+        `Cost of a kg = (${rupees(cost)} − ${normalLoss} × ${rupees(scrap)}) ÷ ${figure(expected)} = ${rupees(each)}`,
+        `Value = (${figure(output)} − ${figure(expected)}) × ${rupees(each)} = ${abnormal(gap * each)}`,
       ],
       mistakes: [
         [gap * scrap, 'You valued it as scrap. Only normal loss is valued that way in the process account.'],
@@ -68,10 +67,10 @@ export const equivalentUnits = defineFamily({
       calculation: `${completed} - ${opening} * ${openingDone} / 100 + ${closing} * ${closingDone} / 100`,
       working: [
         'FIFO counts only the work done in this month.',
-        `To finish the opening units = ${opening} × ${100 - openingDone}% = ${units(opening - earlier)}`,
-        `Started and finished = ${completed} − ${opening} = ${units(completed - opening)}`,
-        `Work on the closing units = ${closing} × ${closingDone}% = ${units(begun)}`,
-        `Equivalent production = ${opening - earlier} + ${completed - opening} + ${begun} = ${units(total)}`,
+        `To finish the opening units = ${figure(opening)} × ${100 - openingDone}% = ${units(opening - earlier)}`,
+        `Started and finished = ${figure(completed)} − ${figure(opening)} = ${units(completed - opening)}`,
+        `Work on the closing units = ${figure(closing)} × ${closingDone}% = ${units(begun)}`,
+        `Equivalent production = ${figure(opening - earlier)} + ${figure(completed - opening)} + ${figure(begun)} = ${units(total)}`,
       ],
       mistakes: [
         [
@@ -113,8 +112,8 @@ export const jointCostShare = defineFamily({
       calculation: `${jointCost} * ${kgX} * (${priceX} - ${furtherX}) / (${kgX} * (${priceX} - ${furtherX}) + ${kgY} * ${priceY})`,
       working: [
         'Net realisable value is final sales value less costs after split-off. Joint cost is shared in that ratio.',
-        `Value of X = ${kgX} × (${rupees(priceX)} − ${rupees(furtherX)}) = ${rupees(valueX)}`,
-        `Value of Y = ${kgY} × ${rupees(priceY)} = ${rupees(valueY)}`,
+        `Value of X = ${figure(kgX)} × (${rupees(priceX)} − ${rupees(furtherX)}) = ${rupees(valueX)}`,
+        `Value of Y = ${figure(kgY)} × ${rupees(priceY)} = ${rupees(valueY)}`,
         `Share of X = ${rupees(jointCost)} × ${rupees(valueX)} ÷ ${rupees(valueX + valueY)} = ${wholeRupees(share)}`,
       ],
       mistakes: [

@@ -1,8 +1,6 @@
 import { defineFamily } from '../family.ts';
-import { measure, rupees, variance } from '../units.ts';
-
-const units = measure('units');
-const hours = measure('hours');
+import { figure, rupees, variance } from '../units.ts';
+import { hours, units } from './shared/quantities.ts';
 
 export const fixedOverheadVolumeVariance = defineFamily({
   draw(dice) {
@@ -23,8 +21,8 @@ export const fixedOverheadVolumeVariance = defineFamily({
       calculation: `(${output} - ${budget}) * ${overhead} / ${budget}`,
       working: [
         'The volume variance is the overhead absorbed by actual output less the budgeted overhead. Making less than budget is adverse.',
-        `Standard rate a unit = ${rupees(overhead)} ÷ ${budget} = ${rupees(rate)}`,
-        `Volume variance = ${output} × ${rupees(rate)} − ${rupees(overhead)} = ${variance(output * rate - overhead)}`,
+        `Standard rate a unit = ${rupees(overhead)} ÷ ${figure(budget)} = ${rupees(rate)}`,
+        `Volume variance = ${figure(output)} × ${rupees(rate)} − ${rupees(overhead)} = ${variance(output * rate - overhead)}`,
       ],
       mistakes: [
         [overhead - spent, 'You compared the budget with what was spent. That is the expenditure variance.'],
@@ -67,7 +65,7 @@ export const salesMarginVolumeVariance = defineFamily({
       working: [
         'The sales margin volume variance is (actual units − budgeted units) × standard margin. Selling fewer is adverse.',
         `Standard margin = ${rupees(price)} − ${rupees(cost)} = ${rupees(margin)}`,
-        `Volume variance = (${sold} − ${budget}) × ${rupees(margin)} = ${variance(change * margin)}`,
+        `Volume variance = (${figure(sold)} − ${figure(budget)}) × ${rupees(margin)} = ${variance(change * margin)}`,
       ],
       mistakes: [
         [

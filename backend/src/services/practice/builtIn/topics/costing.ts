@@ -1,3 +1,4 @@
+import { absorptionProfit } from '../families/absorptionCosting.ts';
 import * as breakEven from '../families/breakEven.ts';
 import * as budgets from '../families/budgets.ts';
 import * as capacityDecisions from '../families/capacityDecisions.ts';
@@ -51,7 +52,7 @@ export const costingTopics: Topic[] = [
     level: 'intermediate',
     chapters: [{ paper: '12', title: 'Marginal Costing' }],
     aliases: ['Break-even analysis', 'Cost-volume-profit analysis', 'CVP analysis'],
-    families: Object.values(breakEven),
+    families: [...Object.values(breakEven), absorptionProfit],
   },
   {
     id: 'standard-costing',
