@@ -24,7 +24,8 @@ export interface Question {
   arithmeticChecked: boolean;
 }
 
-export type FaultRule = 'wrapping' | 'shape' | 'distinct' | 'readable' | 'answer' | 'calculation' | 'repeats';
+/** `call` is no rule on a question: the model failed, fell silent or never stopped. */
+export type FaultRule = 'call' | 'wrapping' | 'shape' | 'distinct' | 'readable' | 'answer' | 'calculation' | 'repeats';
 
 export interface Fault {
   rule: FaultRule;
