@@ -1,0 +1,20 @@
+import type { Random } from '@cma/core/random.ts';
+import type { Logger } from 'pino';
+import type { Settings } from './config/settings.ts';
+import type { Db } from './database/tables.ts';
+import type { Model } from './services/ai/model.ts';
+
+export type Clock = () => Date;
+
+/** All that a service may reach outside itself. */
+export interface Context {
+  db: Db;
+  clock: Clock;
+  settings: Settings;
+  /** Null when no model is connected. */
+  model: Model | null;
+  log: Logger;
+  random: Random;
+  /** Aborts when a stopping server can wait no longer. Long work, such as a model call, ends on it. */
+  shutdown: AbortSignal;
+}

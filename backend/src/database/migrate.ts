@@ -1,0 +1,19 @@
+import { Migrator, type Migration } from 'kysely';
+import * as students from './migrations/001-students.ts';
+import * as practice from './migrations/002-practice.ts';
+import type { Db } from './tables.ts';
+
+/** Listed here rather than read from the folder, so that a bundler finds them. A released one is never edited. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-students': students,
+  '002-practice': practice,
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new Error('This database was written by a newer release. Run that release, or restore an older backup.');
+  }
+  if (error) throw error;
+}

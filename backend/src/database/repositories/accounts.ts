@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import type { Db, Instant, Tables } from '../tables.ts';
+
+/** The account with this email, made now if there is none. */
+export const ensureAccount = (db: Db, email: string, now: Instant) =>
+  db
+    .insertInto('accounts')
+    .values({ id: randomUUID(), email, createdAt: now })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+export const insertToken = (db: Db, token: Tables['tokens']) => db.insertInto('tokens').values(token).execute();
+
+export const findLiveToken = (db: Db, hash: string, now: Instant) =>
+  db
+    .selectFrom('tokens')
+    .leftJoin('students', 'students.id', 'tokens.accountId')
+    .select(['accountId', 'expiresAt', 'students.id as studentId'])
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
+export const extendToken = (db: Db, hash: string, expiresAt: Instant) =>
+  db.updateTable('tokens').set({ expiresAt }).where('hash', '=', hash).execute();
+
+export const deleteToken = (db: Db, hash: string) => db.deleteFrom('tokens').where('hash', '=', hash).execute();
+
+export const deleteExpiredTokens = (db: Db, accountId: string, now: Instant) =>
+  db.deleteFrom('tokens').where('accountId', '=', accountId).where('expiresAt', '<=', now).execute();

@@ -1,0 +1,17 @@
+import type { Db, Instant, Tables } from '../tables.ts';
+
+/** Adds hits to a key's count for one window, and gives the new total. */
+export async function addHits(db: Db, count: Tables['rateCounts']): Promise<number> {
+  const { hits } = await db
+    .insertInto('rateCounts')
+    .values(count)
+    .onConflict((conflict) =>
+      conflict.columns(['resetsAt', 'key']).doUpdateSet((eb) => ({ hits: eb('rateCounts.hits', '+', count.hits) })),
+    )
+    .returning('hits')
+    .executeTakeFirstOrThrow();
+  return hits;
+}
+
+export const deleteEndedCounts = (db: Db, now: Instant) =>
+  db.deleteFrom('rateCounts').where('resetsAt', '<=', now).execute();

@@ -1,0 +1,21 @@
+import type { ScoreDay } from '@cma/core/api/records.ts';
+import type { Day } from '@cma/core/calendar/day.ts';
+import type { Db } from '../tables.ts';
+
+export const listScoreDays = (db: Db, studentId: string, from: Day) =>
+  db
+    .selectFrom('scoreDays')
+    .select(['date', 'points', 'streak'])
+    .where('studentId', '=', studentId)
+    .where('date', '>=', from)
+    .orderBy('date')
+    .execute();
+
+export async function replaceScoreDays(db: Db, studentId: string, from: Day, days: ScoreDay[]): Promise<void> {
+  await db.deleteFrom('scoreDays').where('studentId', '=', studentId).where('date', '>=', from).execute();
+  if (days.length === 0) return;
+  await db
+    .insertInto('scoreDays')
+    .values(days.map((day) => ({ ...day, studentId })))
+    .execute();
+}

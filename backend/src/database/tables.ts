@@ -1,0 +1,124 @@
+import type { Level, OrderMode } from '@cma/core/api/fields.ts';
+import type { QuestionSource, REPORT_REASONS } from '@cma/core/api/practice.ts';
+import type { Chapter } from '@cma/core/api/records.ts';
+import type { Day } from '@cma/core/calendar/day.ts';
+import type { FREE_PER_DAY } from '@cma/core/limits.ts';
+import type { Kysely } from 'kysely';
+
+// One schema serves SQLite and PostgreSQL, so every column is text or an integer. Names are snake_case in SQL.
+type Flag = 0 | 1;
+/** As `toISOString` writes it, so that instants compare as text. */
+export type Instant = string;
+
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+export interface Tables {
+  /** Every row of a student hangs from this one. Deletion frees the email at once. */
+  accounts: { id: string; email: string | null; createdAt: Instant; deletedRequestedAt: Instant | null };
+  tokens: { hash: string; accountId: string; expiresAt: Instant };
+  rateCounts: { key: string; resetsAt: Instant; hits: number };
+  catalogSubjects: {
+    id: string;
+    level: Level;
+    paper: string;
+    code: string;
+    paperGroup: string | null;
+    elective: Flag;
+    title: string;
+    position: number;
+  };
+  catalogChapters: {
+    id: string;
+    subjectId: string;
+    title: string;
+    position: number;
+    defaultMinutes: number;
+    difficulty: number;
+  };
+  /** The profile made at onboarding. Its id is the account's. */
+  students: {
+    id: string;
+    displayName: string;
+    level: Level;
+    examDate: Day;
+    dailyMinutes: number;
+    orderMode: OrderMode;
+    reminderTime: string | null;
+    showOnBoard: Flag;
+    tz: string;
+    /** The latest date that they have reached in any zone. */
+    latestDay: Day;
+    proUntil: Instant | null;
+    createdAt: Instant;
+  };
+  subjects: { id: string; studentId: string; title: string; position: number; sourceCatalogId: string | null };
+  chapters: {
+    id: string;
+    studentId: string;
+    subjectId: string;
+    title: string;
+    position: number;
+    estMinutes: number;
+    /** Null until the student or the model gives one. */
+    difficulty: number | null;
+    status: Chapter['status'];
+    completedAt: Instant | null;
+    /** The catalogue chapter that it was copied from. These outlast a renaming. */
+    catalogPaper: string | null;
+    catalogTitle: string | null;
+    chosenTopicId: string | null;
+    practiceCorrect: number;
+    practiceTotal: number;
+  };
+  freeUses: { studentId: string; kind: keyof typeof FREE_PER_DAY; day: Day; used: number };
+  scoreDays: { studentId: string; date: Day; points: number; streak: number };
+  /** A test that the model is writing, or one that ended with no attempt. Its id becomes the attempt's. */
+  generations: {
+    id: string;
+    studentId: string;
+    state: 'running' | 'failed' | 'cancelled';
+    /** Tells one run from a later one under the same id. */
+    runId: string | null;
+    ready: number;
+    leaseEndsAt: Instant;
+  };
+  attempts: {
+    id: string;
+    studentId: string;
+    /** 1 for a student's first attempt. Start times can tie, and these cannot. */
+    ordinal: number;
+    /** Not a foreign key: an attempt and its points outlast the chapter. */
+    chapterId: string;
+    chapterTitle: string;
+    topicId: string | null;
+    level: Level;
+    source: QuestionSource;
+    instantAnswers: Flag;
+    questionCount: number;
+    /** The student's date at the start, to which its points go. */
+    day: Day;
+    firstOfDay: Flag;
+    startedAt: Instant;
+    finishedAt: Instant | null;
+    correct: number | null;
+    points: number | null;
+    seconds: number | null;
+  };
+  questions: {
+    id: string;
+    attemptId: string;
+    position: number;
+    stem: string;
+    /** A JSON list, as is `optionNotes`. */
+    options: string;
+    optionNotes: string;
+    correctIndex: number;
+    explanation: string;
+    arithmeticChecked: Flag;
+    chosenIndex: number | null;
+  };
+  questionReports: { questionId: string; reason: (typeof REPORT_REASONS)[number]; detail: string; reportedAt: Instant };
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,14 @@
+import { accountRoutes } from './account.ts';
+import { billingRoutes } from './billing.ts';
+import { catalogRoutes } from './catalog.ts';
+import { practiceRoutes } from './practice.ts';
+import type { Route } from './route.ts';
+import { syncRoutes } from './sync.ts';
+
+export const ALL_ROUTES: Route[] = [
+  ...accountRoutes,
+  ...catalogRoutes,
+  ...syncRoutes,
+  ...practiceRoutes,
+  ...billingRoutes,
+];

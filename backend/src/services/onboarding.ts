@@ -1,0 +1,37 @@
+import type { accountApi } from '@cma/core/api/account.ts';
+import type { ValidRequestOf } from '@cma/core/api/endpoint.ts';
+import { examDateProblem } from '@cma/core/api/fields.ts';
+import type { User } from '@cma/core/api/records.ts';
+import type { Context } from '../context.ts';
+import { insertStudent } from '../database/repositories/students.ts';
+import { refusal } from './refusal.ts';
+import { toUser } from './student.ts';
+import { addSubjects } from './subjects.ts';
+import { dayIn, toMinutes } from './time.ts';
+
+type Answers = ValidRequestOf<typeof accountApi.onboard>['body'];
+
+export function onboard(context: Context, accountId: string, answers: Answers): Promise<User> {
+  const { catalogSubjectIds, subjects, dailyHours, ...profile } = answers;
+  const now = context.clock().toISOString();
+  const today = dayIn(profile.tz, now);
+
+  return context.db.transaction().execute(async (db) => {
+    // The insert comes first: a second call waits on it, and then finds the row.
+    const student = await insertStudent(db, {
+      ...profile,
+      id: accountId,
+      dailyMinutes: toMinutes(dailyHours),
+      reminderTime: null,
+      showOnBoard: 1,
+      latestDay: today,
+      proUntil: null,
+      createdAt: now,
+    });
+    if (!student) throw refusal('already_onboarded', 'Your account is already set up');
+    const problem = examDateProblem(profile.examDate, today);
+    if (problem) throw refusal('invalid_input', problem, 'examDate');
+    await addSubjects({ ...context, db, student, now, today }, { catalogSubjectIds, subjects });
+    return toUser(student);
+  });
+}

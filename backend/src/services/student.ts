@@ -1,0 +1,46 @@
+import type { User } from '@cma/core/api/records.ts';
+import type { Day } from '@cma/core/calendar/day.ts';
+import type { Context } from '../context.ts';
+import { findStudent, lockStudent, updateStudent, type StudentRow } from '../database/repositories/students.ts';
+import type { Instant } from '../database/tables.ts';
+import { onboardingNeeded } from './refusal.ts';
+import { dayIn, toHours } from './time.ts';
+
+/** The context inside one student's transaction, which is its `db`. It has no model: a transaction never waits on one. */
+export interface StudentScope extends Omit<Context, 'model'> {
+  student: StudentRow;
+  now: Instant;
+  /** The date in the student's zone. It never steps back, even when they travel west. */
+  today: Day;
+}
+
+/** Runs `work` in a transaction that holds the student's row, so that their requests take turns on every instance. */
+export function withStudent<T>(context: Context, id: string, work: (scope: StudentScope) => Promise<T>): Promise<T> {
+  return context.db.transaction().execute(async (db) => {
+    const locked = await lockStudent(db, id);
+    if (!locked) throw onboardingNeeded();
+    const now = context.clock().toISOString();
+    const latestDay = dayIn(locked.tz, now);
+    const student = latestDay > locked.latestDay ? await updateStudent(db, id, { latestDay }) : locked;
+    return work({ ...context, db, student, now, today: student.latestDay });
+  });
+}
+
+export const toUser = (student: StudentRow): User => ({
+  id: student.id,
+  displayName: student.displayName,
+  level: student.level,
+  examDate: student.examDate,
+  dailyHours: toHours(student.dailyMinutes),
+  orderMode: student.orderMode,
+  reminderTime: student.reminderTime,
+  showOnBoard: student.showOnBoard === 1,
+  tz: student.tz,
+  createdAt: student.createdAt,
+});
+
+/** Null before onboarding. */
+export async function readUser({ db }: Context, accountId: string): Promise<User | null> {
+  const student = await findStudent(db, accountId);
+  return student ? toUser(student) : null;
+}

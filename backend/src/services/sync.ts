@@ -1,0 +1,18 @@
+import type { Snapshot } from '@cma/core/api/sync.ts';
+import { listChapters } from '../database/repositories/chapters.ts';
+import { listSubjects } from '../database/repositories/subjects.ts';
+import { entitlementOf } from './billing.ts';
+import { toChapter } from './chapters.ts';
+import { recentScores } from './scores.ts';
+import { toUser, type StudentScope } from './student.ts';
+
+export async function readSnapshot(scope: StudentScope): Promise<Snapshot> {
+  const { db, student } = scope;
+  return {
+    user: toUser(student),
+    subjects: await listSubjects(db, student.id),
+    chapters: (await listChapters(db, student.id)).map((chapter) => toChapter(chapter, student.level)),
+    scoreDays: await recentScores(scope),
+    entitlement: entitlementOf(scope),
+  };
+}
