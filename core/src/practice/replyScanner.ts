@@ -10,18 +10,21 @@ interface Bracket {
   closer: '}' | ']';
   /** Where its text starts in `pieces`. */
   start: number;
-  fields: string[];
+  fields: Set<string>;
+  /** A field is given twice. `JSON.parse` would silently take the last, which is a guess. */
+  isAmbiguous?: boolean;
+  inExtraField?: boolean;
   /** Questions inside this question. They are an extra field if it is sound, and its neighbours if it never closed. */
   inner: (() => void)[];
 }
 
-const FIELDS = ['stem', 'options', 'correctIndex', 'explanation', 'answer', 'calculation'];
+const FIELDS = ['stem', 'options', 'correctIndex', 'explanation', 'answer', 'calculation', 'optionNotes'];
 const MAX_DEPTH = 16;
 
 const KEY = String.raw`"(\w[^"\\{}<>\n]*)"\s*:`;
 const TOKEN = new RegExp(String.raw`(<\/?think(?:ing)?>)|(\{(?=\s*${KEY}))|${KEY}|\\["\\]|["{}[\]]`, 'gi');
 
-const isQuestion = ({ fields }: Bracket) => fields.includes('stem') || fields.includes('correctIndex');
+const isQuestion = ({ fields }: Bracket) => fields.has('stem') || fields.has('correctIndex');
 
 function parse(json: string): unknown {
   try {
@@ -88,7 +91,8 @@ export class ReplyScanner {
   }
 
   private startObject(): void {
-    const lacksKey = this.open.at(-1)?.closer === '}' && !this.pieces.at(-3)?.endsWith(':');
+    const before = this.pieces.slice(-3, -1).join('').trimEnd();
+    const lacksKey = this.open.at(-1)?.closer === '}' && !before.endsWith(':');
     if (this.inString || lacksKey || this.quotedTags.length > 0) this.abandon();
     if (!this.inReasoning) this.enter('{');
   }
@@ -98,13 +102,22 @@ export class ReplyScanner {
     else if (this.inString) return;
     else if (token === '{' || token === '[') this.enter(token);
     else if (token === '}' || token === ']') this.leave(token);
-    else if (key && FIELDS.includes(key)) this.open.at(-1)?.fields.push(key);
+    else if (key) this.meetKey(key);
+  }
+
+  private meetKey(key: string): void {
+    const bracket = this.open.at(-1);
+    if (bracket?.closer !== '}') return;
+    bracket.inExtraField = !FIELDS.includes(key);
+    if (bracket.inExtraField) return;
+    if (bracket.fields.has(key)) bracket.isAmbiguous = true;
+    bracket.fields.add(key);
   }
 
   private enter(opener: '{' | '['): void {
     if (this.open.length === MAX_DEPTH) this.abandon();
     if (this.open.length === 0) this.pieces = [opener];
-    this.open.push({ closer: opener === '{' ? '}' : ']', start: this.pieces.length - 1, fields: [], inner: [] });
+    this.open.push({ closer: opener === '{' ? '}' : ']', start: this.pieces.length - 1, fields: new Set(), inner: [] });
   }
 
   private leave(closer: '}' | ']'): void {
@@ -120,13 +133,13 @@ export class ReplyScanner {
     if (raw === undefined) return this.abandon();
     this.open.pop();
     this.quotedTags = [];
-    // JSON.parse would silently take the last of two keys, which is a guess.
-    const isAmbiguous = new Set(bracket.fields).size < bracket.fields.length;
     const report = () =>
-      isAmbiguous ? this.listener.broken('a question gives one field twice') : this.listener.question(raw);
+      bracket.isAmbiguous ? this.listener.broken('a question gives one field twice') : this.listener.question(raw);
     const outer = this.open.find(isQuestion);
-    if (outer) outer.inner.push(report);
-    else report();
+    if (outer?.inExtraField) return void outer.inner.push(report);
+    // A question among another's options means that the other never closed them.
+    if (outer) this.abandon();
+    report();
   }
 
   /** Gives up on every open bracket, and goes back to looking for the start of an object. */

@@ -21,7 +21,9 @@ const IN_ANY_TEXT = [
   pattern(
     String.raw`\b(?:option|choice|alternative)s?(?: is| no\.?| number)?[ :#]*\(?(?:[1-4]|i|one|two|three|four)\b(?![.,]?\d|%)`,
   ),
-  pattern(String.raw`\banswer (?:no\.? |number |#)?[1-4]\b(?![.,]?\d|%)|\b(?:index|position) [0-4]\b(?![.,]?\d)`),
+  pattern(
+    String.raw`\banswer(?: is|:)? \([1-4]\)|\banswer (?:no\.? |number |#)?[1-4]\b(?![.,]?\d|%)|\b(?:index|position) [0-4]\b(?![.,]?\d)`,
+  ),
   /\b(?:[oO]ption|[cC]hoice|[aA]nswer|[aA]lternative|OPTION)s? ?[A-D]\b/,
   pattern(String.raw`\b(?:${PLACE}|previous|preceding|next|top|bottom|middle)(?: two| three)?(?: listed)? ${OPTION}\b`),
   pattern(String.raw`\bfinal (?:option|choice)\b|\b${OPTION} (?:above|below)\b|\b${PLACE} one\b(?![ -](?:year|month))`),
