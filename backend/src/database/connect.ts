@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CamelCasePlugin,
@@ -16,10 +17,23 @@ import type { Settings } from '../config/settings.ts';
 import { migrate } from './migrate.ts';
 import type { Db, Tables } from './tables.ts';
 
-function sqlite(dataDir: string): Dialect {
+/** When two processes switch a new file to WAL at once, SQLite fails one of them without waiting for the lock. */
+async function switchToWal(database: Sqlite.Database, triesLeft = 5): Promise<void> {
+  try {
+    database.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (triesLeft === 0 || !(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
+    await sleep(100);
+    await switchToWal(database, triesLeft - 1);
+  }
+}
+
+async function sqlite(dataDir: string): Promise<Dialect> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Sqlite(join(dataDir, 'study.sqlite'));
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) database.pragma(pragma);
+  await switchToWal(database);
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
 
   const dialect = new SqliteDialect({ database });
   const driver = Object.assign(dialect.createDriver(), {
@@ -43,7 +57,7 @@ function postgres(connectionString: string, log: Logger): Dialect {
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase({ databaseUrl, dataDir }: Settings, log: Logger): Promise<Db> {
-  const dialect = databaseUrl ? postgres(databaseUrl, log) : sqlite(dataDir);
+  const dialect = databaseUrl ? postgres(databaseUrl, log) : await sqlite(dataDir);
   const db = new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
   try {
     await migrate(db);

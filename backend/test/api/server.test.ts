@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 import express from 'express';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
@@ -30,6 +31,20 @@ test('instances started at once on an empty database all come up, and stop clean
     expect((await instance.stop('SIGTERM')).code).toBe(0);
   }
 });
+
+test.skipIf(process.env.TEST_DATABASE_URL)(
+  'a new SQLite file is waited for while locked, then made durable',
+  async () => {
+    const database = await emptyDatabase();
+    onTestFinished(database.drop);
+    const rival = new Sqlite(join(database.env.DATA_DIR, 'study.sqlite')).exec('begin immediate');
+    const starting = aServer({ database });
+    rival.exec('commit').close();
+    const { db } = (await starting).context;
+    const { rows } = await sql`select * from pragma_journal_mode, pragma_synchronous, pragma_foreign_keys`.execute(db);
+    expect(rows).toEqual([{ journalMode: 'wal', synchronous: 2, foreignKeys: 1 }]);
+  },
+);
 
 test('a bad setting stops the start by name', async () => {
   const { code, output } = await runProgram('main.ts', { PORT: 'eighty' }).ended;
