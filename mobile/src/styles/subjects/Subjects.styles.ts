@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { color, radius, space } from '../tokens.ts';
+
+export const styles = StyleSheet.create({
+  group: { backgroundColor: color.raised, gap: 0, paddingVertical: space.sm },
+  electives: { paddingTop: space.cards },
+  typed: { backgroundColor: color.raised },
+  chapter: { flexDirection: 'row', gap: space.sm },
+  mark: { width: 40, height: 40, borderRadius: radius.md },
+  hours: { width: '28%' },
+});
