@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,backend}/test/**/*.test.ts'],
+    include: ['{core,backend}/test/**/*.test.ts', 'mobile/test/stores/**/*.test.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

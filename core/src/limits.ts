@@ -7,6 +7,7 @@ export const LIMITS = {
   dailyHours: { min: 0.5, max: 14, step: 0.5 },
   examDaysAhead: { min: 7, max: 3 * 365 + 1 },
   reportDetailLength: 500,
+  messageLength: 2000,
 } as const;
 
 /** What the free tier allows in one of the student's days. */

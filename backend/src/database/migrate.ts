@@ -1,12 +1,20 @@
 import { Migrator, type Migration } from 'kysely';
 import * as students from './migrations/001-students.ts';
 import * as practice from './migrations/002-practice.ts';
+import * as plans from './migrations/003-plans.ts';
+import * as assistant from './migrations/004-assistant.ts';
+import * as leaderboard from './migrations/005-leaderboard.ts';
+import * as signIn from './migrations/006-sign-in.ts';
 import type { Db } from './tables.ts';
 
 /** Listed here rather than read from the folder, so that a bundler finds them. A released one is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-students': students,
   '002-practice': practice,
+  '003-plans': plans,
+  '004-assistant': assistant,
+  '005-leaderboard': leaderboard,
+  '006-sign-in': signIn,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -4,15 +4,19 @@ import type { Chapter } from '@cma/core/api/records.ts';
 import type { Day } from '@cma/core/calendar/day.ts';
 import type { FREE_PER_DAY } from '@cma/core/limits.ts';
 import type { Kysely } from 'kysely';
+import type { AssistantTables } from './tables/assistant.ts';
+import type { LeaderboardTables } from './tables/leaderboard.ts';
+import type { PlanTables } from './tables/plan.ts';
+import type { SignInTables } from './tables/signIn.ts';
 
 // One schema serves SQLite and PostgreSQL, so every column is text or an integer. Names are snake_case in SQL.
-type Flag = 0 | 1;
+export type Flag = 0 | 1;
 /** As `toISOString` writes it, so that instants compare as text. */
 export type Instant = string;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
-export interface Tables {
+export interface Tables extends PlanTables, AssistantTables, LeaderboardTables, SignInTables {
   /** Every row of a student hangs from this one. Deletion frees the email at once. */
   accounts: { id: string; email: string | null; createdAt: Instant; deletedRequestedAt: Instant | null };
   tokens: { hash: string; accountId: string; expiresAt: Instant };

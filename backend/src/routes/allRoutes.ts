@@ -3,6 +3,11 @@ import { billingRoutes } from './billing.ts';
 import { catalogRoutes } from './catalog.ts';
 import { practiceRoutes } from './practice.ts';
 import type { Route } from './route.ts';
+import { planRoutes } from './plan.ts';
+import { syllabusRoutes } from './syllabus.ts';
+import { settingsRoutes } from './settings.ts';
+import { assistantRoutes } from './assistant.ts';
+import { leaderboardRoutes } from './leaderboard.ts';
 import { syncRoutes } from './sync.ts';
 
 export const ALL_ROUTES: Route[] = [
@@ -11,4 +16,9 @@ export const ALL_ROUTES: Route[] = [
   ...syncRoutes,
   ...practiceRoutes,
   ...billingRoutes,
+  ...planRoutes,
+  ...syllabusRoutes,
+  ...settingsRoutes,
+  ...assistantRoutes,
+  ...leaderboardRoutes,
 ];

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 export const ERROR_STATUS = {
   invalid_input: 400,
+  wrong_code: 400,
+  sign_in_failed: 400,
   unauthorized: 401,
   free_limit: 402,
   billing_unavailable: 403,
@@ -14,10 +16,13 @@ export const ERROR_STATUS = {
   generation_cancelled: 409,
   topic_needed: 409,
   model_needed: 409,
+  answer_running: 409,
+  exam_passed: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,
   generation_failed: 502,
+  assistant_failed: 502,
   unavailable: 503,
 } as const;
 

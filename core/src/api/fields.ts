@@ -48,7 +48,7 @@ function hours({ min, max }: { min: number; max: number }) {
     .trim()
     .regex(/^(?:\d+[.,]?|\d*[.,]\d{1,2})$/, message)
     .transform((text) => Number(text.replace(',', '.')));
-  return z.union([z.number(), typed], message).pipe(z.number().min(min, message).max(max, message));
+  return z.union([z.number(message), typed], message).pipe(z.number().min(min, message).max(max, message));
 }
 
 export const chapterHours = hours(LIMITS.chapterHours);

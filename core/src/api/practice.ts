@@ -66,7 +66,7 @@ export type TopicRecord = z.infer<typeof topicRecord>;
 
 export const REPORT_REASONS = ['wrong_key', 'several_right', 'unclear', 'off_topic', 'other'] as const;
 
-const MAX_TEST_SECONDS = 86_400;
+export const MAX_TEST_SECONDS = 86_400;
 
 export const practiceApi = {
   sources: {

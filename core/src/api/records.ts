@@ -48,3 +48,41 @@ export type ScoreDay = z.infer<typeof scoreDayRecord>;
 /** An expired entitlement is given as free. */
 export const entitlementRecord = z.object({ tier: z.enum(['free', 'pro']), expiresAt: instant.nullable() });
 export type Entitlement = z.infer<typeof entitlementRecord>;
+
+export const planRecord = z.object({
+  id: z.string(),
+  generatedAt: instant,
+  /** The student's day at that moment. */
+  generatedOn: day,
+  reason: z.enum(['initial', 'missed_day', 'settings', 'manual']),
+  breakEveryMin: z.int(),
+  breakMin: z.int(),
+  /** Minutes that do not fit before the week of revision, and are planned after the exam. */
+  shortfallMinutes: z.int(),
+  /** With a shortfall, the fewest daily hours that would fit. Null when there is none, or when no hours would. */
+  hoursToFit: z.number().nullable(),
+});
+export type Plan = z.infer<typeof planRecord>;
+
+export const taskRecord = z.object({
+  id: z.string(),
+  planId: z.string(),
+  /** Null once the chapter is deleted. A done task outlives it, with its points and hours. */
+  chapterId: z.string().nullable(),
+  chapterTitle: z.string(),
+  date: day,
+  type: z.enum(['study', 'revise', 'practice']),
+  minutes: z.int(),
+  status: z.enum(['pending', 'done', 'missed', 'superseded']),
+  doneAt: instant.nullable(),
+  /** The student's day that the completion counted for. */
+  doneOn: day.nullable(),
+});
+export type Task = z.infer<typeof taskRecord>;
+
+export const sessionRecord = z.object({
+  id: z.string(),
+  taskId: z.string().nullable(),
+  startedAt: instant,
+  minutes: z.int(),
+});

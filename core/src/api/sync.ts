@@ -1,13 +1,35 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint.ts';
-import { chapterRecord, entitlementRecord, scoreDayRecord, subjectRecord, userRecord } from './records.ts';
+import { day } from './fields.ts';
+import {
+  planRecord,
+  sessionRecord,
+  taskRecord,
+  chapterRecord,
+  entitlementRecord,
+  scoreDayRecord,
+  subjectRecord,
+  userRecord,
+} from './records.ts';
 
 /** All that the app keeps of a student's study. */
 export const snapshot = z.object({
+  /** The student's day when this was read. */
+  today: day,
   user: userRecord,
   subjects: z.array(subjectRecord),
   chapters: z.array(chapterRecord),
+  plan: planRecord.nullable(),
+  /** The current plan's, and the done and missed ones of the last 30 days, by date and then by position. */
+  tasks: z.array(taskRecord),
+  /** Those of the last 30 days. */
+  sessions: z.array(sessionRecord),
+  /** Minutes studied on each day of the last 12 weeks that has any: timer sessions plus untimed ticked minutes. */
+  studyDays: z.array(z.object({ date: day, minutes: z.int() })),
+  /** Study minutes not yet done, over the open chapters. */
+  remainingMinutes: z.int(),
   scoreDays: z.array(scoreDayRecord),
+  streak: z.int(),
   entitlement: entitlementRecord,
 });
 export type Snapshot = z.infer<typeof snapshot>;

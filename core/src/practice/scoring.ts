@@ -16,3 +16,9 @@ export const practicePoints = (correct: number, questionCount: number): number =
 
 /** The seconds that the exam allows for one multiple-choice question. */
 export const EXAM_PACE_SECONDS: Record<Level, number> = { foundation: 72, intermediate: 216, final: 216 };
+
+/** A strength is 75% or more, and a weakness is under 50%. `total` is at least 1. */
+export function standingOf(correct: number, total: number): 'strong' | 'middling' | 'weak' {
+  if (correct / total >= 0.75) return 'strong';
+  return correct / total < 0.5 ? 'weak' : 'middling';
+}

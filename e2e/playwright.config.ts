@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, phone } from './support/chromium.ts';
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: process.env.E2E_OUTPUT_DIR ?? '../test-results',
+  globalSetup: './support/buildApp.ts',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { ...phone, launchOptions, screenshot: 'only-on-failure', actionTimeout: 30_000 },
+});

@@ -1,0 +1,3 @@
+import { buildWebIfStale } from '../../scripts/webBuild.ts';
+
+export default buildWebIfStale;

@@ -1,0 +1,71 @@
+import type { Chapter } from '@cma/core/api/records.ts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { useChapterList, type ChapterListRow } from '../../hooks/practice/usePracticeHome.ts';
+import { useAppNavigation } from '../../navigation/useAppNavigation.ts';
+import { layout } from '../../styles/layout.ts';
+import { styles } from '../../styles/practice/Home.styles.ts';
+import { SubjectMark } from '../subjects/SubjectMark.tsx';
+import { Card } from '../ui/Card.tsx';
+import { EmptyState } from '../ui/EmptyState.tsx';
+import { Icon } from '../ui/Icon.tsx';
+import { LinkRow } from '../ui/LinkRow.tsx';
+import { RowText } from '../ui/RowText.tsx';
+import { Tappable } from '../ui/Tappable.tsx';
+import { AccuracyBadge } from './AccuracyBadge.tsx';
+
+export function ChapterList({ top }: { top: ReactElement }) {
+  const { t } = useTranslation(['practice', 'common']);
+  const navigation = useAppNavigation();
+  const { rows, builtInOnly, toggle } = useChapterList();
+
+  function standing({ practice, topicId, fromCatalog }: Chapter): string {
+    if (practice.total > 0) return t('home.accuracy', practice);
+    if (!builtInOnly || topicId) return t('home.unpractised');
+    return t(fromCatalog ? 'home.needsModel' : 'home.needsTopic');
+  }
+
+  function row(item: ChapterListRow) {
+    if ('chapter' in item) {
+      const { chapter } = item;
+      return (
+        <View style={styles.chapter}>
+          <LinkRow
+            ruled
+            title={chapter.title}
+            detail={standing(chapter)}
+            onPress={() => navigation.navigate('TestSetUp', { chapterId: chapter.id })}
+          >
+            <AccuracyBadge {...chapter.practice} />
+          </LinkRow>
+        </View>
+      );
+    }
+    const { subject, open } = item;
+    const chapters = t('common:chapters', { count: item.chapters.length });
+    const ready = item.chapters.filter(({ topicId }) => topicId).length;
+    return (
+      <Tappable aria-expanded={open} onPress={() => toggle(subject.id)} style={styles.subject}>
+        <Card style={layout.row}>
+          <SubjectMark position={subject.position} />
+          <RowText title={subject.title} detail={builtInOnly ? t('home.ready', { chapters, ready }) : chapters} />
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="faint" />
+        </Card>
+      </Tappable>
+    );
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      renderItem={({ item }) => row(item)}
+      initialNumToRender={20}
+      contentContainerStyle={layout.page}
+      ListHeaderComponent={top}
+      ListEmptyComponent={
+        <EmptyState icon="book-outline" title={t('home.noSubjects')} text={t('home.noSubjectsText')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const letterOf = (optionIndex: number): string => 'ABCD'.charAt(optionIndex);

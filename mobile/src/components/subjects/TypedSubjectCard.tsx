@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTypedChapters } from '../../hooks/useSubjectChoice.ts';
+import { layout } from '../../styles/layout.ts';
+import { styles } from '../../styles/subjects/Subjects.styles.ts';
+import { Button } from '../ui/Button.tsx';
+import { Card } from '../ui/Card.tsx';
+import { FormField } from '../ui/FormField.tsx';
+
+export function TypedSubjectCard({ index, onRemove }: { index: number; onRemove: () => void }) {
+  const { t } = useTranslation('onboarding');
+  const { control, fields, add, remove } = useTypedChapters(index);
+  const subject = { number: index + 1 };
+  return (
+    <Card style={styles.typed}>
+      <FormField
+        control={control}
+        name={`subjects.${index}.title`}
+        label={t('subjects.subjectTitle', subject)}
+        placeholder={t('subjects.subjectPlaceholder')}
+      />
+      {fields.map(({ id }, at) => (
+        <View key={id}>
+          <View style={styles.chapter}>
+            <View style={layout.fill}>
+              <FormField
+                control={control}
+                name={`subjects.${index}.chapters.${at}.title`}
+                label={t('subjects.chapterTitle', { number: at + 1 })}
+                placeholder={t('subjects.chapterPlaceholder')}
+              />
+            </View>
+            <View style={styles.hours}>
+              <FormField
+                control={control}
+                name={`subjects.${index}.chapters.${at}.estHours`}
+                label={t('subjects.chapterHours')}
+                inputMode="decimal"
+              />
+            </View>
+          </View>
+          {fields.length > 1 && (
+            <Button
+              kind="text"
+              icon="close"
+              label={t('subjects.removeChapter', { number: at + 1 })}
+              onPress={() => remove(at)}
+            />
+          )}
+        </View>
+      ))}
+      <View style={layout.spread}>
+        <Button kind="text" icon="add" label={t('subjects.addChapter')} onPress={add} />
+        <Button kind="text" icon="trash-outline" label={t('subjects.removeSubject', subject)} onPress={onRemove} />
+      </View>
+    </Card>
+  );
+}

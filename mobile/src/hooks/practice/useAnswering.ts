@@ -1,0 +1,69 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+import { device } from '../../store/device.ts';
+import type { AnswerSheet, SheetQuestion } from '../../store/practice/sheets.ts';
+import { useAccount } from '../useAccount.ts';
+import { useDoubleTapGuard } from './useDoubleTapGuard.ts';
+
+export function useAnswering({ attempt, index, revisit }: AnswerSheet, question: SheetQuestion) {
+  const { answering, sheets, outbox } = useAccount();
+  const { id, questions, instantAnswers } = attempt;
+  const stalled = useStore(outbox.state, (state) => state.stalled);
+  const [overlay, setOverlay] = useState<'map' | 'confirm' | null>(null);
+  const guard = useDoubleTapGuard();
+
+  useFocusEffect(
+    useCallback(() => {
+      sheets.setOnScreen(id);
+      const clock = setInterval(() => device.state.getState().inFront && sheets.addSecond(id), 1000);
+      return () => {
+        clearInterval(clock);
+        sheets.setOnScreen(null);
+      };
+    }, [sheets, id]),
+  );
+
+  const blanks = questions.filter(({ chosenIndex }) => chosenIndex === null);
+  const last = index === questions.length - 1;
+  const handIn = () => void answering.finish(id);
+  const finish = () => (blanks.length || revisit.length ? setOverlay('confirm') : handIn());
+
+  function goTo(to: number) {
+    setOverlay(null);
+    void sheets.goTo(id, to);
+  }
+
+  return {
+    locked: instantAnswers && question.chosenIndex !== null,
+    marked: revisit.includes(question.id),
+    stalled,
+    last,
+    blankCount: blanks.length,
+    overlay,
+    setOverlay,
+    goTo,
+    finish,
+    handIn,
+    choose(chosenIndex: number | null) {
+      guard.reset();
+      void answering.choose(id, question.id, chosenIndex);
+    },
+    toggleRevisit: () => void sheets.toggleRevisit(id, question.id),
+    forward: () => guard.once(() => (last ? finish() : goTo(index + 1))),
+    back() {
+      guard.reset();
+      goTo(index - 1);
+    },
+    goToFirstOpen: () =>
+      goTo(
+        Math.max(
+          0,
+          questions.findIndex((each) => blanks.includes(each) || revisit.includes(each.id)),
+        ),
+      ),
+  };
+}
+
+export const useSecondsTaken = (attemptId: string): number =>
+  useStore(useAccount().sheets.state, ({ seconds }) => seconds[attemptId] ?? 0);

@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { device } from '../store/device.ts';
+import { session } from '../store/session.ts';
+
+/** Starts the app. Gives the session once there is something to draw, and null until then. */
+export function useLaunch() {
+  useEffect(() => {
+    const stopWatching = device.watch();
+    void session.resume();
+    return () => {
+      stopWatching();
+      session.suspend();
+    };
+  }, []);
+
+  const current = useStore(session.state);
+  const fontsSettled = useStore(device.state, (state) => state.fontsSettled);
+  return fontsSettled && current.status !== 'opening' ? current : null;
+}

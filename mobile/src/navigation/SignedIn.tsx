@@ -1,0 +1,16 @@
+import { Loading } from '../components/ui/Loading.tsx';
+import { Screen } from '../components/ui/Screen.tsx';
+import { useStudyGate } from '../hooks/useStudyGate.ts';
+import { AppStack } from './AppStack.tsx';
+import { OnboardingStack } from './OnboardingStack.tsx';
+
+export function SignedIn() {
+  const { stage, error, retry } = useStudyGate();
+  if (stage === 'ready') return <AppStack />;
+  if (stage === 'onboarding') return <OnboardingStack />;
+  return (
+    <Screen>
+      <Loading error={error} onRetry={retry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { TabHeader } from '../../components/shell/TabHeader.tsx';
+
+export function AssistantScreen() {
+  return <TabHeader tab="Assistant" />;
+}

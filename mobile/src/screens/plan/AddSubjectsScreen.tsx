@@ -1,0 +1,3 @@
+export function AddSubjectsScreen() {
+  return null;
+}

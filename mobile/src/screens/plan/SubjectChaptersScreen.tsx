@@ -1,0 +1,3 @@
+export function SubjectChaptersScreen() {
+  return null;
+}

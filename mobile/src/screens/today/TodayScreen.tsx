@@ -1,0 +1,5 @@
+import { TabHeader } from '../../components/shell/TabHeader.tsx';
+
+export function TodayScreen() {
+  return <TabHeader tab="Today" />;
+}

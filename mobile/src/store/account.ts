@@ -1,0 +1,64 @@
+import type { AccountServices } from './accountServices.ts';
+import { createOutbox } from './outbox.ts';
+import { createAnswering } from './practice/answering.ts';
+import { createGeneration } from './practice/generation.ts';
+import { createHistory } from './practice/history.ts';
+import { createResults } from './practice/results.ts';
+import { createSheets } from './practice/sheets.ts';
+import { createSources } from './practice/sources.ts';
+import { createTasks } from './tasks.ts';
+import { createTimer } from './timer.ts';
+import { createSyllabus } from './syllabus.ts';
+import { createAssistant } from './assistant.ts';
+import { createLeaderboard } from './leaderboard.ts';
+import { createSettings } from './settings.ts';
+import { createStudy } from './study.ts';
+import { createSubscription } from './subscription.ts';
+
+/**
+ * Every store of one signed-in account, filled from the device. Each sign-in makes a new set, so a reply that
+ * arrives late for one account has no way to reach the next.
+ */
+export async function openAccount(services: AccountServices) {
+  const outbox = createOutbox(services);
+  const study = createStudy(services, outbox);
+  const subscription = createSubscription(services, study);
+  const sources = createSources(services, study);
+  const history = createHistory(services);
+  const results = createResults(services);
+  const sheets = createSheets(services);
+  const onScored = () => void Promise.all([study.sync(), history.refresh()]);
+  const answering = createAnswering(services, { outbox, sheets, results, onScored });
+  const generation = createGeneration(services, { outbox, answering, subscription });
+  const parts = { outbox, study, subscription };
+  const tasks = createTasks(services, parts);
+  const timer = createTimer(services, parts);
+  const syllabus = createSyllabus(services, parts);
+  const assistant = createAssistant(services, parts);
+  const leaderboard = createLeaderboard(services, parts);
+  const settings = createSettings(services, parts);
+
+  await Promise.all(
+    [outbox, study, sources, history, sheets, timer, assistant, leaderboard].map((store) => store.load()),
+  );
+  await generation.load();
+  return {
+    outbox,
+    study,
+    subscription,
+    sources,
+    history,
+    results,
+    sheets,
+    answering,
+    generation,
+    tasks,
+    timer,
+    syllabus,
+    assistant,
+    leaderboard,
+    settings,
+  };
+}
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { errorText, t } from '../locales/i18n.ts';
+import { isRefusal } from '../services/api/failure.ts';
+import { coalesced } from '../utils/coalesced.ts';
+import type { AccountServices } from './accountServices.ts';
+
+const storedEntry = z.object({
+  id: z.string(),
+  kind: z.string(),
+  /** What it changes. A newer entry of the same kind and subject takes its place. */
+  subject: z.string(),
+  order: z.number(),
+  payload: z.unknown(),
+  /** Why it can never be sent. It stays until the student has seen this. */
+  refusal: z.string().nullable(),
+});
+type Entry = z.infer<typeof storedEntry>;
+
+/**
+ * Changes made on the device that the server has yet to confirm. Each is stored before it is sent, goes out in
+ * order, and is removed only on the server's word. So it may be sent twice, and every kind must be safe to repeat.
+ */
+export function createOutbox({ storage, newId, now }: AccountServices) {
+  const saved = storage.folder('outbox', storedEntry);
+  const senders = new Map<string, (entry: Entry) => Promise<void>>();
+  const state = createStore<{ entries: Entry[]; stalled: boolean }>(() => ({ entries: [], stalled: false }));
+  const entries = () => state.getState().entries;
+
+  async function remove(gone: Entry[]) {
+    state.setState({ entries: entries().filter(({ id }) => !gone.some((entry) => entry.id === id)) });
+    await Promise.all(gone.map(({ id }) => saved.item(id).remove()));
+  }
+
+  async function refuse(entry: Entry, refusal: string) {
+    if (!entries().includes(entry)) return;
+    state.setState({ entries: entries().map((each) => (each === entry ? { ...entry, refusal } : each)) });
+    await saved.item(entry.id).write({ ...entry, refusal });
+  }
+
+  async function deliver(entry: Entry) {
+    const send = senders.get(entry.kind);
+    if (!send) return refuse(entry, t('unreadableChange'));
+    await send(entry);
+    await remove([entry]);
+  }
+
+  const nextToSend = () => entries().find(({ refusal }) => refusal === null);
+
+  /** Sends until nothing is left or the server cannot be reached. Never rejects. */
+  const flush = coalesced(async () => {
+    for (let entry = nextToSend(); entry; entry = nextToSend()) {
+      try {
+        await deliver(entry);
+      } catch (error) {
+        if (error instanceof z.ZodError) await refuse(entry, t('unreadableChange'));
+        else if (isRefusal(error)) await refuse(entry, errorText(error));
+        else return state.setState({ stalled: true });
+      }
+    }
+    state.setState({ stalled: false });
+  });
+
+  /** Declares a kind of change and how it is sent. Gives the function that queues one. */
+  function channel<Schema extends z.ZodType>(
+    kind: string,
+    schema: Schema,
+    send: (payload: z.output<Schema>) => Promise<void>,
+  ) {
+    senders.set(kind, async ({ payload }) => send(schema.parse(payload)));
+    return async (subject: string, payload: z.output<Schema>) => {
+      const order = Math.max(now().getTime(), ...entries().map((each) => each.order + 1));
+      const entry = { id: newId(), kind, subject, order, payload, refusal: null };
+      const outdated = entries().filter((each) => each.kind === kind && each.subject === subject);
+      state.setState({ entries: [...entries().filter((each) => !outdated.includes(each)), entry] });
+      await saved.item(entry.id).write(entry);
+      await remove(outdated);
+      void flush();
+    };
+  }
+
+  async function load() {
+    const damaged = (id: string) => ({
+      id,
+      kind: '',
+      subject: '',
+      order: 0,
+      payload: null,
+      refusal: t('unreadableChange'),
+    });
+    const found = (await saved.readAll()).map(({ id, value }) => value ?? damaged(id));
+    state.setState({ entries: found.sort((a, b) => a.order - b.order) });
+  }
+
+  const dismissRefused = () => remove(entries().filter(({ refusal }) => refusal !== null));
+
+  return { state, channel, flush, load, dismissRefused };
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;

@@ -1,0 +1,17 @@
+import { practiceApi } from '@cma/core/api/practice.ts';
+import type { AccountServices } from '../accountServices.ts';
+import { createRemote } from '../remote.ts';
+import type { Study } from '../study.ts';
+
+/** Where questions can come from: the model, if one is connected, and the built-in topics. */
+export function createSources(services: AccountServices, study: Study) {
+  const { api } = services;
+  return {
+    ...createRemote(services, 'sources', practiceApi.sources.reply, () => api(practiceApi.sources, {})),
+
+    async chooseTopic(id: string, topicId: string) {
+      const { chapter } = await api(practiceApi.chooseTopic, { params: { id }, body: { topicId } });
+      await study.update(({ chapters }) => ({ chapters: chapters.map((each) => (each.id === id ? chapter : each)) }));
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { BillingPlan } from '@cma/core/api/billing.ts';
+import type { FREE_PER_DAY } from '@cma/core/limits.ts';
+import type { Entitlement } from '@cma/core/api/records.ts';
+import { createStore } from 'zustand/vanilla';
+import type { AccountServices } from './accountServices.ts';
+import type { Study } from './study.ts';
+
+/** The free limit that was reached, or `browsing` when the student asked to see the plans. */
+export type OfferReason = keyof typeof FREE_PER_DAY | 'browsing';
+
+export function createSubscription({ billing }: AccountServices, study: Study) {
+  const state = createStore<{ reason: OfferReason | null }>(() => ({ reason: null }));
+  const close = () => state.setState({ reason: null });
+
+  async function take(entitlement: Entitlement) {
+    await study.update(() => ({ entitlement }));
+    if (entitlement.tier === 'pro') close();
+    return entitlement;
+  }
+
+  return {
+    state,
+    close,
+    offer: (reason: OfferReason) => state.setState({ reason }),
+    plans: () => billing.plans(),
+    purchase: (planId: BillingPlan['id']) => billing.purchase(planId).then(take),
+    restore: () => billing.restore().then(take),
+  };
+}
+
+export type Subscription = ReturnType<typeof createSubscription>;

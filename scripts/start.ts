@@ -1,0 +1,5 @@
+import { buildWebIfStale } from './webBuild.ts';
+
+buildWebIfStale();
+process.env.AUTH ??= 'stand-in';
+await import('../backend/src/main.ts');
