@@ -1,3 +1,4 @@
+import { dependsOnOrder } from '@cma/core/practice/checks/references.ts';
 import { judgeQuestion } from '@cma/core/practice/judge.ts';
 import { describe, expect, test } from 'vitest';
 import { seeded } from '../../../core/test/support/seeded.ts';
@@ -21,6 +22,8 @@ function guessingScores(questions) {
     (some.length || 1);
   return {
     longest: score(questions, (option) => option.length, 0),
+    secondLongest: score(questions, (option) => option.length, 1),
+    secondShortest: score(questions, (option) => option.length, 2),
     shortest: score(questions, (option) => option.length, 3),
     largest: score(numeric, size, 0),
     secondLargest: score(numeric, size, 1),
@@ -49,6 +52,12 @@ describe.each(ALL_TOPICS)('$id', (topic) => {
       expect(KINDS, concept.stem).toContain(concept.kind);
     }
     expect(new Set(concepts.map(({ stem }) => stem)).size).toBe(concepts.length);
+  });
+
+  // The key is written first, so a question that cannot be shuffled would always show it first.
+  test.runIf(concepts.length)('has no concept question that depends on the order of its options', () => {
+    const stuck = concepts.map(conceptQuestion).filter((question) => dependsOnOrder(question, question.options));
+    expect(stuck.map(({ stem }) => stem)).toEqual([]);
   });
 
   test('does not give its keys away by length or size', () => {

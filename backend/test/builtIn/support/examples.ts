@@ -1,3 +1,4 @@
+import { dependsOnOrder } from '@cma/core/practice/checks/references.ts';
 import { judgeQuestion } from '@cma/core/practice/judge.ts';
 import { describe, expect, test } from 'vitest';
 import { seeded } from '../../../../core/test/support/seeded.ts';
@@ -17,6 +18,7 @@ function checkOnEverySeed(name, family) {
       !verdict.ok && verdict.fault.reason,
       verdict.ok && !verdict.question.arithmeticChecked && 'the calculation does not single out the key',
       !explanation.split('\n').at(-1).includes(options[0]) && 'the working does not end on the key',
+      dependsOnOrder(written, options) && 'the options cannot be shuffled, so the key would stay first',
       !steps.length && 'the working has no step of the form "a × b = c"',
       ...steps.map(({ line, holds }) => !holds && `this step is wrong: ${line}`),
       /NaN|undefined|Infinity|\d\.\d{7}/.test([stem, explanation, ...optionNotes].join()) && 'a figure is unformatted',

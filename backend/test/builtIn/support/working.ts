@@ -1,6 +1,9 @@
 import { evaluateArithmetic } from '@cma/core/practice/arithmetic.ts';
 
-/** The values that one side of an equals sign can stand for: `40%` is 0.4, and also 40 after a "× 100". */
+/**
+ * The values that one side of an equals sign can stand for, each with the worth of its last digit:
+ * `8.4%` is 0.084 to the nearest 0.001, and also 8.4 to the nearest 0.1 after a "× 100".
+ */
 function readings(side) {
   const bare = side
     .replace(/₹/g, '')
@@ -8,13 +11,16 @@ function readings(side) {
     .replace(/²/g, '^2')
     .replace(/³/g, '^3')
     .replace(/(?<=[\d%)])(?: \([AF]\)| [a-z][a-z -]*)?\.?$/i, '');
-  return [bare.replace(/([\d.,]+)%/g, '($1/100)'), bare.replace(/%/g, '')]
-    .map((text) => evaluateArithmetic(text)?.toNumber())
-    .filter((value) => value !== undefined);
+  const lastDigit = 10 ** -(/\.(\d+)\D*$/.exec(bare)?.[1].length ?? 0);
+  return [
+    { text: bare.replace(/([\d.,]+)%/g, '($1/100)'), lastDigit: bare.endsWith('%') ? lastDigit / 100 : lastDigit },
+    { text: bare.replace(/%/g, ''), lastDigit },
+  ]
+    .map(({ text, lastDigit }) => ({ value: evaluateArithmetic(text)?.toNumber(), lastDigit }))
+    .filter(({ value }) => value !== undefined);
 }
 
-function agree(left, right, shown) {
-  const lastDigit = 10 ** -(/\.(\d+)\D*$/.exec(shown)?.[1].length ?? 0);
+function agree({ value: left }, { value: right, lastDigit }) {
   const gap = Math.abs(Math.abs(left) - Math.abs(right));
   return gap <= lastDigit * 0.51 || gap <= 0.002 * Math.abs(right);
 }
@@ -26,7 +32,7 @@ export function stepsOf(explanation) {
     return sides.slice(1).flatMap((shown, index) => {
       const [lefts, rights] = [readings(sides[index]), readings(shown)];
       if (!lefts.length || !rights.length) return [];
-      return [{ line, holds: lefts.some((left) => rights.some((right) => agree(left, right, shown))) }];
+      return [{ line, holds: lefts.some((left) => rights.some((right) => agree(left, right))) }];
     });
   });
 }
