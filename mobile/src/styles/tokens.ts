@@ -90,7 +90,7 @@ const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const typeScale = {
   hero: face(44, 900, 52, { letterSpacing: -1.5, ...tabular }),
-  headline: face(32, 900, 38, { letterSpacing: -1.1 }),
+  headline: face(30, 900, 36, { letterSpacing: -1.1 }),
   title: face(22, 900, 28, { letterSpacing: -0.7 }),
   figure: face(22, 800, 28, tabular),
   sheetTitle: face(20, 700, 26, { letterSpacing: -0.3 }),

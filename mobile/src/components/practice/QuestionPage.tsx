@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useMarkAnnouncement } from '../../hooks/practice/useMarkAnnouncement.ts';
@@ -6,6 +6,7 @@ import type { SheetQuestion } from '../../store/practice/sheets.ts';
 import { layout } from '../../styles/layout.ts';
 import { styles } from '../../styles/practice/Question.styles.ts';
 import { moveFocusTo } from '../ui/focus';
+import { glideTo } from '../ui/glide.ts';
 import { ProgressBar } from '../ui/ProgressBar.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { Txt } from '../ui/Txt.tsx';
@@ -31,9 +32,12 @@ export function QuestionPage({ header, status, footer, question, index, total, o
   const { t } = useTranslation('practice');
   const { id, stem, options, chosenIndex, key } = question;
   const position = { number: index + 1, total };
-  const verdict = useMarkAnnouncement(question);
   const scroller = useRef<ScrollView>(null);
   const stemView = useRef<View>(null);
+  const optionsTop = useRef(0);
+  // The explanation would otherwise appear below the fold.
+  const showMarking = useCallback(() => void glideTo(scroller.current, optionsTop.current), []);
+  const verdict = useMarkAnnouncement(question, showMarking);
 
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
@@ -56,7 +60,9 @@ export function QuestionPage({ header, status, footer, question, index, total, o
   return (
     <Screen header={top} footer={footer} scrollRef={scroller}>
       <View style={styles.body}>
-        <QuestionCard label={t('test.question', position)} stem={stem} stemRef={stemView} />
+        <View onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.height)}>
+          <QuestionCard label={t('test.question', position)} stem={stem} stemRef={stemView} />
+        </View>
         <Options options={options} chosenIndex={chosenIndex} correctIndex={key?.correctIndex} onChoose={onChoose} />
         <View role="status" style={!key && styles.unmarked}>
           {key && (

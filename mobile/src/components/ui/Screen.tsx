@@ -27,6 +27,8 @@ export function Screen({ header, footer, list = false, scrollRef, children }: Pr
         ) : (
           <ScrollView
             ref={scrollRef}
+            // A page with nothing to press can still be scrolled by keyboard.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.page, layout.sections]}
           >

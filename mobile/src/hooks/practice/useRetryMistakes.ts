@@ -24,10 +24,9 @@ export function useRetryMistakes(taken: ReviewedQuestion[]) {
       setRound(round.map((each) => (each === current ? { ...each, chosenIndex } : each)));
     },
     forward: () => guard.once(() => setIndex(index + 1)),
-    again: () =>
-      guard.once(() => {
-        setRound(mistakesAfresh(round));
-        setIndex(0);
-      }),
+    again() {
+      setRound(mistakesAfresh(round));
+      setIndex(0);
+    },
   };
 }
