@@ -1,1 +1,7 @@
-export interface LeaderboardTables {}
+import type { Level } from '@cma/core/api/fields.ts';
+import type { Day } from '@cma/core/calendar/day.ts';
+
+export interface LeaderboardTables {
+  /** A student's 30-day total and streak as they stood on `day`. Hidden and deleted students have no entry. */
+  boardEntries: { studentId: string; level: Level; day: Day; points: number; streak: number };
+}
