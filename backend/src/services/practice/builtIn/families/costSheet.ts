@@ -97,7 +97,7 @@ export const conversionCostOfOutput = defineFamily({
         [materials + wages + expenses, 'You added the direct costs. That gives prime cost.'],
         [conversion + selling, 'You included selling overheads. They are not a cost of production.'],
         [wages + expenses, 'You left out factory overheads. They are part of the cost of conversion.'],
-        [wages + factory, 'You left out direct expenses. Of the production costs, only direct materials are left out.'],
+        // Wages plus overheads alone is not offered: some texts define conversion cost that way.
         [expenses + factory, 'You left out direct wages. They belong to both prime cost and conversion cost.'],
       ],
     };

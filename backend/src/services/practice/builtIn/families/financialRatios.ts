@@ -171,7 +171,7 @@ export const altmanScore = defineFamily({
     const score = 1.2 * x1 + 1.4 * x2 + 3.3 * x3 + 0.6 * x4 + x5;
     const withX4 = (wrong: number) => score + 0.6 * (wrong - x4);
     return {
-      stem: `A listed manufacturer reports, in ₹ lakh: total assets ${figure(assets)}, current assets ${figure(currentAssets)}, current liabilities ${figure(currentLiabilities)}, long-term debt ${figure(debt)}, retained earnings ${figure(retained)}, EBIT ${figure(ebit)}, interest ${figure(interest)} and sales ${figure(sales)}. Its equity has a market value of ₹${figure(marketValue)} lakh. What is its Altman (1968) Z-score, taking Z = 1.2 X1 + 1.4 X2 + 3.3 X3 + 0.6 X4 + 1.0 X5?`,
+      stem: `A listed manufacturer reports, in ₹ lakh: total assets ${figure(assets)}, current assets ${figure(currentAssets)}, current liabilities ${figure(currentLiabilities)}, long-term debt ${figure(debt)}, retained earnings ${figure(retained)}, EBIT ${figure(ebit)}, interest ${figure(interest)} and sales ${figure(sales)}. Its equity has a market value of ₹${figure(marketValue)} lakh. What is its Altman (1968) Z-score, taking Z = 1.2 X1 + 1.4 X2 + 3.3 X3 + 0.6 X4 + 1.0 X5, with X4 measured against total outside liabilities?`,
       unit: fixed(2),
       calculation: `(1.2 * (${currentAssets} - ${currentLiabilities}) + 1.4 * ${retained} + 3.3 * ${ebit} + ${sales}) / ${assets} + 0.6 * ${marketValue} / (${currentLiabilities} + ${debt})`,
       working: [

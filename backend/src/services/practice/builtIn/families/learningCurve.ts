@@ -167,7 +167,7 @@ export const repeatOrderPrice = defineFamily({
       mistakes: [
         [
           priced(costFor((all * 3) / 4)),
-          'You used the average time of all 4 boats, which includes the slow first one. Take its time off the total.',
+          'You used the average time of all 4 boats, which includes the slow first boat. Take its time off the total.',
         ],
         [priced(costFor(3 * first)), "You allowed the first boat's time for each new one, with no learning."],
         [priced(cost + tooling), 'You charged for the moulds again. They are sunk, and already recovered.'],

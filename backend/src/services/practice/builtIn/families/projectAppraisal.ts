@@ -122,7 +122,7 @@ export const modifiedInternalRate = defineFamily({
       mistakes: [
         [
           rateOf(terminal * growth),
-          'You compounded every inflow for a year too long. The last one arrives at the end and earns nothing.',
+          'You compounded every inflow for a year too long. The year 3 inflow arrives at the end and earns nothing.',
         ],
         [rateOf(terminal, 1) / 3, 'You divided the total return by 3. Returns compound, so take the cube root.'],
         [rateOf(terminal, 2), 'You took the square root. The outlay is invested for three years.'],
@@ -158,7 +158,7 @@ export const adjustedPresentValue = defineFamily({
     const adjusted = (benefit: number) => base + benefit - fees;
     const value = adjusted(shield * loanFactor);
     return {
-      stem: `A project costs ${rupees(cost)} and yields ${rupees(inflow)} after tax at each year end for ${life} years. Its all-equity cost of capital is ${percent(rate)}. It will be part-financed by a ${percent(loanRate)} loan of ${rupees(loan)}, repaid in one sum at the end, with non-deductible issue costs of ${rupees(fees)} paid today. Tax is ${percent(tax)}, and the tax shield is as safe as the loan. The ${life}-year annuity factors are ${factorText(riskyFactor)} at ${percent(rate)} and ${factorText(loanFactor)} at ${percent(loanRate)}. What is the adjusted present value?`,
+      stem: `A project costs ${rupees(cost)} and yields ${rupees(inflow)} after tax at each year end for ${life} years. Its all-equity cost of capital is ${percent(rate)}. It will be part-financed by a loan of ${rupees(loan)} at ${percent(loanRate)}, repaid in one sum at the end, with non-deductible issue costs of ${rupees(fees)} paid today. Tax is ${percent(tax)}, and the tax shield is as safe as the loan. The ${life}-year annuity factors are ${factorText(riskyFactor)} at ${percent(rate)} and ${factorText(loanFactor)} at ${percent(loanRate)}. What is the adjusted present value?`,
       unit: netValue,
       calculation: `${inflow} * ${riskyFactor} - ${cost} + ${loan} * ${loanRate} / 100 * ${tax} / 100 * ${loanFactor} - ${fees}`,
       working: [
