@@ -53,6 +53,9 @@ export const subjectColor = (position: number): string =>
 
 export const chart = { panel: '#EEF4FA', line: '#1A1A1A', grid: '#C9D3DD' } as const;
 
+/** Gold, silver and bronze. */
+export const MEDAL_COLORS = ['#B8860B', '#7D8590', '#A0592A'] as const;
+
 /** The conversation is the one dark place in the app. `bubble` is the accent where white text lies on it. */
 export const night = {
   page: '#0E0E18',
