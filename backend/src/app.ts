@@ -21,6 +21,12 @@ const LOCAL_PAGE = /^http:\/\/(?:localhost|127\.0\.0\.1)(?::\d+)?$/;
 
 const noSuchAddress: RequestHandler = (_request, _response, next) => next(notFound('address'));
 
+/** Loaded on first use, so that start-up does not pay for it. */
+const serveApiDocs: RequestHandler = async (request, response, next) => {
+  const { apiDocs } = await import('./routes/openApi.ts');
+  apiDocs(request, response, next);
+};
+
 function createApi(context: Context, track: Track): Router {
   const api = Router().use(
     cors({ origin: !context.settings.production && LOCAL_PAGE }),
@@ -35,6 +41,7 @@ function createApi(context: Context, track: Track): Router {
   for (const { endpoint, serve } of ALL_ROUTES) {
     api[VERBS[endpoint.method]](endpoint.path, (request, response) => track(serve(context, request, response)));
   }
+  if (!context.settings.production) api.get(['/openapi.json', '/docs{/*file}'], serveApiDocs);
   return api.use(noSuchAddress);
 }
 
