@@ -46,7 +46,7 @@ function createApi(context: Context, track: Track): Router {
 }
 
 export function createApp(context: Context, track: Track): Express {
-  const { production, proxies } = context.settings;
+  const { production, proxies, sentryDsn } = context.settings;
   return express()
     .set('trust proxy', proxies)
     .set('etag', false)
@@ -54,7 +54,12 @@ export function createApp(context: Context, track: Track): Express {
       logRequests(context.log),
       // Outside production the app is served over plain HTTP, where these would break it or raise warnings.
       helmet({
-        contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+        contentSecurityPolicy: {
+          directives: {
+            upgradeInsecureRequests: null,
+            connectSrc: ["'self'", ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
+          },
+        },
         strictTransportSecurity: production,
         crossOriginOpenerPolicy: production,
         originAgentCluster: production,

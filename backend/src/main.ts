@@ -1,17 +1,22 @@
+import { reportCrash } from './config/crashReports.ts';
 import { readSettings } from './config/settings.ts';
 import { startServer } from './server.ts';
-import { standInIsOn } from './services/standInSignIn.ts';
+import { standInIsOn } from './services/signIn/standIn.ts';
 
 try {
   const settings = readSettings(process.env);
-  const { url, close } = await startServer(settings);
+  const { url, context, close } = await startServer(settings);
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void close().then(() => process.exit(0)));
+  process.once('uncaughtException', (error) => {
+    context.log.fatal({ err: error }, 'The server crashed');
+    void reportCrash(settings.sentryDsn, 'The server crashed', error).finally(() => process.exit(1));
+  });
 
   console.log(`CMA Study Planner is running at ${url}`);
   console.log(
     standInIsOn(settings)
       ? 'Sign-in is the local stand-in: any email works, from this computer only.'
-      : 'No one can sign in: that needs AUTH=stand-in, a loopback HOST and no SMTP_URL, outside production.',
+      : `Sign-in is by a code, which is ${settings.smtpUrl ? 'sent by email' : 'printed here'}.`,
   );
   console.log(
     settings.model

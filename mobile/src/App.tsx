@@ -16,7 +16,7 @@ export function App() {
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          {session?.status === 'signedOut' && <WelcomeScreen expired={session.expired} />}
+          {session?.status === 'signedOut' && <WelcomeScreen farewell={session.farewell} />}
           {session?.status === 'signedIn' && (
             <AccountContext value={session.account}>
               <SignedIn />

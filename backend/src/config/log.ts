@@ -1,13 +1,27 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
+import { z } from 'zod';
+import { reportCrash } from './crashReports.ts';
+import { describeError } from './describeError.ts';
 import type { Settings } from './settings.ts';
 
-/** An error's kind and place. Its message is left out, since databases and parsers quote the text they were given. */
-export function describeError(error: unknown) {
-  if (!(error instanceof Error)) return { type: typeof error };
-  const frames = error.stack?.split('\n').slice(error.message.split('\n').length);
-  return { type: error.name, code: 'code' in error ? String(error.code) : undefined, frames };
-}
+const loggedError = z.tuple([z.object({ err: z.unknown() }), z.string()]);
 
-/** Log an error as `log.error({ err }, 'What failed')`. Without the second argument pino writes the error's message. */
-export const createLog = ({ logLevel }: Settings, destination?: DestinationStream): Logger =>
-  pino({ level: logLevel, serializers: { err: describeError } }, destination);
+/**
+ * Log an error as `log.error({ err }, 'What failed')`, which also reports it to Sentry where that is set up.
+ * Without the second argument pino writes the error's message.
+ */
+export const createLog = ({ logLevel, sentryDsn }: Settings, destination?: DestinationStream): Logger =>
+  pino(
+    {
+      level: logLevel,
+      serializers: { err: describeError },
+      hooks: {
+        logMethod(args, write, level) {
+          const entry = level === this.levels.values.error ? loggedError.safeParse(args).data : undefined;
+          if (entry) void reportCrash(sentryDsn, entry[1], entry[0].err);
+          write.apply(this, args);
+        },
+      },
+    },
+    destination,
+  );

@@ -31,6 +31,16 @@ const variables = z
     AI_DEADLINE_S: seconds.default(600),
     AUTH: oneOf(['code', 'stand-in']).default('code'),
     SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@host').optional(),
+    MAIL_FROM: z.string().regex(/@/, 'must be a sender such as CMA Planner <codes@example.com>').optional(),
+    PUBLIC_URL: address(/^https?:\/\//, 'https://study.example.com').optional(),
+    OIDC_ISSUER: address(
+      /^https:\/\/|^http:\/\/(?:localhost|127\.0\.0\.1)(?::\d+)?(?:\/|$)/,
+      'https://id.example.com',
+    ).optional(),
+    OIDC_CLIENT_ID: z.string().optional(),
+    OIDC_CLIENT_SECRET: z.string().optional(),
+    OIDC_NAME: z.string().optional(),
+    SENTRY_DSN: address(/^https?:\/\/\w+@.+\/\d+$/, 'https://key@sentry.example.com/1').optional(),
     BILLING: oneOf(['local', 'off']).optional(),
     RATE_LIMITS: oneOf(['on', 'off']).default('on'),
     LOG_LEVEL: oneOf(['silent', 'error', 'warn', 'info', 'debug']).optional(),
@@ -42,6 +52,8 @@ const variables = z
     if (env.AI_BASE_URL) needs('AI_MODEL', 'with AI_BASE_URL');
     if (env.AI_MODEL) needs('AI_BASE_URL', 'with AI_MODEL');
     if (env.NODE_ENV === 'production') needs('SMTP_URL', 'in production');
+    if (env.OIDC_ISSUER) for (const name of ['OIDC_CLIENT_ID', 'PUBLIC_URL'] as const) needs(name, 'with OIDC_ISSUER');
+    if (env.OIDC_CLIENT_ID) needs('OIDC_ISSUER', 'with OIDC_CLIENT_ID');
   });
 
 function modelOf(env: z.output<typeof variables>): ModelSettings | null {
@@ -53,6 +65,17 @@ function modelOf(env: z.output<typeof variables>): ModelSettings | null {
     timeoutMs: Math.ceil(env.AI_TIMEOUT_S * 1000),
     deadlineMs: Math.ceil(env.AI_DEADLINE_S * 1000),
   };
+}
+
+function oidcOf(env: z.output<typeof variables>) {
+  const {
+    OIDC_ISSUER: issuer,
+    OIDC_CLIENT_ID: clientId,
+    OIDC_CLIENT_SECRET: clientSecret,
+    PUBLIC_URL: publicUrl,
+  } = env;
+  if (!issuer || !clientId || !publicUrl) return null;
+  return { issuer, clientId, clientSecret, publicUrl, name: env.OIDC_NAME ?? new URL(issuer).hostname };
 }
 
 const settings = variables.transform((env) => {
@@ -67,6 +90,9 @@ const settings = variables.transform((env) => {
     model: modelOf(env),
     auth: env.AUTH,
     smtpUrl: env.SMTP_URL ?? null,
+    mailFrom: env.MAIL_FROM ?? `CMA Planner <no-reply@${new URL(env.PUBLIC_URL ?? 'http://localhost').hostname}>`,
+    oidc: oidcOf(env),
+    sentryDsn: env.SENTRY_DSN ?? null,
     billing: env.BILLING ?? (production ? 'off' : 'local'),
     rateLimits: env.RATE_LIMITS === 'on',
     logLevel: env.LOG_LEVEL ?? (production ? 'info' : 'warn'),

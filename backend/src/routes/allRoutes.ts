@@ -8,9 +8,11 @@ import { syllabusRoutes } from './syllabus.ts';
 import { settingsRoutes } from './settings.ts';
 import { assistantRoutes } from './assistant.ts';
 import { leaderboardRoutes } from './leaderboard.ts';
+import { signInRoutes } from './signIn.ts';
 import { syncRoutes } from './sync.ts';
 
 export const ALL_ROUTES: Route[] = [
+  ...signInRoutes,
   ...accountRoutes,
   ...catalogRoutes,
   ...syncRoutes,

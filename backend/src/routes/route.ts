@@ -1,6 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Endpoint, ReplyOf, ValidRequestOf } from '@cma/core/api/endpoint.ts';
 import type { Request, Response } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
 import { onboardingNeeded, refusal } from '../services/refusal.ts';
@@ -20,7 +21,10 @@ interface CallerBy {
   account: Caller;
   student: Caller;
 }
-type Call<E extends Endpoint> = ValidRequestOf<E> & { headers: IncomingHttpHeaders } & CallerBy[E['access']];
+type Call<E extends Endpoint> = ValidRequestOf<E> & {
+  headers: IncomingHttpHeaders;
+  address: string;
+} & CallerBy[E['access']];
 type Answer<E extends Endpoint> = Promise<ReplyOf<E> | typeof ACCEPTED>;
 
 function checkAccess({ access }: Endpoint, caller: Caller | null): void {
@@ -46,6 +50,7 @@ export function route<E extends Endpoint>(endpoint: E, handler: (context: Contex
       const call: unknown = {
         ...caller,
         headers: request.headers,
+        address: ipKeyGenerator(request.ip ?? ''),
         params: validate(endpoint.params, request.params),
         query: validate(endpoint.query, request.query),
         body: validate(endpoint.body, request.body),

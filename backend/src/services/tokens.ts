@@ -20,7 +20,7 @@ export interface Caller {
   onboarded: boolean;
 }
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest('hex');
+export const hashOf = (secret: string): string => createHash('sha256').update(secret).digest('hex');
 
 /** Signs in whoever has shown that the email is theirs. The first time makes their account. */
 export function issueToken({ db, clock }: Context, email: string) {

@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { readSettings } from '../../src/config/settings.ts';
-import { standInIsOn } from '../../src/services/standInSignIn.ts';
+import { standInIsOn } from '../../src/services/signIn/standIn.ts';
 import { DAY_MS } from '../../src/services/time.ts';
 import { outcome } from '../support/http.ts';
 import { aServer } from '../support/perTest.ts';

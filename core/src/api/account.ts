@@ -46,14 +46,6 @@ export const accountApi = {
     access: 'public',
     reply: emptyReply,
   },
-  signIn: {
-    method: 'POST',
-    path: '/auth/email',
-    summary: 'Sign in by email',
-    access: 'public',
-    body: z.object({ email: field.email }),
-    reply: z.object({ token: z.string(), accountId: z.string() }),
-  },
   signOut: {
     method: 'POST',
     path: '/auth/sign-out',
@@ -67,6 +59,13 @@ export const accountApi = {
     summary: 'Get the signed-in student, who is null before onboarding',
     access: 'account',
     reply: z.object({ user: userRecord.nullable() }),
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Close the account at once. The daily job then removes all its rows',
+    access: 'account',
+    reply: emptyReply,
   },
   onboard: {
     method: 'POST',

@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { device } from '../store/device.ts';
 import { session } from '../store/session.ts';
+import { signIn } from '../store/signIn.ts';
+import { useOnline } from './useOnline.ts';
 
 /** Starts the app. Gives the session once there is something to draw, and null until then. */
 export function useLaunch() {
@@ -14,7 +16,9 @@ export function useLaunch() {
     };
   }, []);
 
+  const online = useOnline();
   const current = useStore(session.state);
+  useEffect(() => void signIn.meetServer(), [online, current.status]);
   const fontsSettled = useStore(device.state, (state) => state.fontsSettled);
   return fontsSettled && current.status !== 'opening' ? current : null;
 }

@@ -1,3 +1,4 @@
+import { SignOut } from '../components/account/SignOut.tsx';
 import { Loading } from '../components/ui/Loading.tsx';
 import { Screen } from '../components/ui/Screen.tsx';
 import { useStudyGate } from '../hooks/useStudyGate.ts';
@@ -9,7 +10,7 @@ export function SignedIn() {
   if (stage === 'ready') return <AppStack />;
   if (stage === 'onboarding') return <OnboardingStack />;
   return (
-    <Screen>
+    <Screen footer={error && <SignOut />}>
       <Loading error={error} onRetry={retry} />
     </Screen>
   );

@@ -1,18 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/ui/Button.tsx';
-import { FormField } from '../../components/ui/FormField.tsx';
+import { CodeForm } from '../../components/account/CodeForm.tsx';
+import { EmailForm } from '../../components/account/EmailForm.tsx';
 import { Icon } from '../../components/ui/Icon.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { Txt } from '../../components/ui/Txt.tsx';
-import { useWelcome } from '../../hooks/useWelcome.ts';
+import type { Farewell } from '../../store/session.ts';
 import { styles } from '../../styles/account/Welcome.styles.ts';
 import { layout } from '../../styles/layout.ts';
 
-export function WelcomeScreen({ expired }: { expired: boolean }) {
+export function WelcomeScreen({ farewell }: { farewell: Farewell }) {
   const { t } = useTranslation(['account', 'common']);
-  const { control, submit, busy, error } = useWelcome();
+  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
   return (
     <Screen>
       <View style={styles.hero}>
@@ -27,21 +28,12 @@ export function WelcomeScreen({ expired }: { expired: boolean }) {
         </Txt>
         <Txt tone="secondary">{t('tagline')}</Txt>
       </View>
-      {expired && <Notice text={t('expired')} />}
-      <FormField
-        control={control}
-        name="email"
-        label={t('email')}
-        placeholder={t('emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      {error && <Notice tone="bad" text={error} />}
-      <Button label={error ? t('common:tryAgain') : t('signIn')} busy={busy} onPress={submit} />
+      {farewell && <Notice tone={farewell === 'deleted' ? 'info' : 'warning'} text={t(`farewell.${farewell}`)} />}
+      {codeSentTo ? (
+        <CodeForm email={codeSentTo} onBack={() => setCodeSentTo(null)} />
+      ) : (
+        <EmailForm onCodeSent={setCodeSentTo} />
+      )}
     </Screen>
   );
 }

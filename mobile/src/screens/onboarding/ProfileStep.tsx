@@ -1,5 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SignOut } from '../../components/account/SignOut.tsx';
 import { LevelTiles } from '../../components/onboarding/LevelTiles.tsx';
 import { Step } from '../../components/onboarding/Step.tsx';
 import { FormField } from '../../components/ui/FormField.tsx';
@@ -26,6 +27,7 @@ export function ProfileStep({ navigation }: StepProps<'Profile'>) {
         autoComplete="nickname"
         onSubmitEditing={next}
       />
+      <SignOut kind="text" />
     </Step>
   );
 }

@@ -8,7 +8,8 @@ export type Api = <E extends Endpoint>(endpoint: E, request: RequestOf<E>, timeo
 interface Connection {
   serverUrl: string;
   token?: string;
-  onTokenRefused?: () => void;
+  /** Sees each reply that is a failure before the caller does. */
+  onFailure?: (endpoint: Endpoint, failure: ApiFailure) => void;
   /** The platform's own, unless given. */
   send?: typeof fetch;
 }
@@ -25,7 +26,7 @@ function pathOf({ path }: Endpoint, { params, query }: z.output<typeof requestPa
 }
 
 /** Calls the API as one account, or as nobody. Every failure is an `ApiFailure`. */
-export function createApi({ serverUrl, token, onTokenRefused, send = (...args) => fetch(...args) }: Connection): Api {
+export function createApi({ serverUrl, token, onFailure, send = (...args) => fetch(...args) }: Connection): Api {
   async function exchange(endpoint: Endpoint, request: unknown, timeoutMs: number) {
     const parts = requestParts.parse(request);
     const limit = new AbortController();
@@ -54,8 +55,10 @@ export function createApi({ serverUrl, token, onTokenRefused, send = (...args) =
       if (reply.success) return reply.data;
     }
     const error = errorReply.safeParse(json).data?.error;
-    if (!error) throw new ApiFailure(0, 'unreadable', 'The reply was not understood');
-    if (error.code === 'unauthorized') onTokenRefused?.();
-    throw new ApiFailure(status, error.code, error.message, error.field);
+    const failure = error
+      ? new ApiFailure(status, error.code, error.message, error.field)
+      : new ApiFailure(0, 'unreadable', 'The reply was not understood');
+    onFailure?.(endpoint, failure);
+    throw failure;
   };
 }

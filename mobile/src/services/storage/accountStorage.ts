@@ -49,6 +49,9 @@ export function openAccountStorage(device: KeyValueStore, accountId: string, onW
   return {
     slot,
     folder,
+    async erase() {
+      await Promise.all((await namesUnder('')).map((name) => device.removeItem(root + name)));
+    },
     /** After this a late reply can write nothing. */
     close() {
       closed = true;

@@ -1,9 +1,7 @@
-import { z } from 'zod';
+import { credentials, type Credentials } from '@cma/core/api/signIn.ts';
 import { secrets } from '../device/secrets';
 
 const KEY = 'cma.v1.credentials';
-const credentials = z.object({ token: z.string(), accountId: z.string() });
-export type Credentials = z.infer<typeof credentials>;
 
 export const savedCredentials = {
   /** Null also when they cannot be read, as after a phone is restored from a backup: the student signs in again. */

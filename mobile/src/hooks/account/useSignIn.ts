@@ -1,0 +1,46 @@
+import { signInApi } from '@cma/core/api/signIn.ts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { signIn } from '../../store/signIn.ts';
+import { toast } from '../../store/toast.ts';
+import { useAction } from '../useAction.ts';
+import { useFetched } from '../useFetched.ts';
+
+const useServer = () => useStore(signIn.state, ({ server }) => server);
+
+export function useEmailForm(onCodeSent: (email: string) => void) {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signInApi.byEmail.body),
+    defaultValues: { email: '' },
+  });
+  const byEmail = useAction(async ({ email }: { email: string }) => (await signIn.byEmail(email)) && onCodeSent(email));
+  const byProvider = useAction(signIn.byProvider);
+  const returning = useFetched(signIn.resumeProvider);
+  return {
+    control,
+    byEmail,
+    byProvider,
+    provider: useServer()?.socialProvider,
+    error: byEmail.error ?? byProvider.error ?? returning.error,
+    submit: () => void handleSubmit((values) => byEmail.run(values))(),
+  };
+}
+
+export function useCodeForm(email: string) {
+  const { t } = useTranslation('account');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signInApi.byCode.body),
+    defaultValues: { email, code: '' },
+  });
+  const check = useAction(signIn.byCode);
+  const resend = useAction(() => signIn.byEmail(email).then(() => toast.show(t('code.resent'))));
+  return {
+    control,
+    check,
+    resend,
+    printed: useServer()?.mailsCodes === false,
+    submit: () => void handleSubmit((values) => check.run(values))(),
+  };
+}

@@ -1,0 +1,46 @@
+import type { ReplyOf } from '@cma/core/api/endpoint.ts';
+import { signInApi } from '@cma/core/api/signIn.ts';
+import { createStore } from 'zustand/vanilla';
+import { createApi } from '../services/api/client.ts';
+import { serverUrl } from '../services/api/serverUrl';
+import { crashReports } from '../services/crashReports/crashReports.ts';
+import { socialSignIn } from '../services/device/socialSignIn';
+import type { ProviderReturn } from '../services/device/socialSignIn.types.ts';
+import { session } from './session.ts';
+
+const api = createApi({ serverUrl });
+const state = createStore<{ server: ReplyOf<typeof signInApi.serverInfo> | null }>(() => ({ server: null }));
+
+async function finishSocial(body: ProviderReturn | null) {
+  if (body) await session.begin(await api(signInApi.finishSocial, { body }));
+}
+
+/** What happens before there is an account. */
+export const signIn = {
+  state,
+
+  /** Learns what the server offers, unless that is known. Without it, sign-in by email still works. */
+  async meetServer() {
+    const server = state.getState().server ?? (await api(signInApi.serverInfo, {}).catch(() => null));
+    state.setState({ server });
+    if (server?.sentryDsn) await crashReports.start(server.sentryDsn).catch(console.warn);
+  },
+
+  /** True when the student must now enter a code. The local stand-in needs none. */
+  async byEmail(email: string): Promise<boolean> {
+    const { token, accountId } = await api(signInApi.byEmail, { body: { email } });
+    if (!token || !accountId) return true;
+    await session.begin({ token, accountId });
+    return false;
+  },
+
+  byCode: async (body: { email: string; code: string }) => session.begin(await api(signInApi.byCode, { body })),
+
+  async byProvider() {
+    const { url, secret } = await api(signInApi.startSocial, { body: { from: socialSignIn.from } });
+    await finishSocial(await socialSignIn.visit(url, secret));
+  },
+
+  /** Completes a sign-in whose provider has just sent the browser back. */
+  resumeProvider: () => finishSocial(socialSignIn.takeReturn()),
+};
