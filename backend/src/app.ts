@@ -21,6 +21,12 @@ const LOCAL_PAGE = /^http:\/\/(?:localhost|127\.0\.0\.1)(?::\d+)?$/;
 
 const noSuchAddress: RequestHandler = (_request, _response, next) => next(notFound('address'));
 
+/** Loaded on first use, so that start-up does not pay for it. */
+const serveApiDocs: RequestHandler = async (request, response, next) => {
+  const { apiDocs } = await import('./routes/openApi.ts');
+  apiDocs(request, response, next);
+};
+
 function createApi(context: Context, track: Track): Router {
   const api = Router().use(
     cors({ origin: !context.settings.production && LOCAL_PAGE }),
@@ -35,11 +41,12 @@ function createApi(context: Context, track: Track): Router {
   for (const { endpoint, serve } of ALL_ROUTES) {
     api[VERBS[endpoint.method]](endpoint.path, (request, response) => track(serve(context, request, response)));
   }
+  if (!context.settings.production) api.get(['/openapi.json', '/docs{/*file}'], serveApiDocs);
   return api.use(noSuchAddress);
 }
 
 export function createApp(context: Context, track: Track): Express {
-  const { production, proxies } = context.settings;
+  const { production, proxies, sentryDsn } = context.settings;
   return express()
     .set('trust proxy', proxies)
     .set('etag', false)
@@ -47,7 +54,12 @@ export function createApp(context: Context, track: Track): Express {
       logRequests(context.log),
       // Outside production the app is served over plain HTTP, where these would break it or raise warnings.
       helmet({
-        contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+        contentSecurityPolicy: {
+          directives: {
+            upgradeInsecureRequests: null,
+            connectSrc: ["'self'", ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
+          },
+        },
         strictTransportSecurity: production,
         crossOriginOpenerPolicy: production,
         originAgentCluster: production,
