@@ -29,10 +29,17 @@ export interface Grouped {
   frequencies: number[];
 }
 
+/** None runs past 100, since the classes may be marks. */
+const CLASS_LAYOUTS = [
+  { start: 0, width: 10 },
+  { start: 10, width: 10 },
+  { start: 20, width: 10 },
+  { start: 0, width: 20 },
+];
+
 /** The middle class is the most frequent, as it is in most real data. */
 export const drawGrouped = (dice: Dice): Grouped => ({
-  start: dice.between(0, 20, 10),
-  width: dice.oneOf([10, 20]),
+  ...dice.oneOf(CLASS_LAYOUTS),
   frequencies: [
     dice.between(3, 12),
     dice.between(8, 22),
