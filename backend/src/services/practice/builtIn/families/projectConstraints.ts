@@ -6,7 +6,7 @@ export const projectValueWithInflation = defineFamily({
   draw(dice) {
     const sales = dice.between(1_000_000, 3_000_000, 200_000);
     const costs = (sales * dice.between(40, 60, 10)) / 100;
-    const outlay = round(((sales - costs) * dice.between(1.6, 2, 0.1)) / 50_000) * 50_000;
+    const outlay = round(((sales - costs) * dice.between(1.6, 1.9, 0.1)) / 50_000) * 50_000;
     return {
       outlay,
       sales,
