@@ -7,6 +7,7 @@ const REQUEST = { level: 'intermediate', subject: 'Costing', chapter: 'Marginal 
 const samples = (count, from = 1000) => Array.from({ length: count }, (_, index) => sampleQuestion(from + index));
 const asReply = (questions) => ({ reply: JSON.stringify({ questions }) });
 const stemsOf = (questions) => questions.map(({ stem }) => stem);
+const lastCount = (standIn) => countAskedFor(standIn.lastRequest.response_format.json_schema.schema);
 const lastPrompt = (standIn) => standIn.lastRequest.messages.at(-1).content;
 
 test('one sound reply is one call, counted as it streams', async () => {
@@ -23,7 +24,7 @@ test('the retry asks for what is missing plus spares, and says what was wrong', 
   const { standIn, model } = await standInWithClient();
   standIn.play(asReply([...samples(4), { ...sampleQuestion(2000), correctIndex: 2 }]));
   const { questions, calls } = await generateQuestions(model, REQUEST);
-  expect([questions.length, calls, countAskedFor(standIn.lastRequest)]).toEqual([5, 2, 4]);
+  expect([questions.length, calls, lastCount(standIn)]).toEqual([5, 2, 4]);
   expect(stemsOf(questions).slice(0, 4)).toEqual(stemsOf(samples(4)));
   expect(lastPrompt(standIn)).toContain('counts from 0');
   expect(lastPrompt(standIn)).toContain(samples(1)[0].stem);
@@ -63,7 +64,7 @@ test('P3: a reply that ends inside question 14, then a failed retry, gives no sh
   const { standIn, model } = await standInWithClient();
   standIn.play({ reply: asReply(samples(14)).reply.slice(0, -100), finishReason: 'length' }, 'failing');
   expect(await generateQuestions(model, { ...REQUEST, count: 20 })).toMatchObject({ questions: null, calls: 2 });
-  expect(countAskedFor(standIn.lastRequest)).toBe(11);
+  expect(lastCount(standIn)).toBe(11);
 });
 
 test('cancelling gives nothing and is not retried', async () => {
