@@ -1,16 +1,17 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { BOARD, type Board, type BoardRow, type BoardScope } from '@cma/core/api/leaderboard.ts';
 import { addDays, type Day } from '@cma/core/calendar/day.ts';
+import { streakOn } from '@cma/core/progress/streak.ts';
 import type { Context } from '../context.ts';
 import {
   countEntriesAbove,
   deleteEntries,
   findEntry,
   insertEntries,
-  listAgeingEntries,
   listScoresOfMany,
   listShownStudents,
   listTopEntries,
+  pageOfEntries,
 } from '../database/repositories/boardEntries.ts';
 import { lockStudent } from '../database/repositories/students.ts';
 import type { Db, Instant } from '../database/tables.ts';
@@ -19,9 +20,6 @@ import { dayIn } from './time.ts';
 
 /** How many students the daily job holds at once. Their own requests wait for the batch. */
 const BATCH = 100;
-
-const streakOn = (scores: { date: Day; streak: number }[], day: Day): number =>
-  Math.max(0, ...scores.filter(({ date }) => date >= addDays(day, -1)).map(({ streak }) => streak));
 
 const firstDayOfTotal = (today: Day): Day => addDays(today, 1 - BOARD.days);
 
@@ -39,7 +37,7 @@ async function rewriteEntries(db: Db, ids: string[], now: Instant): Promise<void
     const from = firstDayOfTotal(day);
     const counted = scores.filter(({ studentId, date }) => studentId === id && date >= from);
     const points = counted.reduce((sum, score) => sum + score.points, 0);
-    return { studentId: id, level, day, points, streak: streakOn(counted, day) };
+    return { studentId: id, level, day, points, streak: streakOn(day, counted) };
   });
   await insertEntries(db, entries);
 }
@@ -53,8 +51,11 @@ export async function refreshBoard({ db, clock, shutdown }: Context): Promise<vo
   let afterId: string | undefined = '';
   while (afterId !== undefined && !shutdown.aborted) {
     const now = clock().toISOString();
-    const page = await listAgeingEntries(db, afterId, BATCH);
-    const ids = page.filter(({ tz, day }) => day === null || day < dayIn(tz, now)).map(({ id }) => id);
+    const page = await pageOfEntries(db, afterId, BATCH);
+    // Time cannot change a total of 0.
+    const ids = page
+      .filter(({ tz, day, points }) => day === null || (points !== 0 && day < dayIn(tz, now)))
+      .map(({ id }) => id);
     if (ids.length > 0) {
       await db.transaction().execute(async (transaction) => {
         // One by one in id order, so that two instances cannot deadlock.

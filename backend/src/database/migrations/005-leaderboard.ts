@@ -8,6 +8,6 @@ export const up = statements(
     points integer not null,
     streak integer not null
   )`,
-  'create index board_entries_by_points on board_entries (points desc, streak desc, student_id)',
-  'create index board_entries_by_level on board_entries (level, points desc, streak desc, student_id)',
+  'create index board_entries_by_points on board_entries (points)',
+  'create index board_entries_by_level on board_entries (level, points)',
 );

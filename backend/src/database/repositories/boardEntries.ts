@@ -2,26 +2,34 @@ import type { Level } from '@cma/core/api/fields.ts';
 import type { Day } from '@cma/core/calendar/day.ts';
 import type { Db, Tables } from '../tables.ts';
 
-const shownStudents = (db: Db) =>
+/** Those of `ids` who are neither hidden nor deleted. */
+export const listShownStudents = (db: Db, ids: string[]) =>
   db
     .selectFrom('students')
     .innerJoin('accounts', 'accounts.id', 'students.id')
+    .select(['students.id', 'level', 'tz', 'latestDay'])
+    .where('students.id', 'in', ids)
     .where('showOnBoard', '=', 1)
-    .where('deletedRequestedAt', 'is', null);
+    .where('deletedRequestedAt', 'is', null)
+    .execute();
 
-/** Those of `ids` who are neither hidden nor deleted. */
-export const listShownStudents = (db: Db, ids: string[]) =>
-  shownStudents(db).select(['students.id', 'level', 'tz', 'latestDay']).where('students.id', 'in', ids).execute();
-
-/** A page, in id order, of those whose entry is missing or can change with the date. A total of 0 cannot. */
-export const listAgeingEntries = (db: Db, afterId: string, limit: number) =>
-  shownStudents(db)
-    .leftJoin('boardEntries', 'studentId', 'students.id')
-    .select(['students.id', 'tz', 'day'])
-    .where((eb) => eb.or([eb('points', '>', 0), eb('day', 'is', null)]))
-    .where('students.id', '>', afterId)
-    .orderBy('students.id')
-    .limit(limit)
+/** A page, in id order, of the students who are not hidden. `day` and `points` are null for one with no entry. */
+export const pageOfEntries = (db: Db, afterId: string, limit: number) =>
+  db
+    // The page is cut before the join, which would otherwise walk the entries from the first one each time.
+    .selectFrom(
+      db
+        .selectFrom('students')
+        .select(['id', 'tz'])
+        .where('showOnBoard', '=', 1)
+        .where('id', '>', afterId)
+        .orderBy('id')
+        .limit(limit)
+        .as('page'),
+    )
+    .leftJoin('boardEntries', 'studentId', 'page.id')
+    .select(['id', 'tz', 'day', 'points'])
+    .orderBy('id')
     .execute();
 
 export const listScoresOfMany = (db: Db, studentIds: string[], from: Day) =>
@@ -41,12 +49,22 @@ export const insertEntries = (db: Db, entries: Tables['boardEntries'][]) =>
 
 /** Every level when `level` is null. */
 const entriesAt = (db: Db, level: Level | null) =>
-  level ? db.selectFrom('boardEntries').where('boardEntries.level', '=', level) : db.selectFrom('boardEntries');
+  level ? db.selectFrom('boardEntries').where('level', '=', level) : db.selectFrom('boardEntries');
 
+/** A subquery, where a join would look up the name of everyone in a large tie before the list is cut. */
 const namedEntries = (db: Db, level: Level | null) =>
-  entriesAt(db, level)
-    .innerJoin('students', 'students.id', 'studentId')
-    .select(['studentId', 'displayName', 'points', 'streak']);
+  entriesAt(db, level).select((eb) => [
+    'studentId',
+    eb
+      .selectFrom('students')
+      .select('displayName')
+      .whereRef('id', '=', 'studentId')
+      .$asScalar()
+      .$notNull()
+      .as('displayName'),
+    'points',
+    'streak',
+  ]);
 
 export const listTopEntries = (db: Db, level: Level | null, limit: number) =>
   namedEntries(db, level)
