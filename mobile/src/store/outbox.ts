@@ -79,6 +79,13 @@ export function createOutbox({ storage, newId, now }: AccountServices) {
     };
   }
 
+  /** The changes of one kind that are still to be sent, oldest first. */
+  const unsent = <Schema extends z.ZodType>(kind: string, schema: Schema): z.output<Schema>[] =>
+    entries()
+      .filter((entry) => entry.kind === kind && entry.refusal === null)
+      .map(({ payload }) => schema.safeParse(payload))
+      .flatMap((parsed) => (parsed.success ? [parsed.data] : []));
+
   async function load() {
     const damaged = (id: string) => ({
       id,
@@ -94,7 +101,7 @@ export function createOutbox({ storage, newId, now }: AccountServices) {
 
   const dismissRefused = () => remove(entries().filter(({ refusal }) => refusal !== null));
 
-  return { state, channel, flush, load, dismissRefused };
+  return { state, channel, unsent, flush, load, dismissRefused };
 }
 
 export type Outbox = ReturnType<typeof createOutbox>;

@@ -11,36 +11,61 @@ interface RemoteState<Data> {
   refreshing: boolean;
 }
 
-/** Something that the server holds and the device keeps a copy of, so that it shows before any network call. */
+/**
+ * Something that the server holds and the device keeps a copy of, so that it shows before any network call.
+ * An older copy never replaces a newer one: calls that give a whole copy run one at a time, each after `prepare`,
+ * and a copy that was on its way while `update` ran is fetched again.
+ */
 export function createRemote<Schema extends z.ZodType>(
   { storage }: AccountServices,
   name: string,
   schema: Schema,
   fetchData: () => Promise<z.output<Schema>>,
+  prepare?: () => Promise<void>,
 ) {
+  type Data = z.output<Schema>;
   const saved = storage.slot(name, schema);
-  const state = createStore<RemoteState<z.output<Schema>>>(() => ({ data: null, error: null, refreshing: false }));
+  const state = createStore<RemoteState<Data>>(() => ({ data: null, error: null, refreshing: false }));
+  let lastCall: Promise<unknown> = Promise.resolve();
+  let updates = 0;
 
-  function replace(data: z.output<Schema>) {
+  const showError = (error: unknown) => state.setState({ error: errorText(error) });
+
+  async function take(request: () => Promise<Data>): Promise<void> {
+    const updatesBefore = updates;
+    const data = await request();
+    if (updates !== updatesBefore) return take(fetchData).catch(showError);
     state.setState({ data, error: null });
-    return saved.write(data);
+    await saved.write(data);
+  }
+
+  /** Runs a request whose reply is the whole of the data. Rejects when the request does. */
+  function replaceBy(request: () => Promise<Data>): Promise<void> {
+    const call = lastCall.then(prepare).then(() => take(request));
+    lastCall = Promise.allSettled([call]);
+    return call;
   }
 
   return {
     state,
+    replaceBy,
     async load() {
       const data = await saved.read();
       state.setState((current) => ({ data: current.data ?? data }));
     },
     refresh: coalesced(async () => {
       state.setState({ refreshing: true });
-      await fetchData().then(replace, (error: unknown) => state.setState({ error: errorText(error) }));
+      await replaceBy(fetchData).catch(showError);
       state.setState({ refreshing: false });
     }),
     /** Applies a change that the server has confirmed. */
-    async update(change: (data: z.output<Schema>) => z.output<Schema>) {
-      const { data } = state.getState();
-      if (data !== null) await replace(change(data));
+    async update(change: (data: Data) => Data) {
+      updates += 1;
+      const current = state.getState().data;
+      if (current === null) return;
+      const data = change(current);
+      state.setState({ data });
+      await saved.write(data);
     },
   };
 }

@@ -14,24 +14,31 @@ const storedStudy = z.object({ snapshot: snapshot.nullable() });
 
 export function createStudy(services: AccountServices, outbox: Outbox) {
   const { api } = services;
-  const remote = createRemote(services, 'study', storedStudy, async () => {
-    await outbox.flush();
+  async function read() {
     try {
       return { snapshot: await api(syncApi.read, {}) };
     } catch (error) {
       if (failedWith(error, 'onboarding_needed')) return { snapshot: null };
       throw error;
     }
-  });
+  }
+  const remote = createRemote(services, 'study', storedStudy, read, outbox.flush);
+
+  /**
+   * Sends the queue, runs a request whose reply is a whole snapshot, and keeps that snapshot. Rejects when the request
+   * does. These calls and syncs run one at a time, so never await one inside `request` or an outbox channel's `send`.
+   */
+  const change = (request: () => Promise<Snapshot>) => remote.replaceBy(async () => ({ snapshot: await request() }));
 
   return {
     state: remote.state,
     load: remote.load,
     sync: remote.refresh,
+    change,
 
     /** Applies a change that the server has confirmed. */
-    update: (change: (current: Snapshot) => Partial<Snapshot>) =>
-      remote.update((data) => ({ snapshot: data.snapshot && { ...data.snapshot, ...change(data.snapshot) } })),
+    update: (patch: (current: Snapshot) => Partial<Snapshot>) =>
+      remote.update((data) => ({ snapshot: data.snapshot && { ...data.snapshot, ...patch(data.snapshot) } })),
 
     catalog: async (level: Level) => (await api(catalogApi.list, { query: { level } })).subjects,
 
@@ -40,8 +47,7 @@ export function createStudy(services: AccountServices, outbox: Outbox) {
       await api(accountApi.onboard, request).catch((error: unknown) => {
         if (!failedWith(error, 'already_onboarded')) throw error;
       });
-      const first = await api(syncApi.read, {});
-      await remote.update(() => ({ snapshot: first }));
+      await change(() => api(syncApi.read, {}));
     },
   };
 }
