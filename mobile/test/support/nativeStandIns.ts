@@ -23,6 +23,20 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
+jest.mock('expo-notifications', () => {
+  const system = { permission: { granted: false, canAskAgain: true }, allows: true, scheduled: [] };
+  return {
+    system,
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationChannelAsync: jest.fn(async () => null),
+    getPermissionsAsync: async () => system.permission,
+    requestPermissionsAsync: async () => (system.permission = { granted: system.allows, canAskAgain: false }),
+    scheduleNotificationAsync: async (request) => String(system.scheduled.push(request)),
+    cancelAllScheduledNotificationsAsync: async () => void system.scheduled.splice(0),
+  };
+});
+
 // The stock stand-in gives zeros, and every id would be the same.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
