@@ -1,5 +1,17 @@
+import type { RequestOf } from '@cma/core/api/endpoint.ts';
+import { settingsApi } from '@cma/core/api/settings.ts';
 import type { AccountParts, AccountServices } from './accountServices.ts';
 
-export function createSettings(_services: AccountServices, _parts: AccountParts) {
-  return { async load() {} };
+export type SettingsChange = RequestOf<typeof settingsApi.change>['body'];
+
+export function createSettings({ api }: AccountServices, { outbox, study }: AccountParts) {
+  return {
+    async change(body: SettingsChange) {
+      // A replan must know of the ticks that are still on the device.
+      await outbox.flush();
+      const { user } = await api(settingsApi.change, { body });
+      await study.update(() => ({ user }));
+      await study.sync();
+    },
+  };
 }

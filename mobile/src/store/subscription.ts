@@ -8,7 +8,7 @@ import type { Study } from './study.ts';
 /** The free limit that was reached, or `browsing` when the student asked to see the plans. */
 export type OfferReason = keyof typeof FREE_PER_DAY | 'browsing';
 
-export function createSubscription({ billing }: AccountServices, study: Study) {
+export function createSubscription({ billing, now }: AccountServices, study: Study) {
   const state = createStore<{ reason: OfferReason | null }>(() => ({ reason: null }));
   const close = () => state.setState({ reason: null });
 
@@ -22,6 +22,9 @@ export function createSubscription({ billing }: AccountServices, study: Study) {
     state,
     close,
     offer: (reason: OfferReason) => state.setState({ reason }),
+    /** The device's copy can outlive the plan, as when the student is offline on its last day. */
+    inForce: (held: Entitlement): Entitlement =>
+      held.expiresAt && new Date(held.expiresAt) <= now() ? { tier: 'free', expiresAt: null } : held,
     plans: () => billing.plans(),
     purchase: (planId: BillingPlan['id']) => billing.purchase(planId).then(take),
     restore: () => billing.restore().then(take),

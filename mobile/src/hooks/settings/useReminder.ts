@@ -1,0 +1,27 @@
+import { useStore } from 'zustand';
+import { reminders } from '../../store/reminders.ts';
+import { useAccount, useSnapshot } from '../useAccount.ts';
+import { useAction } from '../useAction.ts';
+
+const FIRST_TIME = '19:00';
+
+export function useReminder() {
+  const { settings } = useAccount();
+  const on = useSnapshot().user.reminderTime !== null;
+  const { permission, failed } = useStore(reminders.state);
+
+  const turn = useAction(async (wanted: boolean) => {
+    await settings.change({ reminderTime: wanted ? FIRST_TIME : null });
+    if (wanted && permission === 'askable') await reminders.ask();
+  });
+  const mend = useAction(() => (failed ? reminders.refresh() : reminders.ask()));
+
+  /** Why no reminder will show. The web says so before the student switches one on. */
+  function hint(): Exclude<typeof permission, 'granted'> | 'failed' {
+    if (permission === 'unsupported') return permission;
+    if (!on) return null;
+    if (failed) return 'failed';
+    return permission === 'granted' ? null : permission;
+  }
+  return { on, turn, mend, hint: hint() };
+}
