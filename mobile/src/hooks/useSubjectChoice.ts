@@ -12,44 +12,47 @@ const useChoiceForm = () => useFormContext<Required<z.input<typeof subjectChoice
 
 const BLANK_CHAPTER = { title: '', estHours: '' };
 
-export function usePaperPicker(level: Level) {
+/** `heldIds` are the papers that the student already has. */
+export function usePaperPicker(level: Level, heldIds: (string | null)[]) {
   const { study } = useAccount();
   const catalog = useFetched(useCallback(() => study.catalog(level), [study, level]));
   const { field } = useController({ control: useChoiceForm().control, name: 'catalogSubjectIds' });
   const papers = catalog.data ?? [];
+  const hasElective = papers.some(({ id, elective }) => elective && heldIds.includes(id));
   const allTicked = (some: CatalogSubject[]) => some.every(({ id }) => field.value.includes(id));
+
+  /** Why a paper cannot be ticked, or null when it can. */
+  function barred({ id, elective }: CatalogSubject) {
+    if (heldIds.includes(id)) return 'held';
+    return elective && hasElective ? 'otherElective' : null;
+  }
 
   /** Ticks these papers, or unticks them if all are ticked. An elective takes the place of any other. */
   function toggle(some: CatalogSubject[]) {
     const added = allTicked(some) ? [] : some;
-    const kept = papers.filter(
-      (paper) =>
-        allTicked([paper]) && !some.includes(paper) && !(paper.elective && added.some(({ elective }) => elective)),
-    );
-    field.onChange(papers.filter((paper) => kept.includes(paper) || added.includes(paper)).map(({ id }) => id));
+    const rivals = added.some(({ elective }) => elective) ? papers.filter(({ elective }) => elective) : [];
+    const kept = field.value.filter((ticked) => ![...some, ...rivals].some(({ id }) => id === ticked));
+    field.onChange([...kept, ...added.map(({ id }) => id)]);
   }
 
-  const groups = [...new Set(papers.map(({ group }) => group))].map((name) => ({
-    name,
-    compulsory: papers.filter(({ group, elective }) => group === name && !elective),
-    electives: papers.filter(({ group, elective }) => group === name && elective),
-  }));
-  return { catalog, groups, allTicked, toggle };
+  const groups = [...new Set(papers.map(({ group }) => group))].map((name) => {
+    const compulsory = papers.filter(({ group, elective }) => group === name && !elective);
+    return {
+      name,
+      compulsory,
+      onOffer: compulsory.filter((paper) => !barred(paper)),
+      electives: papers.filter(({ group, elective }) => group === name && elective),
+    };
+  });
+  return { catalog, groups, allTicked, barred, toggle };
 }
 
-export function useTypedSubjects() {
-  const { control, getValues } = useChoiceForm();
-  const { fields, append, remove } = useFieldArray({ control, name: 'subjects' });
+/** Removes a blank entry at once, and one that holds typed text after a question. */
+function useRemoval(remove: (index: number) => void, holdsText: (index: number) => boolean) {
   const [removing, setRemoving] = useState<number | null>(null);
   return {
-    fields,
-    add: () => append({ title: '', chapters: [BLANK_CHAPTER] }),
     confirming: removing !== null,
-    askToRemove(index: number) {
-      const { title, chapters } = getValues(`subjects.${index}`);
-      if (title || chapters.some((chapter) => chapter.title)) setRemoving(index);
-      else remove(index);
-    },
+    ask: (index: number) => (holdsText(index) ? setRemoving(index) : remove(index)),
     answer(confirmed: boolean) {
       if (confirmed && removing !== null) remove(removing);
       setRemoving(null);
@@ -57,8 +60,19 @@ export function useTypedSubjects() {
   };
 }
 
+export function useTypedSubjects() {
+  const { control, getValues } = useChoiceForm();
+  const { fields, append, remove } = useFieldArray({ control, name: 'subjects' });
+  const removal = useRemoval(remove, (index) => {
+    const { title, chapters } = getValues(`subjects.${index}`);
+    return title !== '' || chapters.some((chapter) => chapter.title);
+  });
+  return { fields, add: () => append({ title: '', chapters: [BLANK_CHAPTER] }), removal };
+}
+
 export function useTypedChapters(subject: number) {
-  const { control } = useChoiceForm();
+  const { control, getValues } = useChoiceForm();
   const { fields, append, remove } = useFieldArray({ control, name: `subjects.${subject}.chapters` });
-  return { control, fields, add: () => append(BLANK_CHAPTER), remove };
+  const removal = useRemoval(remove, (index) => getValues(`subjects.${subject}.chapters.${index}.title`) !== '');
+  return { control, fields, add: () => append(BLANK_CHAPTER), removal };
 }

@@ -14,6 +14,8 @@ export type AppRoutes = {
   Timer: { taskId: string };
   SubjectChapters: { subjectId: string };
   AddSubjects: undefined;
+  /** A subject's chapters, or with no `subjectId` the subjects. */
+  Reorder: { subjectId?: string } | undefined;
   /** With no `threadId`, a new conversation. It starts from the assistant's draft, if one was left there. */
   Chat: { threadId?: string } | undefined;
   Leaderboard: undefined;
@@ -39,6 +41,7 @@ export const linking: LinkingOptions<AppRoutes> = {
       Timer: 'timer/:taskId',
       SubjectChapters: 'plan/subjects/:subjectId',
       AddSubjects: 'plan/add',
+      Reorder: 'plan/order/:subjectId?',
       Chat: 'assistant/chat/:threadId?',
       Leaderboard: 'leaderboard',
       Settings: 'settings',

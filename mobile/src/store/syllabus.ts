@@ -1,5 +1,42 @@
+import type { RequestOf } from '@cma/core/api/endpoint.ts';
+import { planApi } from '@cma/core/api/plan.ts';
+import type { Snapshot } from '@cma/core/api/sync.ts';
+import { syllabusApi } from '@cma/core/api/syllabus.ts';
 import type { AccountParts, AccountServices } from './accountServices.ts';
 
-export function createSyllabus(_services: AccountServices, _parts: AccountParts) {
-  return { async load() {} };
+type BodyOf<Call extends 'addSubjects' | 'addChapter' | 'editChapter'> = Omit<
+  RequestOf<(typeof syllabusApi)[Call]>['body'],
+  'id'
+>;
+
+/** Edits to subjects and chapters. The server replans after each, so they need a connection and are never queued. */
+export function createSyllabus({ api, newId }: AccountServices, { study }: AccountParts) {
+  let unconfirmed: { content: string; id: string } | null = null;
+
+  /** A reply can be lost after the server has added something, so the same addition is sent again under the same id. */
+  async function addOnce(addition: object, send: (id: string) => Promise<Snapshot>) {
+    const content = JSON.stringify(addition);
+    const id = unconfirmed?.content === content ? unconfirmed.id : newId();
+    unconfirmed = { content, id };
+    await study.change(() => send(id));
+    unconfirmed = null;
+  }
+
+  return {
+    regenerate: () => study.change(() => api(planApi.regenerate, {})),
+
+    addSubjects: (choice: BodyOf<'addSubjects'>) =>
+      addOnce(choice, (id) => api(syllabusApi.addSubjects, { body: { ...choice, id } })),
+    removeSubject: (id: string) => study.change(() => api(syllabusApi.removeSubject, { params: { id } })),
+    orderSubjects: (subjectIds: string[]) =>
+      study.change(() => api(syllabusApi.orderSubjects, { body: { subjectIds } })),
+
+    addChapter: (chapter: BodyOf<'addChapter'>) =>
+      addOnce(chapter, (id) => api(syllabusApi.addChapter, { body: { ...chapter, id } })),
+    editChapter: (id: string, body: BodyOf<'editChapter'>) =>
+      study.change(() => api(syllabusApi.editChapter, { params: { id }, body })),
+    removeChapter: (id: string) => study.change(() => api(syllabusApi.removeChapter, { params: { id } })),
+    orderChapters: (id: string, chapterIds: string[]) =>
+      study.change(() => api(syllabusApi.orderChapters, { params: { id }, body: { chapterIds } })),
+  };
 }

@@ -6,10 +6,11 @@ import { styles } from '../../styles/subjects/Subjects.styles.ts';
 import { Button } from '../ui/Button.tsx';
 import { Card } from '../ui/Card.tsx';
 import { FormField } from '../ui/FormField.tsx';
+import { RemoveTypedDialog } from './RemoveTypedDialog.tsx';
 
 export function TypedSubjectCard({ index, onRemove }: { index: number; onRemove: () => void }) {
   const { t } = useTranslation('onboarding');
-  const { control, fields, add, remove } = useTypedChapters(index);
+  const { control, fields, add, removal } = useTypedChapters(index);
   const subject = { number: index + 1 };
   return (
     <Card style={styles.typed}>
@@ -44,7 +45,7 @@ export function TypedSubjectCard({ index, onRemove }: { index: number; onRemove:
               kind="text"
               icon="close"
               label={t('subjects.removeChapter', { number: at + 1 })}
-              onPress={() => remove(at)}
+              onPress={() => removal.ask(at)}
             />
           )}
         </View>
@@ -53,6 +54,7 @@ export function TypedSubjectCard({ index, onRemove }: { index: number; onRemove:
         <Button kind="text" icon="add" label={t('subjects.addChapter')} onPress={add} />
         <Button kind="text" icon="trash-outline" label={t('subjects.removeSubject', subject)} onPress={onRemove} />
       </View>
+      {removal.confirming && <RemoveTypedDialog title={t('subjects.removeChapterTitle')} onAnswer={removal.answer} />}
     </Card>
   );
 }

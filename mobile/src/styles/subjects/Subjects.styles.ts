@@ -3,6 +3,7 @@ import { color, radius, space } from '../tokens.ts';
 
 export const styles = StyleSheet.create({
   group: { backgroundColor: color.raised, gap: 0, paddingVertical: space.sm },
+  barred: { paddingVertical: space.cards },
   electives: { paddingTop: space.cards },
   typed: { backgroundColor: color.raised },
   chapter: { flexDirection: 'row', gap: space.sm },
