@@ -9,6 +9,7 @@ import { TestSetUpScreen } from '../screens/practice/TestSetUpScreen.tsx';
 import { TimerScreen } from '../screens/today/TimerScreen.tsx';
 import { SubjectChaptersScreen } from '../screens/plan/SubjectChaptersScreen.tsx';
 import { AddSubjectsScreen } from '../screens/plan/AddSubjectsScreen.tsx';
+import { ReorderScreen } from '../screens/plan/ReorderScreen.tsx';
 import { ChatScreen } from '../screens/assistant/ChatScreen.tsx';
 import { LeaderboardScreen } from '../screens/leaderboard/LeaderboardScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
@@ -31,6 +32,7 @@ export function AppStack() {
         <Stack.Screen name="Timer" component={TimerScreen} />
         <Stack.Screen name="SubjectChapters" component={SubjectChaptersScreen} />
         <Stack.Screen name="AddSubjects" component={AddSubjectsScreen} />
+        <Stack.Screen name="Reorder" component={ReorderScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
