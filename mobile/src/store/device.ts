@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { announceMark } from '../services/device/announce.ts';
+import { keepAwake } from '../services/device/awake.ts';
 import { watchConnection } from '../services/device/connection';
 import { loadFonts } from '../services/device/fonts.ts';
 import { watchForeground } from '../services/device/foreground.ts';
@@ -12,6 +13,7 @@ const state = createStore(() => ({ online: true, inFront: true, fontsSettled: fa
 export const device = {
   state,
   announceMark,
+  keepAwake,
 
   /** Follows the device until the returned function is called. */
   watch(): () => void {

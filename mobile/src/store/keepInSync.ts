@@ -1,18 +1,41 @@
+import { deviceZone } from '../utils/dates.ts';
 import type { Account } from './account.ts';
 import { device } from './device.ts';
 
 const RETRY_MS = 10_000;
+/** A device's midnight can come a little before the server's. One whose date is plain wrong must not ask for ever. */
+const TRIES_FOR_NEW_DAY = 30;
 
-/** Syncs now, on reconnecting, on coming to the front, and again while the server is out of reach. Gives the way to stop. */
-export function keepInSync({ study, outbox }: Account): () => void {
-  void study.sync();
+/**
+ * Syncs now, on reconnecting, on coming to the front, when the day changes, and again while the server is out of
+ * reach. Gives the way to stop.
+ */
+export function keepInSync({ study, outbox, timer }: Account): () => void {
+  let triesForNewDay = TRIES_FOR_NEW_DAY;
+
+  async function catchUp() {
+    await Promise.all([study.followZone(deviceZone()), timer.settle()]);
+    await study.sync();
+    // A device with no snapshot has only now learnt the account's zone.
+    await study.followZone(deviceZone());
+  }
+
+  function isBehind(): boolean {
+    if (outbox.state.getState().stalled || study.state.getState().error !== null) return true;
+    const { today } = device.state.getState();
+    return (study.current()?.today ?? today) < today && triesForNewDay-- > 0;
+  }
+
+  void catchUp();
   const stopWatching = device.state.subscribe((now, before) => {
-    if ((now.online && !before.online) || (now.inFront && !before.inFront)) void study.sync();
+    const newDay = now.today !== before.today;
+    if (newDay) triesForNewDay = TRIES_FOR_NEW_DAY;
+    if (newDay || (now.online && !before.online) || (now.inFront && !before.inFront)) void catchUp();
   });
   const retrying = setInterval(() => {
+    void timer.settle();
     const { online, inFront } = device.state.getState();
-    const behind = outbox.state.getState().stalled || study.state.getState().error !== null;
-    if (online && inFront && behind) void study.sync();
+    if (online && inFront && !study.state.getState().refreshing && isBehind()) void catchUp();
   }, RETRY_MS);
 
   return () => {

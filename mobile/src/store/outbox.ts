@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { errorText, t } from '../locales/i18n.ts';
-import { isRefusal } from '../services/api/failure.ts';
+import { failedWith, isRefusal } from '../services/api/failure.ts';
 import { coalesced } from '../utils/coalesced.ts';
 import type { AccountServices } from './accountServices.ts';
 
@@ -16,6 +16,15 @@ const storedEntry = z.object({
   refusal: z.string().nullable(),
 });
 type Entry = z.infer<typeof storedEntry>;
+
+/** Thrown by a channel's `send` when the server took the call but not the change. The student is shown the message. */
+export class Undeliverable extends Error {}
+
+function refusalIn(error: unknown): string | null {
+  if (error instanceof Undeliverable) return error.message;
+  if (error instanceof z.ZodError) return t('unreadableChange');
+  return isRefusal(error) ? errorText(error) : null;
+}
 
 /**
  * Changes made on the device that the server has yet to confirm. Each is stored before it is sent, goes out in
@@ -45,20 +54,22 @@ export function createOutbox({ storage, newId, now }: AccountServices) {
     await remove([entry]);
   }
 
-  const nextToSend = () => entries().find(({ refusal }) => refusal === null);
-
   /** Sends until nothing is left or the server cannot be reached. Never rejects. */
   const flush = coalesced(async () => {
+    // A change that the server fails on holds back its own kind only, so that it cannot keep ticks from going out.
+    const heldKinds = new Set<string>();
+    const nextToSend = () => entries().find(({ kind, refusal }) => refusal === null && !heldKinds.has(kind));
     for (let entry = nextToSend(); entry; entry = nextToSend()) {
       try {
         await deliver(entry);
       } catch (error) {
-        if (error instanceof z.ZodError) await refuse(entry, t('unreadableChange'));
-        else if (isRefusal(error)) await refuse(entry, errorText(error));
+        const refusal = refusalIn(error);
+        if (refusal !== null) await refuse(entry, refusal);
+        else if (failedWith(error, 'internal')) heldKinds.add(entry.kind);
         else return state.setState({ stalled: true });
       }
     }
-    state.setState({ stalled: false });
+    state.setState({ stalled: heldKinds.size > 0 });
   });
 
   /** Declares a kind of change and how it is sent. Gives the function that queues one. */

@@ -2,6 +2,7 @@ import { accountApi } from '@cma/core/api/account.ts';
 import { catalogApi } from '@cma/core/api/catalog.ts';
 import type { RequestOf } from '@cma/core/api/endpoint.ts';
 import type { Level } from '@cma/core/api/fields.ts';
+import { settingsApi } from '@cma/core/api/settings.ts';
 import { snapshot, syncApi, type Snapshot } from '@cma/core/api/sync.ts';
 import { z } from 'zod';
 import { failedWith } from '../services/api/failure.ts';
@@ -30,15 +31,35 @@ export function createStudy(services: AccountServices, outbox: Outbox) {
    */
   const change = (request: () => Promise<Snapshot>) => remote.replaceBy(async () => ({ snapshot: await request() }));
 
+  const current = (): Snapshot | null => remote.state.getState().data?.snapshot ?? null;
+
+  /** Applies a change that the server has confirmed. */
+  const update = (patch: (before: Snapshot) => Partial<Snapshot>) =>
+    remote.update((data) => ({ snapshot: data.snapshot && { ...data.snapshot, ...patch(data.snapshot) } }));
+
+  let zoneSent: string | undefined;
+  // Queued, so that each tick reaches the server under the zone in which it was made.
+  const queueZone = outbox.channel('zone', z.string(), async (tz) => {
+    const { user } = await api(settingsApi.change, { body: { tz } });
+    await update(() => ({ user }));
+    void remote.refresh();
+  });
+
   return {
     state: remote.state,
+    current,
     load: remote.load,
     sync: remote.refresh,
     change,
+    update,
 
-    /** Applies a change that the server has confirmed. */
-    update: (patch: (current: Snapshot) => Partial<Snapshot>) =>
-      remote.update((data) => ({ snapshot: data.snapshot && { ...data.snapshot, ...patch(data.snapshot) } })),
+    /** Tells the server the device's zone if it has another, once for each change. */
+    async followZone(tz: string) {
+      const known = zoneSent ?? outbox.unsent('zone', z.string()).at(-1) ?? current()?.user.tz;
+      if (known === undefined || known === tz) return;
+      zoneSent = tz;
+      await queueZone(tz, tz);
+    },
 
     catalog: async (level: Level) => (await api(catalogApi.list, { query: { level } })).subjects,
 

@@ -1,32 +1,60 @@
-import { completion, planApi } from '@cma/core/api/plan.ts';
-import { taskRecord, type Task } from '@cma/core/api/records.ts';
-import { day } from '@cma/core/api/fields.ts';
+import { planApi } from '@cma/core/api/plan.ts';
+import type { Task } from '@cma/core/api/records.ts';
 import { createStore } from 'zustand/vanilla';
+import { t } from '../locales/i18n.ts';
+import { formatDay, studentDay, localDay } from '../utils/dates.ts';
+import { tick, withTick, type Progress } from '../utils/ticks.ts';
 import type { AccountParts, AccountServices } from './accountServices.ts';
+import { Undeliverable } from './outbox.ts';
 
-const queuedTick = completion.omit({ taskId: true }).extend({ task: taskRecord, on: day });
+const NOTHING: Progress = { tasks: [], scoreDays: [] };
 
-export function createTasks({ api }: AccountServices, { outbox, study }: AccountParts) {
-  const state = createStore<{ tasks: Task[] }>(() => ({ tasks: [] }));
-  outbox.channel('tick', queuedTick, async ({ task, done, at }) => {
-    await api(planApi.complete, { body: { completions: [{ taskId: task.id, done, at }] } });
+/**
+ * The tasks as the student has left them. A tick is in the outbox until the server confirms it, and is written into
+ * the stored snapshot before it leaves there, so at no moment, restarts included, is it in neither.
+ */
+export function createTasks({ api, now }: AccountServices, { outbox, study }: AccountParts) {
+  const state = createStore<Progress>(() => NOTHING);
+  let lastTickAt = 0;
+
+  const queueTick = outbox.channel('tick', tick, async (sent) => {
+    const { task, done, at } = sent;
+    const { outcomes } = await api(planApi.complete, { body: { completions: [{ taskId: task.id, done, at }] } });
+    const outcome = outcomes[0]?.outcome ?? 'unknown';
+    if (outcome === 'future' || outcome === 'unknown') {
+      void study.sync();
+      const named = { title: task.chapterTitle, date: formatDay(task.date, 'short') };
+      throw new Undeliverable(t(`refused.${outcome}`, { ns: 'today', ...named }));
+    }
+    // An `outdated` tick stays on show too, until the sync brings the later write, which may well agree with it.
+    await study.update((snapshot) => withTick(snapshot, sent));
+    void study.sync();
   });
 
   function redraw() {
-    const ticks = new Map(outbox.unsent('tick', queuedTick).map((tick) => [tick.task.id, tick]));
-    const tasks = (study.state.getState().data?.snapshot?.tasks ?? []).map((task): Task => {
-      const tick = ticks.get(task.id);
-      return tick ? { ...task, status: tick.done ? 'done' : 'pending' } : task;
-    });
-    state.setState({ tasks });
+    const { tasks, scoreDays } = outbox.unsent('tick', tick).reduce(withTick, study.current() ?? NOTHING);
+    state.setState({ tasks, scoreDays });
   }
-  study.state.subscribe((now, before) => now.data !== before.data && redraw());
-  outbox.state.subscribe(redraw);
+  study.state.subscribe(({ data }, before) => data !== before.data && redraw());
+  outbox.state.subscribe(({ entries }, before) => entries !== before.entries && redraw());
+
+  /** The snapshot's tasks with the unsent ticks laid over them. */
+  const current = (): Task[] => state.getState().tasks;
 
   return {
     state,
-    /** The snapshot's tasks with the unsent ticks laid over them. */
-    current: (): Task[] => state.getState().tasks,
+    current,
     subscribe: (listener: () => void): (() => void) => state.subscribe(listener),
+
+    /** Ticks or unticks, at once on screen. Resolves when the change is stored on the device. */
+    async setDone(task: Task, done: boolean) {
+      const shown = current().find(({ id }) => id === task.id);
+      if (shown && (shown.status === 'done') === done) return;
+      // The latest write wins, so this one must be later than all that it answers, whatever the device's clock says.
+      const at = Math.max(now().getTime(), lastTickAt + 1, shown?.doneAt ? Date.parse(shown.doneAt) + 1 : 0);
+      lastTickAt = at;
+      const on = studentDay(localDay(now()), study.current()?.today);
+      await queueTick(task.id, { task: shown ?? task, done, at: new Date(at).toISOString(), on });
+    },
   };
 }

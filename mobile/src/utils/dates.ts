@@ -6,6 +6,9 @@ const twoDigits = (value: number) => String(value).padStart(2, '0');
 export const localDay = (date: Date): Day =>
   `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 
+/** The device's date, except that the student's day never steps back, as after a flight westwards. */
+export const studentDay = (onDevice: Day, onServer: Day = onDevice): Day => (onDevice > onServer ? onDevice : onServer);
+
 /** Local noon, which no clock change can move to another date. */
 export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 

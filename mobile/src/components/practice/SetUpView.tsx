@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTestSetUp } from '../../hooks/practice/useTestSetUp.ts';
 import { layout } from '../../styles/layout.ts';
+import { FromABook } from '../today/FromABook.tsx';
 import { Button } from '../ui/Button.tsx';
 import { Header } from '../ui/Header.tsx';
 import { Loading } from '../ui/Loading.tsx';
@@ -13,7 +14,14 @@ import { Creating } from './Creating.tsx';
 import { NeedsModel } from './NeedsModel.tsx';
 import { SetUpChoices } from './SetUpChoices.tsx';
 
-export function SetUpView({ chapter, onLeave }: { chapter: Chapter; onLeave: () => void }) {
+interface Props {
+  chapter: Chapter;
+  /** The practice task that led here, if one did. */
+  taskId?: string;
+  onLeave: () => void;
+}
+
+export function SetUpView({ chapter, taskId, onLeave }: Props) {
   const { t } = useTranslation('practice');
   const setUp = useTestSetUp(chapter);
   const { offered, online, needsModel, creation, choices, topic } = setUp;
@@ -45,6 +53,7 @@ export function SetUpView({ chapter, onLeave }: { chapter: Chapter; onLeave: () 
           {chapter.practice.total ? t('home.accuracy', chapter.practice) : t('home.unpractised')}
         </Txt>
       </View>
+      {taskId && <FromABook taskId={taskId} setUp={setUp} onTicked={onLeave} />}
       {choosing && <SetUpChoices chapter={chapter} setUp={setUp} />}
       {creation && <Creating setUp={setUp} />}
       {!creation && !offered.data && <Loading error={offered.error} onRetry={offered.retry} />}

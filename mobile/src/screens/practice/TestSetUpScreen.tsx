@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 export function TestSetUpScreen({ route, navigation }: ScreenProps<'TestSetUp'>) {
   const { t } = useTranslation('practice');
   const chapter = useSnapshot().chapters.find(({ id }) => id === route.params.chapterId);
-  if (chapter) return <SetUpView chapter={chapter} onLeave={navigation.goBack} />;
+  if (chapter) return <SetUpView chapter={chapter} taskId={route.params.taskId} onLeave={navigation.goBack} />;
   return (
     <Screen header={<Header title={t('setUp.title')} onBack={navigation.goBack} />}>
       <Notice text={t('setUp.gone')} />

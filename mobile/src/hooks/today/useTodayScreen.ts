@@ -1,0 +1,64 @@
+import type { Task } from '@cma/core/api/records.ts';
+import { daysBetween } from '@cma/core/calendar/day.ts';
+import { streakOn } from '@cma/core/progress/streak.ts';
+import { breakSlots } from '@cma/core/timer/breakSlots.ts';
+import { useStore } from 'zustand';
+import { useAppNavigation } from '../../navigation/useAppNavigation.ts';
+import { useAccount, useSnapshot } from '../useAccount.ts';
+import { useToday } from '../useToday.ts';
+import { useSetDone } from './useSetDone.ts';
+
+const isDone = ({ status }: Task) => status === 'done';
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+export function useTodayScreen() {
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const { user, plan, subjects, chapters } = useSnapshot();
+  const { tasks, scoreDays } = useStore(account.tasks.state);
+  const today = useToday();
+  const setDone = useSetDone();
+
+  const daysToExam = daysBetween(today, user.examDate);
+  // Tasks after the exam are the shortfall, and wait for a new exam date.
+  const planned = daysToExam > 0 ? tasks.filter(({ date }) => date === today) : [];
+  // A late tick stays in the list for the day, so that a slip of the thumb can be undone.
+  const missed = tasks.filter((task) => task.date < today && (!isDone(task) || task.doneOn === today));
+  const timedMinutes = useStore(account.outbox.state, () =>
+    sum(planned.map((task) => (isDone(task) ? 0 : Math.min(task.minutes, account.timer.loggedMinutes(task.id))))),
+  );
+  const slots = plan
+    ? breakSlots(
+        planned.map(({ minutes }) => minutes),
+        plan.breakEveryMin,
+      )
+    : [];
+
+  function situation() {
+    if (daysToExam < 0) return 'examPassed';
+    if (daysToExam === 0) return 'examDay';
+    if (planned.length > 0) return planned.every(isDone) ? 'allDone' : 'studying';
+    return subjects.length === 0 || chapters.length === 0 ? 'noSubjects' : 'nothingPlanned';
+  }
+
+  return {
+    today,
+    daysToExam,
+    situation: situation(),
+    streak: streakOn(today, scoreDays),
+    minutesDone: timedMinutes + sum(planned.filter(isDone).map(({ minutes }) => minutes)),
+    minutesPlanned: sum(planned.map(({ minutes }) => minutes)),
+    replanned: plan?.reason === 'missed_day' && plan.generatedOn === today,
+    breakMin: plan?.breakMin ?? 0,
+    planned: planned.map((task, index) => ({ task, breaks: slots[index] })),
+    /** The latest day first. */
+    missed: missed.sort((one, other) => other.date.localeCompare(one.date)),
+    toggle: (task: Task) => setDone(task, !isDone(task)),
+    open({ id: taskId, type, chapterId }: Task) {
+      if (type === 'practice' && chapterId) navigation.navigate('TestSetUp', { chapterId, taskId });
+      else navigation.navigate('Timer', { taskId });
+    },
+  } as const;
+}
+
+export type TodayView = ReturnType<typeof useTodayScreen>;

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { color, radius, size, space } from '../tokens.ts';
+
+/** Lines the box itself, not its target, up with the page's edge. */
+const BOX_INSET = 10;
+
+export const styles = StyleSheet.create({
+  task: { flexDirection: 'row' },
+  box: { width: size.target + space.xs, marginLeft: -BOX_INSET - 2, alignItems: 'center' },
+  opener: { flex: 1, paddingVertical: space.cards },
+  struck: { textDecorationLine: 'line-through' },
+  breakSlot: { gap: space.cards, paddingVertical: space.sm, paddingLeft: space.xs },
+  face: { flexGrow: 1 },
+  timer: { backgroundColor: color.action, borderRadius: radius.xl, padding: space.card },
+});
