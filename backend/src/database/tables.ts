@@ -52,6 +52,14 @@ export interface Tables extends PlanTables, AssistantTables, LeaderboardTables, 
     tz: string;
     /** The latest date that they have reached in any zone. */
     latestDay: Day;
+    /** Their day when the app last synced. */
+    seenOn: Day | null;
+    /** The zone before the last change, for ticks that were made there and arrive after it. */
+    formerTz: string | null;
+    tzChangedAt: Instant | null;
+    /** The model's advice, which each new plan takes. */
+    advisedBreakEveryMin: number | null;
+    advisedBreakMin: number | null;
     proUntil: Instant | null;
     createdAt: Instant;
   };
@@ -73,6 +81,10 @@ export interface Tables extends PlanTables, AssistantTables, LeaderboardTables, 
     chosenTopicId: string | null;
     practiceCorrect: number;
     practiceTotal: number;
+    /** The counted minutes of its ticked tasks. With `doneByHandAt` they decide `status` and `completedAt`. */
+    studiedMinutes: number;
+    practisedMinutes: number;
+    doneByHandAt: Instant | null;
   };
   freeUses: { studentId: string; kind: keyof typeof FREE_PER_DAY; day: Day; used: number };
   scoreDays: { studentId: string; date: Day; points: number; streak: number };

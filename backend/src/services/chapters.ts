@@ -1,12 +1,12 @@
 import type { Level } from '@cma/core/api/fields.ts';
 import type { Chapter } from '@cma/core/api/records.ts';
-import { findChapter, updateChapter, type ChapterRow } from '../database/repositories/chapters.ts';
+import { difficultyOf, statusOf } from '@cma/core/plan/chapter.ts';
+import { findChapter, findChapters, updateChapter, type ChapterRow } from '../database/repositories/chapters.ts';
+import { tallyTicks } from '../database/repositories/tasks.ts';
 import { topics } from './practice/topics.ts';
 import { notFound, refusal } from './refusal.ts';
 import type { StudentScope } from './student.ts';
 import { toHours } from './time.ts';
-
-const MIDDLE_DIFFICULTY = 3;
 
 export const toChapter = (chapter: ChapterRow, level: Level): Chapter => ({
   id: chapter.id,
@@ -14,7 +14,7 @@ export const toChapter = (chapter: ChapterRow, level: Level): Chapter => ({
   title: chapter.title,
   position: chapter.position,
   estHours: toHours(chapter.estMinutes),
-  difficulty: chapter.difficulty ?? MIDDLE_DIFFICULTY,
+  difficulty: difficultyOf(chapter),
   status: chapter.status,
   completedAt: chapter.completedAt,
   fromCatalog: chapter.catalogPaper !== null,
@@ -36,4 +36,20 @@ export async function chooseTopic(scope: StudentScope, chapterId: string, chosen
   if (!topics.withId(chosenTopicId)) throw refusal('invalid_input', 'Choose a topic from the list', 'topicId');
   await updateChapter(scope.db, chapterId, { chosenTopicId });
   return toChapter({ ...chapter, chosenTopicId }, scope.student.level);
+}
+
+/** Works out from their ticks how far these chapters have come. Deleted ones are passed over. */
+export async function refreshChapters({ db, student }: StudentScope, ids: string[]): Promise<void> {
+  const tallies = await tallyTicks(db, student.id, ids);
+  for (const chapter of await findChapters(db, student.id, ids)) {
+    const tallyOf = (kind: string) => tallies.find(({ chapterId, type }) => chapterId === chapter.id && type === kind);
+    const studiedMinutes = tallyOf('study')?.minutes ?? 0;
+    const status = statusOf({ ...chapter, studiedMinutes });
+    await updateChapter(db, chapter.id, {
+      studiedMinutes,
+      practisedMinutes: tallyOf('practice')?.minutes ?? 0,
+      status,
+      completedAt: status === 'done' ? (chapter.doneByHandAt ?? tallyOf('study')?.lastAt ?? null) : null,
+    });
+  }
 }

@@ -4,14 +4,16 @@ import { examDateProblem } from '@cma/core/api/fields.ts';
 import type { User } from '@cma/core/api/records.ts';
 import type { Context } from '../context.ts';
 import { insertStudent } from '../database/repositories/students.ts';
+import { seekAdvice } from './plan/advice.ts';
+import { catchUp } from './plan/replan.ts';
 import { refusal } from './refusal.ts';
-import { toUser } from './student.ts';
+import { toUser, withStudent } from './student.ts';
 import { addSubjects } from './subjects.ts';
 import { dayIn, toMinutes } from './time.ts';
 
 type Answers = ValidRequestOf<typeof accountApi.onboard>['body'];
 
-export function onboard(context: Context, accountId: string, answers: Answers): Promise<User> {
+function saveAnswers(context: Context, accountId: string, answers: Answers): Promise<User> {
   const { catalogSubjectIds, subjects, dailyHours, ...profile } = answers;
   const now = context.clock().toISOString();
   const today = dayIn(profile.tz, now);
@@ -25,13 +27,22 @@ export function onboard(context: Context, accountId: string, answers: Answers): 
       reminderTime: null,
       showOnBoard: 1,
       latestDay: today,
+      seenOn: today,
       proUntil: null,
       createdAt: now,
     });
     if (!student) throw refusal('already_onboarded', 'Your account is already set up');
     const problem = examDateProblem(profile.examDate, today);
     if (problem) throw refusal('invalid_input', problem, 'examDate');
-    await addSubjects({ ...context, db, student, now, today }, { catalogSubjectIds, subjects });
+    await addSubjects({ ...context, db, student, now, today }, { catalogSubjectIds, subjects }, [student.level]);
     return toUser(student);
   });
+}
+
+/** If the server stops between the two transactions, the first sync builds the plan. */
+export async function onboard(context: Context, accountId: string, answers: Answers): Promise<User> {
+  const user = await saveAnswers(context, accountId, answers);
+  await seekAdvice(context, accountId);
+  await withStudent(context, accountId, catchUp);
+  return user;
 }

@@ -1,17 +1,20 @@
-import type { ScoreDay } from '@cma/core/api/records.ts';
 import { addDays, type Day } from '@cma/core/calendar/day.ts';
+import { scoreDays } from '@cma/core/progress/points.ts';
 import { practicePointsByDay } from '../database/repositories/attempts.ts';
 import { listScoreDays, replaceScoreDays } from '../database/repositories/scoreDays.ts';
+import { listTicks } from '../database/repositories/tasks.ts';
+import { refreshBoardEntry } from './leaderboard.ts';
 import type { StudentScope } from './student.ts';
 
-const RECENT_DAYS = 30;
-
 /** Rebuilds the daily scores from `from` on out of the records. Nothing is incremented, so a repeat does no harm. */
-export async function recomputeScores({ db, student }: StudentScope, from: Day): Promise<void> {
-  const practice = await practicePointsByDay(db, student.id, from);
-  const days = practice.map(({ day, points }) => ({ date: day, points, streak: 0 }));
+export async function recomputeScores(scope: StudentScope, from: Day): Promise<void> {
+  const { db, student } = scope;
+  const stored = await listScoreDays(db, student.id, addDays(from, -1));
+  const days = scoreDays({
+    ticks: await listTicks(db, student.id, from),
+    practice: await practicePointsByDay(db, student.id, from),
+    before: stored.find(({ date }) => date < from),
+  });
   await replaceScoreDays(db, student.id, from, days);
+  await refreshBoardEntry(scope);
 }
-
-export const recentScores = ({ db, student, today }: StudentScope): Promise<ScoreDay[]> =>
-  listScoreDays(db, student.id, addDays(today, 1 - RECENT_DAYS));

@@ -4,10 +4,11 @@ import type { Context } from '../context.ts';
 import { findStudent, lockStudent, updateStudent, type StudentRow } from '../database/repositories/students.ts';
 import type { Instant } from '../database/tables.ts';
 import { onboardingNeeded } from './refusal.ts';
-import { dayIn, toHours } from './time.ts';
+import { dayIn, laterOf, toHours } from './time.ts';
 
 /** The context inside one student's transaction, which is its `db`. It has no model: a transaction never waits on one. */
 export interface StudentScope extends Omit<Context, 'model'> {
+  /** Whoever changes the row puts the new one here, for the rest of the transaction. */
   student: StudentRow;
   now: Instant;
   /** The date in the student's zone. It never steps back, even when they travel west. */
@@ -24,6 +25,13 @@ export function withStudent<T>(context: Context, id: string, work: (scope: Stude
     const student = latestDay > locked.latestDay ? await updateStudent(db, id, { latestDay }) : locked;
     return work({ ...context, db, student, now, today: student.latestDay });
   });
+}
+
+/** The student's day at an earlier moment, in the zone that they were in then. */
+export function dayAt({ student: { tz, formerTz, tzChangedAt }, now, today }: StudentScope, at: Instant): Day {
+  if (at >= now) return today;
+  if (formerTz === null || tzChangedAt === null) return dayIn(tz, at);
+  return at < tzChangedAt ? dayIn(formerTz, at) : laterOf(dayIn(tz, at), dayIn(formerTz, tzChangedAt));
 }
 
 export const toUser = (student: StudentRow): User => ({

@@ -11,6 +11,17 @@ export const later = (instant: Instant, ms: number): Instant => new Date(Date.pa
 export const heldBetween = (at: string, earliest: Instant, latest: Instant): Instant =>
   new Date(Math.max(Date.parse(earliest), Math.min(Date.parse(at), Date.parse(latest)))).toISOString();
 
+/** A device's time as it is stored. Years that are not of four digits would not compare as text. */
+export const toInstant = (at: string): Instant => heldBetween(at, '1970-01-02T00:00:00Z', '9999-01-01T00:00:00Z');
+
+/** Of two days, or of two instants. */
+export const earlierOf = (one: string, other: string): string => (one < other ? one : other);
+export const laterOf = (one: string, other: string): string => (one > other ? one : other);
+
+/** Not always midnight: some zones skip it when their clocks change. */
+export const startOfDay = (tz: string, day: Day): Instant =>
+  new Date(Temporal.PlainDate.from(day).toZonedDateTime(tz).epochMilliseconds).toISOString();
+
 /** The date in a zone. Refuses the few names, such as the ambiguous IST, that Intl takes and Temporal does not. */
 export function dayIn(tz: string, instant: Instant): Day {
   const moment = Temporal.Instant.from(instant);

@@ -20,7 +20,32 @@ export const findChapter = (db: Db, studentId: string, id: string) =>
     .where('chapters.id', '=', id)
     .executeTakeFirst();
 
-export const insertChapters = (db: Db, chapters: ChapterRow[]) => db.insertInto('chapters').values(chapters).execute();
+/** Gives the rows that it wrote: a client may choose an id, which may be taken. */
+export const insertChapters = (db: Db, chapters: ChapterRow[]) =>
+  db
+    .insertInto('chapters')
+    .values(chapters)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
 
 export const updateChapter = (db: Db, id: string, changes: Partial<ChapterRow>) =>
   db.updateTable('chapters').set(changes).where('id', '=', id).execute();
+
+export const deleteChapter = (db: Db, id: string) => db.deleteFrom('chapters').where('id', '=', id).execute();
+
+export const findChapters = (db: Db, studentId: string, ids: string[]) =>
+  chaptersOf(db, studentId).where('chapters.id', 'in', ids).execute();
+
+export const listUnratedChapters = (db: Db, studentId: string, limit: number) =>
+  chaptersOf(db, studentId)
+    .select('subjects.title as subjectTitle')
+    .where('difficulty', 'is', null)
+    .orderBy('subjects.position')
+    .orderBy('chapters.position')
+    .limit(limit)
+    .execute();
+
+/** Leaves a difficulty that the student has given. */
+export const rateChapter = (db: Db, id: string, difficulty: number) =>
+  db.updateTable('chapters').set({ difficulty }).where('id', '=', id).where('difficulty', 'is', null).execute();

@@ -1,6 +1,7 @@
 import type { ScoreDay } from '@cma/core/api/records.ts';
 import type { Day } from '@cma/core/calendar/day.ts';
 import type { Db } from '../tables.ts';
+import { inBatches } from './batches.ts';
 
 export const listScoreDays = (db: Db, studentId: string, from: Day) =>
   db
@@ -13,9 +14,6 @@ export const listScoreDays = (db: Db, studentId: string, from: Day) =>
 
 export async function replaceScoreDays(db: Db, studentId: string, from: Day, days: ScoreDay[]): Promise<void> {
   await db.deleteFrom('scoreDays').where('studentId', '=', studentId).where('date', '>=', from).execute();
-  if (days.length === 0) return;
-  await db
-    .insertInto('scoreDays')
-    .values(days.map((day) => ({ ...day, studentId })))
-    .execute();
+  const rows = days.map((day) => ({ ...day, studentId }));
+  await inBatches(rows, (batch) => db.insertInto('scoreDays').values(batch).execute());
 }

@@ -11,3 +11,6 @@ export const listSubjects = (db: Db, studentId: string) =>
     .execute();
 
 export const insertSubjects = (db: Db, subjects: SubjectRow[]) => db.insertInto('subjects').values(subjects).execute();
+
+/** Its chapters go with it. */
+export const deleteSubject = (db: Db, id: string) => db.deleteFrom('subjects').where('id', '=', id).execute();

@@ -4,6 +4,7 @@ import { isRight, practicePoints } from '@cma/core/practice/scoring.ts';
 import { updateAttempt, type AttemptRow } from '../../database/repositories/attempts.ts';
 import { updateChapter } from '../../database/repositories/chapters.ts';
 import { listQuestions, putReport, saveChoice, tallyChapter } from '../../database/repositories/questions.ts';
+import { tickPracticeTask } from '../plan/completions.ts';
 import { notFound, refusal } from '../refusal.ts';
 import { recomputeScores } from '../scores.ts';
 import type { StudentScope } from '../student.ts';
@@ -60,6 +61,7 @@ export async function finishAttempt(
     seconds: body.seconds ?? Math.round(elapsedMs / 1000),
   });
   await recomputeAccuracy(scope, attempt.chapterId);
+  await tickPracticeTask(scope, attempt, finishedAt);
   await recomputeScores(scope, attempt.day);
   return showResult(db, finished);
 }
