@@ -7,12 +7,14 @@ import { failedWith } from '../services/api/failure.ts';
 import { serverUrl } from '../services/api/serverUrl';
 import { localBilling } from '../services/billing.ts';
 import { crashReports } from '../services/crashReports/crashReports.ts';
+import { resetAddress } from '../services/device/address';
 import { newId } from '../services/device/ids.ts';
 import { openAccountStorage } from '../services/storage/accountStorage.ts';
 import { savedCredentials } from '../services/storage/credentials.ts';
 import { deviceStore } from '../services/storage/deviceStore.ts';
 import { openAccount, type Account } from './account.ts';
 import { keepInSync } from './keepInSync.ts';
+import { cancelReminders, keepReminders } from './reminders.ts';
 import { toast } from './toast.ts';
 
 /** Why the student is at Welcome, where that needs saying. */
@@ -56,7 +58,8 @@ async function enter({ token, accountId }: Credentials) {
   async function leave(farewell: Farewell, data: 'keep' | 'erase') {
     if (closed) return;
     close();
-    await Promise.allSettled([savedCredentials.remove(), data === 'erase' && storage.erase()]);
+    await Promise.allSettled([savedCredentials.remove(), cancelReminders(), data === 'erase' && storage.erase()]);
+    resetAddress();
     show({ status: 'signedOut', farewell });
   }
 
@@ -73,7 +76,7 @@ async function enter({ token, accountId }: Credentials) {
   }
 
   const account = await openAccount({ api, storage, billing: localBilling(api), newId, now: () => new Date() });
-  const stops = [keepInSync(account), storage.close];
+  const stops = [keepInSync(account), keepReminders(account), storage.close];
   function close() {
     closed = true;
     stops.splice(0).forEach((stop) => stop());
