@@ -14,9 +14,12 @@ const USED_UP: Record<Kind, string> = {
 const isFree = (scope: StudentScope) => entitlementOf(scope).tier === 'free';
 const allowance = ({ student, today }: StudentScope, kind: Kind) => ({ studentId: student.id, kind, day: today });
 
-/** Refuses when today's free uses are gone. Call it before slow work, which then costs nothing if it fails. */
-export async function checkFreeUse(scope: StudentScope, kind: Kind): Promise<void> {
-  if (isFree(scope) && (await countFreeUses(scope.db, allowance(scope, kind))) >= FREE_PER_DAY[kind]) {
+/**
+ * Refuses when today's free uses are gone, counting those `underWay` as used. Call it before slow work, which then
+ * costs nothing if it fails.
+ */
+export async function checkFreeUse(scope: StudentScope, kind: Kind, underWay = 0): Promise<void> {
+  if (isFree(scope) && (await countFreeUses(scope.db, allowance(scope, kind))) + underWay >= FREE_PER_DAY[kind]) {
     throw refusal('free_limit', USED_UP[kind]);
   }
 }

@@ -1,7 +1,5 @@
-// A student's one generation at a time is a row with a short lease. The instance that runs it keeps renewing the
-// lease, so any instance can report on it, cancel it, or take over soon after its runner dies.
+// A student has one generation at a time, held by a lease, so that any instance can report on it or cancel it.
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../../context.ts';
 import { findAttempt } from '../../database/repositories/attempts.ts';
 import {
@@ -14,14 +12,11 @@ import {
   type Run,
 } from '../../database/repositories/generations.ts';
 import type { Db, Instant } from '../../database/tables.ts';
+import { holdLease, leaseFrom, waitWhile } from '../lease.ts';
 import { notFound, refusal } from '../refusal.ts';
 import type { StudentScope } from '../student.ts';
 import { DAY_MS, later } from '../time.ts';
 import { unlessForeign } from './attempts.ts';
-
-const LEASE_MS = 6000;
-const RENEW_AFTER_MS = 1500;
-const POLL_MS = 200;
 
 export const isLive = (generation: GenerationRow | undefined, now: Instant): boolean =>
   generation?.state === 'running' && generation.leaseEndsAt > now;
@@ -42,7 +37,7 @@ export async function requireIdle({ db, student, now }: StudentScope): Promise<v
 async function record({ db, student, now }: StudentScope, id: string, state: GenerationRow['state']): Promise<Run> {
   const run = { id, runId: randomUUID() };
   await deleteGenerationsBefore(db, student.id, later(now, -DAY_MS));
-  const row = { ...run, studentId: student.id, state, ready: 0, leaseEndsAt: later(now, LEASE_MS) };
+  const row = { ...run, studentId: student.id, state, ready: 0, leaseEndsAt: leaseFrom(now) };
   if (!(await putGeneration(db, row))) throw notFound('test');
   return run;
 }
@@ -50,38 +45,18 @@ async function record({ db, student, now }: StudentScope, id: string, state: Gen
 export const takeLease = (scope: StudentScope, id: string) => record(scope, id, 'running');
 
 /** Renews the lease and publishes progress until `stop`. `lost` aborts on a cancel, a takeover or shutdown. */
-export function keepLease({ db, clock, log, shutdown }: Context, run: Run) {
-  const lost = new AbortController();
+export function keepLease(context: Context, run: Run) {
   let ready = 0;
-  let beating: Promise<unknown> | null = null;
-
-  async function beat() {
-    const held = await findHeldLease(db, run);
-    if (!held) return lost.abort();
-    const leaseEndsAt = later(clock().toISOString(), LEASE_MS);
-    const due = leaseEndsAt >= later(held.leaseEndsAt, RENEW_AFTER_MS);
-    if (due || ready !== held.ready) await updateRun(db, run, { ready, leaseEndsAt });
-  }
-  const timer = setInterval(() => {
-    if (shutdown.aborted) lost.abort();
-    beating ??= beat()
-      .catch((err: unknown) => log.warn({ err }, 'Could not renew the lease of a generation'))
-      .finally(() => (beating = null));
-  }, POLL_MS);
-
-  return {
-    lost: lost.signal,
-    report: (count: number) => void (ready = count),
-    async stop() {
-      clearInterval(timer);
-      await beating;
-    },
-  };
+  const lease = holdLease(context, {
+    find: () => findHeldLease(context.db, run),
+    renew: (leaseEndsAt) => updateRun(context.db, run, { ready, leaseEndsAt }),
+    isBehind: (held) => held.ready !== ready,
+  });
+  return { ...lease, report: (count: number) => void (ready = count) };
 }
 
-export async function waitWhileLive({ db, clock, shutdown }: Context, id: string): Promise<void> {
-  while (!shutdown.aborted && isLive(await findGeneration(db, id), clock().toISOString())) await sleep(POLL_MS);
-}
+export const waitWhileLive = (context: Context, id: string) =>
+  waitWhile(context, async (now) => isLive(await findGeneration(context.db, id), now));
 
 /** 0 for an unknown id, since the first poll can overtake the start. */
 export async function countReady({ db }: Context, studentId: string, id: string): Promise<number> {

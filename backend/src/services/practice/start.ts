@@ -7,6 +7,7 @@ import type { Model } from '../ai/model.ts';
 import type { QuestionRequest } from '../ai/questionPrompt.ts';
 import { ownChapter } from '../chapters.ts';
 import { checkFreeUse } from '../freeLimits.ts';
+import { requireRunning } from '../lease.ts';
 import { refusal } from '../refusal.ts';
 import { withStudent, type StudentScope } from '../student.ts';
 import { showAttempt, unlessForeign } from './attempts.ts';
@@ -34,7 +35,7 @@ async function nextStep(scope: StudentScope, model: Model | null, order: TestOrd
 
   const generation = unlessForeign(await findGeneration(db, order.id), student.id);
   if (generation?.state === 'cancelled') throw refusal('generation_cancelled', 'This test was cancelled');
-  if (scope.shutdown.aborted) throw refusal('unavailable', 'The server is restarting. Try again in a moment');
+  requireRunning(scope);
   if (isLive(generation, now)) return { next: 'wait' };
   if (joined && generation?.state !== 'running') throw refusal('generation_failed', 'Could not create questions');
 
