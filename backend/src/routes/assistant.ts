@@ -1,3 +1,14 @@
-import type { Route } from './route.ts';
+import { assistantApi } from '@cma/core/api/assistant.ts';
+import { answerMessage } from '../services/assistant/send.ts';
+import { readThread, readThreads, removeThread } from '../services/assistant/threads.ts';
+import { route, studentRoute } from './route.ts';
 
-export const assistantRoutes: Route[] = [];
+export const assistantRoutes = [
+  route(assistantApi.threads, (context, { accountId }) => readThreads(context, accountId)),
+  studentRoute(assistantApi.read, (scope, { params }) => readThread(scope, params.id)),
+  studentRoute(assistantApi.remove, async (scope, { params }) => {
+    await removeThread(scope, params.id);
+    return {};
+  }),
+  route(assistantApi.send, (context, { accountId, body }) => answerMessage(context, accountId, body)),
+];
