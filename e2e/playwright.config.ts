@@ -3,6 +3,8 @@ import { launchOptions, phone } from './support/chromium.ts';
 
 export default defineConfig({
   testDir: '.',
+  // scripts/testPackage.sh sets this to try an installed package in place of the checkout.
+  testMatch: process.env.INSTALLED_IN ? 'installed.check.ts' : '*.spec.ts',
   outputDir: process.env.E2E_OUTPUT_DIR ?? '../test-results',
   globalSetup: './support/buildApp.ts',
   fullyParallel: true,

@@ -1,4 +1,16 @@
-import { expo } from './webBuild.ts';
+import { execFileSync } from 'node:child_process';
+import { expoCommand } from './webBuild.ts';
 
 // JavaScript bundles only, which need no SDK. They catch imports that only the web accepts.
-expo(['export', '--platform', 'android', '--platform', 'ios', '--no-bytecode', '--output-dir', 'dist/phone']);
+execFileSync(
+  ...expoCommand([
+    'export',
+    '--platform',
+    'android',
+    '--platform',
+    'ios',
+    '--no-bytecode',
+    '--output-dir',
+    'dist/phone',
+  ]),
+);

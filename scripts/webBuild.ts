@@ -10,14 +10,17 @@ const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const SOURCE_FOLDERS = ['core/src', 'mobile/src'];
 const SOURCE_FILES = ['package-lock.json', 'mobile/app.json', 'mobile/index.ts', 'mobile/babel.config.js'];
 
-/** Runs Expo's command line for the app, with its calls to Expo's servers off. */
-export function expo(args: string[], env: NodeJS.ProcessEnv = {}): void {
-  execFileSync(process.execPath, [createRequire(import.meta.url).resolve('expo/bin/cli'), ...args], {
-    cwd: join(ROOT, 'mobile'),
-    stdio: 'inherit',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
-  });
-}
+/** The arguments that run Expo's command line for the app, with its calls to Expo's servers off. */
+export const expoCommand = (args: string[], env: NodeJS.ProcessEnv = {}) =>
+  [
+    process.execPath,
+    [createRequire(import.meta.url).resolve('expo/bin/cli'), ...args],
+    {
+      cwd: join(ROOT, 'mobile'),
+      stdio: 'inherit',
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
+    },
+  ] as const;
 
 function fingerprint(): string {
   const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
@@ -34,6 +37,6 @@ export function buildWebIfStale(): void {
   const wanted = fingerprint();
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
   console.log('Building the web app.');
-  expo(['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIR]);
+  execFileSync(...expoCommand(['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIR]));
   writeFileSync(stamp, wanted);
 }
