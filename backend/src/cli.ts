@@ -3,6 +3,7 @@
 const COMMANDS = new Map<string, () => Promise<unknown>>([
   ['serve', () => import('./main.ts')],
   ['question-reports', () => import('./commands/questionReports.ts')],
+  ['model-check', () => import('./commands/modelCheck.ts')],
   ['stand-in', () => import('./commands/standIn.ts')],
 ]);
 
