@@ -8,6 +8,7 @@ import { createLog } from './config/log.ts';
 import type { Settings } from './config/settings.ts';
 import type { Clock, Context } from './context.ts';
 import { openDatabase } from './database/connect.ts';
+import { scheduleDailyJob } from './jobs/daily.ts';
 import { connectModel } from './services/ai/model.ts';
 import { seedCatalog } from './services/catalog/catalog.ts';
 
@@ -17,6 +18,7 @@ interface Overrides {
   logTo?: DestinationStream;
   /** How long `close` lets work finish before it aborts what is left. */
   graceMs?: number;
+  dailyJob?: boolean;
 }
 
 export interface RunningServer {
@@ -35,7 +37,7 @@ function urlOf(server: Server): string {
 }
 
 export async function startServer(settings: Settings, overrides: Overrides = {}): Promise<RunningServer> {
-  const { clock = () => new Date(), random = Math.random, logTo, graceMs = 5000 } = overrides;
+  const { clock = () => new Date(), random = Math.random, logTo, graceMs = 5000, dailyJob = true } = overrides;
   const log = createLog(settings, logTo);
   const model = settings.model && connectModel(settings.model);
   const db = await openDatabase(settings, log);
@@ -59,7 +61,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
         await sleep(10);
       }
     }
-    await drain(graceMs);
+    await Promise.all([stopDailyJob?.(), drain(graceMs)]);
     stopping.abort();
     await drain(WIND_UP_MS);
     server.closeAllConnections();
@@ -73,6 +75,7 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
     await db.destroy();
     throw error;
   }
+  const stopDailyJob = dailyJob ? scheduleDailyJob(context) : null;
   let closing: Promise<void> | undefined;
   return { url: urlOf(server), context, close: () => (closing ??= close()) };
 }

@@ -98,7 +98,8 @@ test('points go to the first attempt started on a chapter in a day, and to that 
   expect((await score(first, 1)).points).toBe(2);
   expect((await student.sync()).scoreDays).toMatchObject([
     { date: '2027-03-10', points: 10 },
-    { date: '2027-03-11', points: 10 },
+    // With 10 for the day's practice task, which the test ticked, and 2 for the streak.
+    { date: '2027-03-11', points: 22 },
   ]);
   expect(await accuracy()).toEqual({ correct: 11, total: 15 });
 });

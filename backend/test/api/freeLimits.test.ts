@@ -50,7 +50,7 @@ test("a student's day does not step back when they travel west", async () => {
   await updateStudent(server.context.db, student.id, { tz: 'Europe/London' });
   expect(outcome(await student.startTest())).toBe('402 free_limit');
   await student.finish(id, { answers: await answersScoring(server, id, 5) });
-  expect((await student.sync()).scoreDays).toMatchObject([{ date: '2027-03-11', points: 10 }]);
+  expect((await student.sync()).scoreDays).toMatchObject([{ date: '2027-03-11', points: 10 + 10 + 2 }]);
 });
 
 test('Pro lifts the limit until it expires', async () => {

@@ -12,11 +12,16 @@ export interface TestServerOptions extends Omit<NonNullable<Parameters<typeof st
   database?: TestDatabase;
 }
 
-/** The real server, in this process, on a free loopback port. */
+/** The real server, in this process, on a free loopback port. The daily job is off unless `dailyJob` is set. */
 export async function startTestServer({ env, clock = testClock(), database: shared, ...rest }: TestServerOptions = {}) {
   const database = shared ?? (await emptyDatabase());
   const settings = readSettings({ ...TEST_SETTINGS, ...database.env, ...env });
-  const { url, context, close } = await startServer(settings, { graceMs: 200, ...rest, clock: clock.now });
+  const { url, context, close } = await startServer(settings, {
+    graceMs: 200,
+    dailyJob: false,
+    ...rest,
+    clock: clock.now,
+  });
   return {
     url,
     context,
