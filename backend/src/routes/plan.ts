@@ -3,7 +3,7 @@ import { changeWithAdvice } from '../services/plan/advice.ts';
 import { applyCompletions } from '../services/plan/completions.ts';
 import { regenerate } from '../services/plan/replan.ts';
 import { logSession } from '../services/plan/sessions.ts';
-import { sync } from '../services/sync.ts';
+import { readSnapshot } from '../services/sync.ts';
 import { route, studentRoute } from './route.ts';
 
 export const planRoutes = [
@@ -15,6 +15,6 @@ export const planRoutes = [
     return {};
   }),
   route(planApi.regenerate, (context, { accountId }) =>
-    changeWithAdvice(context, accountId, (scope) => regenerate(scope).then(() => true), sync),
+    changeWithAdvice(context, accountId, (scope) => regenerate(scope).then(() => true), readSnapshot),
   ),
 ];

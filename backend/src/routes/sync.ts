@@ -1,5 +1,5 @@
 import { syncApi } from '@cma/core/api/sync.ts';
-import { sync } from '../services/sync.ts';
+import { readSnapshot } from '../services/sync.ts';
 import { studentRoute } from './route.ts';
 
-export const syncRoutes = [studentRoute(syncApi.read, sync)];
+export const syncRoutes = [studentRoute(syncApi.read, readSnapshot)];

@@ -13,7 +13,7 @@ import { replan } from './plan/replan.ts';
 import { refusal } from './refusal.ts';
 import type { StudentScope } from './student.ts';
 import { ownSubject } from './subjects.ts';
-import { sync } from './sync.ts';
+import { readSnapshot } from './sync.ts';
 import { toMinutes } from './time.ts';
 
 type ChapterEdit = ValidRequestOf<typeof syllabusApi.editChapter>['body'];
@@ -21,7 +21,7 @@ type ChapterEdit = ValidRequestOf<typeof syllabusApi.editChapter>['body'];
 /** Call it after a change to the student's subjects or chapters. */
 export async function replanAndSync(scope: StudentScope): Promise<Snapshot> {
   await replan(scope, 'manual');
-  return sync(scope);
+  return readSnapshot(scope);
 }
 
 /** Runs `add` and replans, unless the student has made the addition with this id already. */
@@ -32,7 +32,7 @@ export function addOnce(context: Context, studentId: string, id: string, add: (s
     await replan(scope, 'manual');
     return true;
   }
-  return changeWithAdvice(context, studentId, change, sync);
+  return changeWithAdvice(context, studentId, change, readSnapshot);
 }
 
 export async function removeSubject(scope: StudentScope, id: string): Promise<void> {

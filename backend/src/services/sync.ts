@@ -52,7 +52,7 @@ async function readProgress(scope: StudentScope) {
 }
 
 /** Brings the plan up to today, and gives the student's whole state. */
-export async function sync(scope: StudentScope): Promise<Snapshot> {
+export async function readSnapshot(scope: StudentScope): Promise<Snapshot> {
   const { db, student, today } = scope;
   if (student.seenOn !== today) await updateStudent(db, student.id, { seenOn: today });
   await catchUp(scope);
