@@ -7,8 +7,7 @@ import { FieldFrame } from '../ui/FieldFrame.tsx';
 import { FormField } from '../ui/FormField.tsx';
 import { Pills } from '../ui/Pills.tsx';
 import { Sheet } from '../ui/Sheet.tsx';
-import { DiscardDialog } from './DiscardDialog.tsx';
-import { RemoveDialog } from './RemoveDialog.tsx';
+import { Txt } from '../ui/Txt.tsx';
 import { SaveBar } from './SaveBar.tsx';
 
 const DIFFICULTIES = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
@@ -27,6 +26,29 @@ export function ChapterSheet({ subjectId, chapter, onClose }: Props) {
     chapter,
     onClose,
   );
+
+  // A question takes the form's place in the same sheet, since a dialog would be one modal on top of another.
+  if (question) {
+    const removing = question === 'remove';
+    return (
+      <Sheet title={t(removing ? 'remove.chapter.title' : 'discard.title')} onClose={() => ask(null)} edited>
+        <Txt tone="secondary">{removing ? t('remove.chapter.text', { title: chapter?.title }) : t('discard.text')}</Txt>
+        {removing ? (
+          <SaveBar
+            kind="danger"
+            label={t('common:delete')}
+            busy={removal.busy}
+            error={removal.error}
+            onPress={removal.run}
+          />
+        ) : (
+          <Button kind="danger" label={t('discard.confirm')} onPress={onClose} />
+        )}
+        <Button kind="outline" label={t(removing ? 'common:cancel' : 'discard.keep')} onPress={() => ask(null)} />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet title={t(chapter ? 'chapters.edit' : 'chapters.add')} onClose={close} edited={edited}>
       <FormField control={control} name="title" label={t('chapters.titleLabel')} />
@@ -54,10 +76,6 @@ export function ChapterSheet({ subjectId, chapter, onClose }: Props) {
       <SaveBar label={t('common:save')} busy={busy} error={error} onPress={save} />
       {chapter && (
         <Button kind="outline" icon="trash-outline" label={t('remove.chapter.action')} onPress={() => ask('remove')} />
-      )}
-      {question === 'discard' && <DiscardDialog onAnswer={(discard) => (discard ? onClose() : ask(null))} />}
-      {question === 'remove' && chapter && (
-        <RemoveDialog kind="chapter" title={chapter.title} removal={removal} onCancel={() => ask(null)} />
       )}
     </Sheet>
   );

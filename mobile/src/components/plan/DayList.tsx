@@ -49,8 +49,8 @@ export function DayList({ top }: { top: ReactElement }) {
         {tasks.map(taskRow)}
         {date === examDate && (
           <View style={[layout.row, styles.exam]}>
-            <Icon name="flag-outline" tone="onAction" />
-            <Txt kind="cardTitle" tone="onAction">
+            <Icon name="flag-outline" tone="accent" />
+            <Txt kind="cardTitle" tone="accent">
               {t('days.exam')}
             </Txt>
           </View>

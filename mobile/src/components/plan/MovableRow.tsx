@@ -5,7 +5,7 @@ import { layout } from '../../styles/layout.ts';
 import { styles } from '../../styles/plan/Plan.styles.ts';
 import { Icon } from '../ui/Icon.tsx';
 import { IconButton } from '../ui/IconButton.tsx';
-import { RowText } from '../ui/RowText.tsx';
+import { Txt } from '../ui/Txt.tsx';
 
 interface Props {
   title: string;
@@ -26,20 +26,29 @@ export function MovableRow({ title, index, count, farFromTop, onMove }: Props) {
           <Icon name="reorder-three-outline" size={24} tone="faint" />
         </View>
       </Sortable.Handle>
-      <RowText title={title} detail={t('reorder.place', { place: index + 1, count })} />
-      {farFromTop && <IconButton icon="push-outline" label={t('reorder.top', { title })} onPress={() => onMove(0)} />}
-      <IconButton
-        icon="arrow-up"
-        label={t('reorder.up', { title })}
-        disabled={index === 0}
-        onPress={() => onMove(index - 1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        label={t('reorder.down', { title })}
-        disabled={index === count - 1}
-        onPress={() => onMove(index + 1)}
-      />
+      <View style={layout.fill}>
+        <Txt kind="row">{title}</Txt>
+        <View style={styles.arrows}>
+          <Txt kind="detail" tone="secondary" style={layout.fill}>
+            {t('reorder.place', { place: index + 1, count })}
+          </Txt>
+          {farFromTop && (
+            <IconButton icon="push-outline" label={t('reorder.top', { title })} onPress={() => onMove(0)} />
+          )}
+          <IconButton
+            icon="arrow-up"
+            label={t('reorder.up', { title })}
+            disabled={index === 0}
+            onPress={() => onMove(index - 1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={t('reorder.down', { title })}
+            disabled={index === count - 1}
+            onPress={() => onMove(index + 1)}
+          />
+        </View>
+      </View>
     </View>
   );
 }

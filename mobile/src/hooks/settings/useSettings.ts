@@ -32,7 +32,7 @@ export function useSettings() {
       if (problem) context.addIssue(problem);
     }),
   });
-  const { control, handleSubmit, reset, resetField } = useForm({
+  const { control, formState, getValues, handleSubmit, reset, resetField } = useForm({
     resolver: zodResolver(checked),
     mode: 'onTouched',
     values: saved,
@@ -42,16 +42,20 @@ export function useSettings() {
 
   const { run, busy, error } = useAction(async (values: Fields) => {
     const changes = changedFields(values, saved);
+    const typed = getValues();
     await settings.change(changes);
-    reset(values, { keepDirtyValues: false, keepErrors: false });
+    const typedSince = changedFields(getValues(), typed);
+    reset({ ...values, ...typedSince }, { keepDefaultValues: true, keepDirtyValues: false, keepErrors: false });
     toast.show(t(changes.examDate || changes.dailyHours ? 'replanned' : 'saved'));
   });
 
+  const faulty = formState.isSubmitted && Object.keys(formState.errors).length > 0;
   return {
     control,
     edited,
     busy,
-    error,
+    // The field at fault may be scrolled out of sight.
+    error: faulty ? t('faulty') : error,
     online: useOnline(),
     guard: useLeaveGuard(edited),
     save: () => void handleSubmit((values) => run(values))(),

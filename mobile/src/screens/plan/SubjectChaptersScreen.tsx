@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { ChapterRow } from '../../components/plan/ChapterRow.tsx';
 import { ChapterSheet } from '../../components/plan/ChapterSheet.tsx';
 import { progressText } from '../../components/plan/progressText.ts';
-import { RemoveDialog } from '../../components/plan/RemoveDialog.tsx';
+import { RemoveSubjectDialog } from '../../components/plan/RemoveSubjectDialog.tsx';
 import { SaveBar } from '../../components/plan/SaveBar.tsx';
 import { Button } from '../../components/ui/Button.tsx';
 import { EmptyState } from '../../components/ui/EmptyState.tsx';
@@ -81,7 +81,7 @@ export function SubjectChaptersScreen({ route, navigation }: ScreenProps<'Subjec
         ListEmptyComponent={<EmptyState icon="book-outline" title={t('chapters.none')} text={t('chapters.noneText')} />}
       />
       {opened?.kind === 'chapter' && <ChapterSheet subjectId={subjectId} chapter={opened.chapter} onClose={close} />}
-      {opened?.kind === 'removal' && <RemoveDialog kind="subject" title={title} removal={removal} onCancel={close} />}
+      {opened?.kind === 'removal' && <RemoveSubjectDialog title={title} removal={removal} onCancel={close} />}
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { color, outlined, radius, size, space } from '../tokens.ts';
+import { color, outlined, radius, size, space, tint } from '../tokens.ts';
 
 export const styles = StyleSheet.create({
   day: { paddingTop: space.lg },
   task: { paddingVertical: space.cards },
   dot: { width: 8, height: 8, borderRadius: radius.full },
-  exam: { marginTop: space.sm, padding: space.card, borderRadius: radius.xl, backgroundColor: color.action },
+  exam: { marginTop: space.sm, padding: space.card, borderRadius: radius.lg, borderWidth: 1, ...tint.accent },
   afterExam: { paddingTop: space.md },
   spaced: { marginTop: space.cards },
   tick: { alignItems: 'flex-start' },
@@ -13,9 +13,11 @@ export const styles = StyleSheet.create({
     ...outlined,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: space.sm,
+    paddingTop: space.cards,
+    paddingRight: space.xs,
     borderRadius: radius.lg,
     backgroundColor: color.raised,
   },
-  handle: { width: size.target, minHeight: size.target },
+  handle: { width: size.target, minHeight: size.target, marginBottom: space.cards },
+  arrows: { flexDirection: 'row', alignItems: 'center' },
 });
