@@ -2,7 +2,7 @@ import { newStudent } from '../backend/test/support/student.ts';
 import { button, openAs, openTab, shown, typeSubject } from './support/app.ts';
 import { audit } from './support/audit.ts';
 import { expect, test } from './support/fixtures.ts';
-import { drag, openChapters, openSubjects, radio, rows, studyOrder } from './support/plan.ts';
+import { aFinger, drag, openChapters, openSubjects, radio, rows, studyOrder } from './support/plan.ts';
 
 const chapter = (title, difficulty = 3, estHours = 2) => ({ title, estHours, difficulty });
 const subjects = [
@@ -46,7 +46,7 @@ test('subjects and chapters are dragged by mouse, and Syllabus order brings the 
   const movable = (title) => rows(page, 'movable').filter({ hasText: title });
   await openSubjects(page, student);
   await button(page, 'Reorder subjects').click();
-  await drag(page, movable('Law'), movable('Costing'));
+  await drag(page.mouse, movable('Law'), movable('Costing'));
   await expect(movable('Law')).toContainText('1 of 2');
   await button(page, 'Save order').click();
   await expect(rows(page, 'subject')).toContainText(['Law', 'Costing']);
@@ -54,7 +54,7 @@ test('subjects and chapters are dragged by mouse, and Syllabus order brings the 
 
   await button(page, /^Costing/).click();
   await button(page, 'Reorder').click();
-  await drag(page, movable('Materials'), movable('Overheads'));
+  await drag(page.mouse, movable('Materials'), movable('Overheads'));
   await expect(movable('Materials')).toContainText('3 of 3');
   await audit(page, 'plan-reorder');
   await button(page, 'Save order').click();
@@ -65,6 +65,16 @@ test('subjects and chapters are dragged by mouse, and Syllabus order brings the 
   await radio(page, 'Syllabus order').click();
   await expect(rows(page, 'subject')).toContainText(['Costing', 'Law']);
   expect(await studyOrder(student)).toEqual(['Materials', 'Labour', 'Overheads', 'Contracts']);
+});
+
+test('a chapter is dragged by touch', async ({ page, server }) => {
+  const student = await newStudent(server, { subjects });
+  const movable = (title) => rows(page, 'movable').filter({ hasText: title });
+  await openChapters(page, student);
+  await button(page, 'Reorder').click();
+  await drag(await aFinger(page), movable('Overheads'), movable('Materials'));
+  await button(page, 'Save order').click();
+  await expect(rows(page, 'chapter')).toContainText(['Overheads', 'Materials', 'Labour']);
 });
 
 test('a keyboard moves a chapter, and an unsaved order is left only after a question', async ({ page, server }) => {

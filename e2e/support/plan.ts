@@ -23,13 +23,39 @@ export async function studyOrder(student: TestStudent) {
   return [...new Set(pending.map(({ chapterTitle }) => chapterTitle))];
 }
 
-/** Holds a row's handle with the mouse until the row lifts, and lets go over another row. */
-export async function drag(page: Page, row: Locator, onto: Locator) {
-  await row.getByTestId('handle').hover();
+/** A finger that moves as `page.mouse` does. Playwright's own can only tap. */
+export async function aFinger(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  let at = { x: 0, y: 0 };
+  let touching = false;
+  const send = (type) => browser.send('Input.dispatchTouchEvent', { type, touchPoints: touching ? [at] : [] });
+  return {
+    async move(x: number, y: number) {
+      at = { x, y };
+      if (touching) await send('touchMove');
+    },
+    async down() {
+      touching = true;
+      await send('touchStart');
+    },
+    async up() {
+      touching = false;
+      await send('touchEnd');
+    },
+  };
+}
+
+const DRAG_STEPS = 12;
+
+/** Holds a row's handle until the row lifts, and lets go over another row. */
+export async function drag(pointer, row: Locator, onto: Locator) {
+  await row.getByTestId('handle').hover({ trial: true });
   const [from, to] = [await row.boundingBox(), await onto.boundingBox()];
-  await page.mouse.down();
+  const [x, y] = [from.x + 22, from.y + from.height / 2];
+  await pointer.move(x, y);
+  await pointer.down();
   await expect.poll(async () => (await row.boundingBox()).width).toBeGreaterThan(from.width * 1.02);
-  await page.mouse.move(from.x + 22, to.y + to.height / 2, { steps: 12 });
+  for (let step = 1; step <= DRAG_STEPS; step += 1) await pointer.move(x, y + ((to.y - from.y) * step) / DRAG_STEPS);
   await expect.poll(async () => Math.abs((await onto.boundingBox()).y - to.y)).toBeGreaterThan(from.height / 2);
-  await page.mouse.up();
+  await pointer.up();
 }

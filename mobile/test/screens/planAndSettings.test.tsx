@@ -4,6 +4,9 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { launchAsStudent, openTab, press, type } from '../support/app.tsx';
 
+// Reanimated's stock stand-in lacks much that the sortable list uses. The real one runs on the stand-in for worklets.
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
+
 const { system } = Notifications;
 const scheduledTimes = () => [
   ...new Set(system.scheduled.map(({ trigger }) => trigger.date.toTimeString().slice(0, 5))),

@@ -8,7 +8,8 @@ const FIRST_TIME = '19:00';
 export function useReminder() {
   const { settings } = useAccount();
   const on = useSnapshot().user.reminderTime !== null;
-  const { permission, failed } = useStore(reminders.state);
+  const permission = useStore(reminders.state, (state) => state.permission);
+  const failed = useStore(reminders.state, (state) => state.failed);
 
   const turn = useAction(async (wanted: boolean) => {
     await settings.change({ reminderTime: wanted ? FIRST_TIME : null });

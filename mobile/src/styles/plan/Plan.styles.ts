@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: space.cards,
-    paddingRight: space.xs,
+    paddingRight: space.sm,
     borderRadius: radius.lg,
     backgroundColor: color.raised,
   },
