@@ -12,6 +12,9 @@ const WAIT_MS = 3000;
 /** Keeps the request within a small model's context. The rest are asked about next time. */
 const CHAPTERS_AT_ONCE = 60;
 
+/** By student, so that repeated taps wait on one call rather than pile up on a slow model. */
+const underWay = new Map<string, Promise<boolean>>();
+
 async function askAndStore(context: Context, studentId: string): Promise<boolean> {
   const { db, model, shutdown, log } = context;
   const student = model && (await findStudent(db, studentId));
@@ -43,10 +46,15 @@ async function askAndStore(context: Context, studentId: string): Promise<boolean
  * Later advice is stored when it comes, for the next replan. Never call it inside a transaction.
  */
 export function seekAdvice(context: Context, studentId: string): Promise<boolean> {
-  const stored = askAndStore(context, studentId).catch((err: unknown) => {
-    context.log.warn({ err }, 'Could not store plan advice');
-    return false;
-  });
+  const stored =
+    underWay.get(studentId) ??
+    askAndStore(context, studentId)
+      .catch((err: unknown) => {
+        context.log.warn({ err }, 'Could not store plan advice');
+        return false;
+      })
+      .finally(() => underWay.delete(studentId));
+  underWay.set(studentId, stored);
   return Promise.race([stored, sleep(WAIT_MS, false, { ref: false })]);
 }
 
