@@ -21,7 +21,7 @@ interface Overrides {
   dailyJob?: boolean;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   context: Context;
   close(): Promise<void>;

@@ -1,4 +1,4 @@
-export const aChapter = (id, estMinutes = 180, changes = {}) => ({
+export const aChapter = (id: string, estMinutes = 180, changes = {}) => ({
   id,
   subjectId: 'costing',
   estMinutes,
@@ -11,4 +11,4 @@ export const aChapter = (id, estMinutes = 180, changes = {}) => ({
   ...changes,
 });
 
-export const scored = (percent) => ({ practiceCorrect: percent, practiceTotal: 100 });
+export const scored = (percent: number) => ({ practiceCorrect: percent, practiceTotal: 100 });

@@ -1,6 +1,6 @@
 import type { Db, Tables } from '../tables.ts';
 
-export type SubjectRow = Tables['subjects'];
+type SubjectRow = Tables['subjects'];
 
 export const listSubjects = (db: Db, studentId: string) =>
   db
