@@ -3,6 +3,7 @@ import { color, outlined, radius, space } from '../tokens.ts';
 
 export const styles = StyleSheet.create({
   pill: {
+    alignItems: 'center',
     ...outlined,
     backgroundColor: color.muted,
     borderRadius: radius.panel,
