@@ -36,3 +36,6 @@ export async function insertPapers(db: Db, papers: CatalogPaper[]): Promise<void
       .execute();
   }
 }
+
+/** Its chapters go with it. Students' copies do not refer to either by a foreign key, and so stay. */
+export const deletePaper = (db: Db, id: string) => db.deleteFrom('catalogSubjects').where('id', '=', id).execute();
