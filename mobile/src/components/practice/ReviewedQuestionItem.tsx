@@ -2,7 +2,9 @@ import type { ReviewedQuestion } from '@cma/core/api/practice.ts';
 import { isRight } from '@cma/core/practice/scoring.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAskAssistant } from '../../hooks/assistant/useAskAssistant.ts';
 import { styles } from '../../styles/practice/Question.styles.ts';
+import { assistantPrefill } from '../../utils/assistantPrefill.ts';
 import { Badge } from '../ui/Badge.tsx';
 import { Button } from '../ui/Button.tsx';
 import { Txt } from '../ui/Txt.tsx';
@@ -24,6 +26,7 @@ interface Props {
 
 export function ReviewedQuestionItem({ question, number, onReport }: Props) {
   const { t } = useTranslation(['review', 'practice']);
+  const ask = useAskAssistant();
   const { stem, options, chosenIndex, correctIndex, reported } = question;
   const verdict = chosenIndex === null ? 'blank' : isRight(question) ? 'right' : 'wrong';
   return (
@@ -35,6 +38,12 @@ export function ReviewedQuestionItem({ question, number, onReport }: Props) {
       />
       <Options options={options} chosenIndex={chosenIndex} correctIndex={correctIndex} />
       <Explanation answerKey={question} chosenIndex={chosenIndex} />
+      <Button
+        kind="outline"
+        icon="chatbubble-outline"
+        label={t('ask')}
+        onPress={() => ask({ ...assistantPrefill(question), mode: 'solve' })}
+      />
       {reported ? (
         <Txt kind="detail" tone="secondary">
           {t('report.done')}
