@@ -6,6 +6,7 @@ import type { Context } from '../context.ts';
 import { insertStudent } from '../database/repositories/students.ts';
 import { seekAdvice } from './plan/advice.ts';
 import { catchUp } from './plan/replan.ts';
+import { refreshBoardEntry } from './leaderboard.ts';
 import { refusal } from './refusal.ts';
 import { toUser, withStudent } from './student.ts';
 import { addSubjects } from './subjects.ts';
@@ -34,7 +35,9 @@ function saveAnswers(context: Context, accountId: string, answers: Answers): Pro
     if (!student) throw refusal('already_onboarded', 'Your account is already set up');
     const problem = examDateProblem(profile.examDate, today);
     if (problem) throw refusal('invalid_input', problem, 'examDate');
-    await addSubjects({ ...context, db, student, now, today }, { catalogSubjectIds, subjects }, [student.level]);
+    const scope = { ...context, db, student, now, today };
+    await addSubjects(scope, { catalogSubjectIds, subjects }, [student.level]);
+    await refreshBoardEntry(scope);
     return toUser(student);
   });
 }
