@@ -39,7 +39,7 @@ test("a spreadsheet's file reads as a clean one", () => {
     'Hours;LEVEL;Paper;Code;Group;Elective;Subject;Position; Chapter ;Difficulty;Notes;',
     '6,00;Foundation;01;FBLC;;FALSE;Laws;2;Sale of goods ;3,0;check;',
     ';;;;;;;;;;;',
-    '2,5;foundation;1;FBLC;;No;Laws;1;Contracts, 1872;4;;',
+    '2,5E+00;foundation;1,0;FBLC;;No;Laws;1;Contracts, 1872;4;;',
   ];
   expect(readCatalogCsv(saved.join('\r\n'))).toEqual(readCatalogCsv(file(...ROWS)));
 });

@@ -14,10 +14,10 @@ const PAPER_COLUMNS = ['level', 'paper', 'code', 'group', 'elective', 'subject']
 const REQUIRED_COLUMNS = [...PAPER_COLUMNS, 'position', 'chapter', 'difficulty'];
 const PROBLEMS_SHOWN = 20;
 
-/** With a decimal point or comma. No figure here reaches a thousand, so neither can be grouping. */
+/** With a decimal point or comma, or an exponent. No figure here reaches a thousand, so neither can be grouping. */
 const figure = z
   .string()
-  .regex(/^(?:\d+|\d*[.,]\d+)$/, 'Give a number')
+  .regex(/^(?:\d+|\d*[.,]\d+)(?:e[+-]?\d+)?$/i, 'Give a number')
   .transform((text) => Number(text.replace(',', '.')));
 
 const orBlank = <Schema extends z.ZodType>(schema: Schema) =>
@@ -33,8 +33,9 @@ const csvRow = z.object({
   paper: z
     .string()
     .toUpperCase()
-    .regex(/^0*[1-9]\d?[A-Z]?$/, 'Give a paper number such as 12 or 20A')
-    .overwrite((paper) => paper.replace(/^0+/, '')),
+    // A spreadsheet takes most paper numbers for figures, and may pad them.
+    .overwrite((paper) => paper.replace(/^0+|[.,]0+$/g, ''))
+    .regex(/^\d{1,2}[A-Z]?$/, 'Give a paper number such as 12 or 20A'),
   code: field.title,
   group: orBlank(
     z
