@@ -52,7 +52,9 @@ test("a Foundation student's first fortnight, with two days off and one offline"
       await button(page, 'Back').click();
     }
     await button(page, 'Back').click();
-    await expect(page.getByTestId('planned').getByRole('checkbox', { name: /Practice/, checked: false })).toHaveCount(0);
+    await expect(page.getByTestId('planned').getByRole('checkbox', { name: /Practice/, checked: false })).toHaveCount(
+      0,
+    );
     tests += 1;
   }
 
@@ -66,6 +68,7 @@ test("a Foundation student's first fortnight, with two days off and one offline"
       await page.goto('/');
       await expect(shown(page, 'Plan updated for missed day')).toBeVisible();
       await expect(shown(page, '0-day streak')).toBeVisible();
+      await expect(boxes(page, 'missed').last()).toHaveAccessibleName(/Missed on 6 Mar/);
       await audit(page, 'fortnight-back');
     }
     await expect(shown(page, new RegExp(`day,? ${day} March`))).toBeVisible();
@@ -74,6 +77,7 @@ test("a Foundation student's first fortnight, with two days off and one offline"
     );
     await expect(boxes(page)).toHaveCount(planned.length);
 
+    if (day !== 8) await expect(boxes(page, 'missed')).toHaveCount(0);
     if (day === 2) await timeOneBlock();
     if (day === OFFLINE_DAY) await context.setOffline(true);
     else if (planned.some(({ type }) => type === 'practice')) await takeTodaysTest();

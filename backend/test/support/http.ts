@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { errorReply } from '@cma/core/api/errors.ts';
 import { ALL_ROUTES } from '../../src/routes/allRoutes.ts';
 
-export interface CallOptions {
+interface CallOptions {
   /** Sent as JSON, or as it is if it is a string. */
   body?: unknown;
   token?: string;
@@ -31,7 +31,7 @@ export async function callApi(url: string, method: string, path: string, { body,
   if (reply.status !== 202) assert.deepEqual((reply.ok ? declared : errorReply)?.parse(reply.body), reply.body);
   return reply;
 }
-export type Reply = Awaited<ReturnType<typeof callApi>>;
+type Reply = Awaited<ReturnType<typeof callApi>>;
 
 /** `'201'`, or for a refusal `'402 free_limit'`. */
 export const outcome = ({ status, body }: Reply) => [status, body.error?.code].filter(Boolean).join(' ');

@@ -18,7 +18,7 @@ export type Outgoing = z.infer<typeof outgoing>;
 
 /** What exists only on this device. Drafts are by thread. */
 const unsent = z.object({ drafts: z.record(z.string(), draft), outgoing: z.array(outgoing) });
-export type Unsent = z.infer<typeof unsent>;
+type Unsent = z.infer<typeof unsent>;
 
 const messageList = assistantApi.read.reply.shape.messages;
 

@@ -2,7 +2,7 @@ import type { RequestOf } from '@cma/core/api/endpoint.ts';
 import { settingsApi } from '@cma/core/api/settings.ts';
 import type { AccountParts, AccountServices } from './accountServices.ts';
 
-export type SettingsChange = RequestOf<typeof settingsApi.change>['body'];
+type SettingsChange = RequestOf<typeof settingsApi.change>['body'];
 
 export function createSettings({ api }: AccountServices, { outbox, study }: AccountParts) {
   return {

@@ -20,7 +20,7 @@ import type { AccountParts, AccountServices } from './accountServices.ts';
  * will log, so a block that is logged again after a crash is stored once.
  */
 const activeTimer = z.object({ task: taskRecord, timer: focusTimer, sessionId: z.uuid() });
-export type ActiveTimer = z.infer<typeof activeTimer>;
+type ActiveTimer = z.infer<typeof activeTimer>;
 
 type Sessions = Snapshot['sessions'];
 

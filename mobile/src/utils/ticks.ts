@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 /** It carries its task, which a replan may take out of the snapshot before the tick is sent. `on` is the day of `at`. */
 export const tick = z.object({ task: taskRecord, done: z.boolean(), at: instant, on: day });
-export type Tick = z.infer<typeof tick>;
+type Tick = z.infer<typeof tick>;
 
 export type Progress = Pick<Snapshot, 'tasks' | 'scoreDays'>;
 

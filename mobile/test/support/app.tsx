@@ -21,15 +21,14 @@ export const launch = () => render(<App />);
 
 /** Makes a student on the real server and launches the app as them. Gives a way to call the API as them. */
 export async function launchAsStudent(profile = {}) {
-  let token;
+  const credentials = {};
   async function call(method, path, body) {
-    const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
+    const headers = { 'content-type': 'application/json', authorization: `Bearer ${credentials.token}` };
     const response = await fetch(`${serverUrl}/api${path}`, { method, headers, body: JSON.stringify(body) });
     if (!response.ok) throw new Error(`${method} ${path} gave ${await response.text()}`);
     return response.json();
   }
-  const credentials = await call('POST', '/auth/email', { email: newEmail() });
-  token = credentials.token;
+  Object.assign(credentials, await call('POST', '/auth/email', { email: newEmail() }));
   await call('POST', '/onboarding', {
     displayName: 'Asha',
     level: 'intermediate',

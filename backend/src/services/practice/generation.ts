@@ -3,7 +3,7 @@ import { createReplyReader, NOTHING_READ } from '@cma/core/practice/replyReader.
 import type { Ending, Model, ModelReply } from '../ai/model.ts';
 import { questionPrompt, type QuestionRequest } from '../ai/questionPrompt.ts';
 
-export interface GenerationOptions {
+interface GenerationOptions {
   signal?: AbortSignal;
   /** Called when the number of questions that are ready changes. It never passes `count`, and can fall. */
   onProgress?: (ready: number) => void;

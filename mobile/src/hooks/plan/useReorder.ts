@@ -9,7 +9,7 @@ import { useOrderedSubjects } from './useOrderedSubjects.ts';
 /** A list that can be dragged mounts and measures all its rows, so a long one is shown a part at a time. */
 const PART_SIZE = 40;
 
-export interface Movable {
+interface Movable {
   id: string;
   title: string;
 }

@@ -22,8 +22,12 @@ export function useTodayScreen() {
   const daysToExam = daysBetween(today, user.examDate);
   // Tasks after the exam are the shortfall, and wait for a new exam date.
   const planned = daysToExam > 0 ? tasks.filter(({ date }) => date === today) : [];
+  // Once the student has studied on a later day, a missed task's work is under way again and it needs no more showing.
+  const lastStudied = scoreDays.filter(({ date, streak }) => date < today && streak > 0).at(-1)?.date ?? '';
   // A late tick stays in the list for the day, so that a slip of the thumb can be undone.
-  const missed = tasks.filter((task) => task.date < today && (!isDone(task) || task.doneOn === today));
+  const missed = tasks.filter(
+    (task) => task.date < today && (isDone(task) ? task.doneOn === today : task.date >= lastStudied),
+  );
   const timedMinutes = useStore(account.outbox.state, () =>
     sum(planned.map((task) => (isDone(task) ? 0 : Math.min(task.minutes, account.timer.loggedMinutes(task.id))))),
   );

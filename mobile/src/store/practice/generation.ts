@@ -11,7 +11,7 @@ import type { Answering } from './answering.ts';
 const order = practiceApi.start.body;
 type TestOrder = z.output<typeof order>;
 
-export type GenerationState =
+type GenerationState =
   | { status: 'idle' }
   | { status: 'working'; order: TestOrder; ready: number }
   | { status: 'failed'; order: TestOrder; error: string; modelFailed: boolean }

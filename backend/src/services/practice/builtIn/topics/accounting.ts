@@ -17,7 +17,7 @@ import type { Topic } from '../topic.ts';
 export const accountingTopics: Topic[] = [
   {
     id: 'foundation-accounting-fundamentals',
-    title: 'Accounting Fundamentals',
+    title: 'Accounting fundamentals',
     level: 'foundation',
     chapters: [{ paper: '2', title: 'Accounting Fundamentals' }],
     aliases: ['Fundamentals of Accounting', 'Accounting Basics', 'Basics of Accounting'],
@@ -40,7 +40,7 @@ export const accountingTopics: Topic[] = [
   },
   {
     id: 'foundation-special-transactions',
-    title: 'Special Transactions',
+    title: 'Special transactions',
     level: 'foundation',
     chapters: [{ paper: '2', title: 'Accounting for Special Transactions' }],
     aliases: ['Bills of Exchange, Consignment and Joint Venture'],
@@ -49,7 +49,7 @@ export const accountingTopics: Topic[] = [
   },
   {
     id: 'foundation-final-accounts',
-    title: 'Final Accounts',
+    title: 'Final accounts',
     level: 'foundation',
     chapters: [{ paper: '2', title: 'Preparation of Final Accounts' }],
     aliases: ['Financial Statements', 'Preparation of Financial Statements'],
@@ -58,7 +58,7 @@ export const accountingTopics: Topic[] = [
   },
   {
     id: 'foundation-cost-accounting',
-    title: 'Cost Accounting Basics',
+    title: 'Cost accounting basics',
     level: 'foundation',
     chapters: [{ paper: '2', title: 'Fundamentals of Cost Accounting' }],
     aliases: ['Cost Accounting', 'Basics of Cost Accounting'],

@@ -9,7 +9,7 @@ import type { Topic } from '../topic.ts';
 export const economicsTopics: Topic[] = [
   {
     id: 'foundation-basic-economics',
-    title: 'Basic Concepts of Economics',
+    title: 'Basic concepts of economics',
     level: 'foundation',
     chapters: [{ paper: '4', title: 'Basic Concepts of Economics' }],
     aliases: ['Fundamentals of Economics', 'Basics of Economics', 'Basic Economics'],
@@ -18,7 +18,7 @@ export const economicsTopics: Topic[] = [
   },
   {
     id: 'foundation-forms-of-market',
-    title: 'Forms of Market',
+    title: 'Forms of market',
     level: 'foundation',
     chapters: [{ paper: '4', title: 'Forms of Market' }],
     aliases: ['Forms of Markets', 'Market Forms', 'Market Structure', 'Market Structures'],
@@ -27,7 +27,7 @@ export const economicsTopics: Topic[] = [
   },
   {
     id: 'foundation-money-and-banking',
-    title: 'Money and Banking',
+    title: 'Money and banking',
     level: 'foundation',
     chapters: [{ paper: '4', title: 'Money and Banking' }],
     families: [creditCreation],
@@ -35,7 +35,7 @@ export const economicsTopics: Topic[] = [
   },
   {
     id: 'foundation-business-environment',
-    title: 'Economic and Business Environment',
+    title: 'Economic and business environment',
     level: 'foundation',
     chapters: [{ paper: '4', title: 'Economic and Business Environment' }],
     aliases: ['Business Environment', 'PESTEL and VUCAFU'],
@@ -43,7 +43,7 @@ export const economicsTopics: Topic[] = [
   },
   {
     id: 'foundation-management',
-    title: 'Fundamentals of Management',
+    title: 'Fundamentals of management',
     level: 'foundation',
     chapters: [{ paper: '4', title: 'Fundamentals of Management' }],
     aliases: ['Management', 'Principles of Management', 'Business Management'],

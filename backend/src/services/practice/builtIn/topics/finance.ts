@@ -46,7 +46,7 @@ import type { Topic } from '../topic.ts';
 export const financeTopics: Topic[] = [
   {
     id: 'intermediate-financial-analysis',
-    title: 'Ratios, Funds Flow and Cash Flow',
+    title: 'Ratios, funds flow and cash flow',
     level: 'intermediate',
     chapters: [{ paper: '11', title: 'Tools for Financial Analyses' }],
     aliases: ['Tools for Financial Analysis', 'Financial Analysis', 'Ratio Analysis', 'Financial Statement Analysis'],
@@ -61,7 +61,7 @@ export const financeTopics: Topic[] = [
   },
   {
     id: 'intermediate-cost-of-capital',
-    title: 'Cost of Capital',
+    title: 'Cost of capital',
     level: 'intermediate',
     chapters: [{ paper: '11', title: 'Sources of Finance and Cost of Capital' }],
     aliases: ['WACC'],
@@ -69,7 +69,7 @@ export const financeTopics: Topic[] = [
   },
   {
     id: 'intermediate-capital-budgeting',
-    title: 'Capital Budgeting',
+    title: 'Capital budgeting',
     level: 'intermediate',
     chapters: [{ paper: '11', title: 'Capital Budgeting' }],
     aliases: ['Investment Appraisal', 'Investment Decisions'],
@@ -77,7 +77,7 @@ export const financeTopics: Topic[] = [
   },
   {
     id: 'intermediate-working-capital',
-    title: 'Working Capital Management',
+    title: 'Working capital management',
     level: 'intermediate',
     chapters: [{ paper: '11', title: 'Working Capital Management' }],
     aliases: ['Working Capital', 'Management of Working Capital'],
@@ -91,7 +91,7 @@ export const financeTopics: Topic[] = [
   },
   {
     id: 'final-investment-decisions',
-    title: 'Investment Decisions',
+    title: 'Investment decisions',
     level: 'final',
     chapters: [{ paper: '14', title: 'Investment Decisions, Project Planning and Control' }],
     aliases: ['Capital Budgeting', 'Advanced Capital Budgeting', 'Project Appraisal'],
@@ -106,7 +106,7 @@ export const financeTopics: Topic[] = [
   },
   {
     id: 'final-security-valuation',
-    title: 'Equity and Bond Valuation',
+    title: 'Equity and bond valuation',
     level: 'final',
     chapters: [{ paper: '14', title: 'Equity and Bond Valuation and Evaluation of Performance' }],
     aliases: ['Security Valuation', 'Valuation of Securities'],
@@ -121,7 +121,7 @@ export const financeTopics: Topic[] = [
   },
   {
     id: 'final-portfolio-theory',
-    title: 'Portfolio Theory',
+    title: 'Portfolio theory',
     level: 'final',
     chapters: [{ paper: '14', title: 'Portfolio Theory and Practice' }],
     aliases: ['Portfolio Management'],

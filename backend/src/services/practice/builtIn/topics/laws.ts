@@ -8,7 +8,7 @@ import type { Topic } from '../topic.ts';
 export const lawTopics: Topic[] = [
   {
     id: 'foundation-introduction-to-law',
-    title: 'Introduction to Law',
+    title: 'Introduction to law',
     level: 'foundation',
     chapters: [{ paper: '1', title: 'Introduction to Law' }],
     aliases: ['Intro to Law', 'Basics of Law', 'Indian Legal System'],
@@ -47,7 +47,7 @@ export const lawTopics: Topic[] = [
   },
   {
     id: 'foundation-business-communication',
-    title: 'Business Communication',
+    title: 'Business communication',
     level: 'foundation',
     chapters: [{ paper: '1', title: 'Business Communication' }],
     aliases: ['Communication', 'Business Communications'],
