@@ -1,0 +1,31 @@
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+import { HoursLine, PercentBars } from '../../src/components/reports/charts.tsx';
+import { launchAsStudent, openTab, press } from '../support/app.tsx';
+
+test('Reports shows its figures', async () => {
+  await launchAsStudent();
+  await openTab('Reports');
+  expect(await screen.findByLabelText('Predicted finish: Not enough data')).toBeOnTheScreen();
+  expect(screen.getByTestId('completion')).toHaveTextContent('0%');
+});
+
+test('both charts draw, each with its text alternative', () => {
+  const size = { width: 311, height: 180 };
+  render(
+    <HoursLine {...size} accessibilityLabel="Hours" data={[0, 7].map((hours) => ({ label: `${hours} Mar`, hours }))} />,
+  );
+  expect(screen.getByRole('image', { name: 'Hours' })).toBeOnTheScreen();
+  render(<PercentBars {...size} accessibilityLabel="Shares" data={[{ label: '1', percent: 25, fill: 'blue' }]} />);
+  expect(screen.getByRole('image', { name: 'Shares' })).toBeOnTheScreen();
+});
+
+test('pulling the leaderboard refreshes it', async () => {
+  const call = await launchAsStudent({ displayName: 'Meera' });
+  await press('Leaderboard');
+  await screen.findAllByLabelText(/Meera \(you\)/);
+  await call('PATCH', '/me', { showOnBoard: false });
+  await fireEventAsync(screen.UNSAFE_getAllByType(FlatList).at(-1), 'refresh');
+  expect(await screen.findByText('You are hidden from the leaderboard.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/Meera/)).toBeNull();
+});
