@@ -20,7 +20,10 @@ test('Acceptance 1: a new account has at most 120 minutes on Today', async ({ pa
   ]);
   await button(page, 'Continue').click();
   await page.getByLabel('Exam date').fill('2027-04-09');
-  await expect(shown(page, '2 hours')).toBeVisible();
+  for (const hours of [/^2.5 hours/, /^2 hours/]) {
+    await button(page, 'Half an hour less').click();
+    await expect(shown(page, hours)).toBeVisible();
+  }
   await button(page, 'Build plan').click();
 
   await expect(shown(page, /Wednesday,? 10 March/)).toBeVisible();

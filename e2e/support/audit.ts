@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 
 /** Scales every text, as a phone's text size setting does. The browser has no such setting for pixel sizes. */
 function scaleText(factor: number) {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')].filter(
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir], [dir] span, input, textarea')].filter(
     (element) => !element.closest('[aria-hidden=true], [role=tablist]'),
   );
   const sizes = texts.map((element) => {

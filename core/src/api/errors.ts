@@ -16,7 +16,6 @@ export const ERROR_STATUS = {
   generation_cancelled: 409,
   topic_needed: 409,
   model_needed: 409,
-  answer_running: 409,
   exam_passed: 409,
   too_large: 413,
   rate_limited: 429,

@@ -2,6 +2,7 @@ import { assistantApi, type ThreadMessage } from '@cma/core/api/assistant.ts';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { errorText } from '../locales/i18n.ts';
+import { MODEL_WAIT_MS } from '../services/api/client.ts';
 import { failedWith, isRefusal } from '../services/api/failure.ts';
 import type { AccountParts, AccountServices } from './accountServices.ts';
 import { createRemote } from './remote.ts';
@@ -21,9 +22,6 @@ const unsent = z.object({ drafts: z.record(z.string(), draft), outgoing: z.array
 type Unsent = z.infer<typeof unsent>;
 
 const messageList = assistantApi.read.reply.shape.messages;
-
-/** Phones and proxies cut a silent connection after about a minute. Asking again with the same id costs nothing. */
-const WAIT_MS = 45_000;
 
 const unlessMissing = (error: unknown) => {
   if (!failedWith(error, 'not_found')) throw error;
@@ -62,7 +60,7 @@ export function createAssistant(services: AccountServices, { subscription }: Acc
   async function waitForAnswer({ error: _, ...body }: Outgoing) {
     for (;;) {
       try {
-        return await api(assistantApi.send, { body: { ...body, startThread: true } }, WAIT_MS);
+        return await api(assistantApi.send, { body: { ...body, startThread: true } }, MODEL_WAIT_MS);
       } catch (error) {
         if (!failedWith(error, 'slow') || !isOutgoing(body.id)) throw error;
         // Throws unless the server is still there to wait for.

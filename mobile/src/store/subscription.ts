@@ -25,7 +25,12 @@ export function createSubscription({ billing, now }: AccountServices, study: Stu
     /** The device's copy can outlive the plan, as when the student is offline on its last day. */
     inForce: (held: Entitlement): Entitlement =>
       held.expiresAt && new Date(held.expiresAt) <= now() ? { tier: 'free', expiresAt: null } : held,
-    plans: () => billing.plans(),
+    /** Also brings the tier up to date, since it may have changed on another device. */
+    async plans() {
+      const [plans, entitlement] = await Promise.all([billing.plans(), billing.current()]);
+      await study.update(() => ({ entitlement }));
+      return plans;
+    },
     purchase: (planId: BillingPlan['id']) => billing.purchase(planId).then(take),
     restore: () => billing.restore().then(take),
   };

@@ -15,6 +15,8 @@ interface Connection {
 }
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+/** For a call that waits on the model. Phones and proxies cut a silent connection after about a minute, and asking again with the same id costs nothing. */
+export const MODEL_WAIT_MS = 45_000;
 
 const urlParts = z.record(z.string(), z.unknown()).default({});
 const requestParts = z.object({ params: urlParts, query: urlParts, body: z.unknown().optional() });

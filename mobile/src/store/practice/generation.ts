@@ -2,6 +2,7 @@ import { practiceApi } from '@cma/core/api/practice.ts';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { errorText } from '../../locales/i18n.ts';
+import { MODEL_WAIT_MS } from '../../services/api/client.ts';
 import { failedWith } from '../../services/api/failure.ts';
 import type { AccountServices } from '../accountServices.ts';
 import type { Outbox } from '../outbox.ts';
@@ -18,8 +19,6 @@ type GenerationState =
   | { status: 'delivered'; order: TestOrder };
 
 const POLL_MS = 700;
-/** Phones and proxies cut a silent connection after about a minute. Asking again with the same id costs nothing. */
-const WAIT_MS = 45_000;
 
 interface Parts {
   outbox: Outbox;
@@ -50,7 +49,7 @@ export function createGeneration({ api, storage, newId }: AccountServices, { out
 
   async function waitForTest(wanted: TestOrder): Promise<void> {
     try {
-      await answering.receive(await api(practiceApi.start, { body: wanted }, WAIT_MS));
+      await answering.receive(await api(practiceApi.start, { body: wanted }, MODEL_WAIT_MS));
     } catch (error) {
       if (!failedWith(error, 'slow') || !awaited(wanted) || !(await countReady(wanted))) throw error;
       if (awaited(wanted)) await waitForTest(wanted);
