@@ -20,6 +20,8 @@ test('Acceptance 1: a new account has at most 120 minutes on Today', async ({ pa
   ]);
   await button(page, 'Continue').click();
   await page.getByLabel('Exam date').fill('2027-04-09');
+  await button(page, 'Half an hour less').click();
+  await button(page, 'Half an hour less').click();
   await expect(shown(page, '2 hours')).toBeVisible();
   await button(page, 'Build plan').click();
 

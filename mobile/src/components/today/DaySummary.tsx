@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TodayView } from '../../hooks/today/useTodayScreen.ts';
 import { layout } from '../../styles/layout.ts';
+import { styles } from '../../styles/today/Today.styles.ts';
 import { formatDay } from '../../utils/dates.ts';
 import { formatMinutes } from '../../utils/duration.ts';
 import { Badge } from '../ui/Badge.tsx';
@@ -30,9 +31,10 @@ export function DaySummary({ view }: { view: TodayView }) {
       </View>
       {minutesPlanned > 0 && (
         <>
-          <Txt tone="secondary" testID="hours">
-            <Txt kind="headline">{formatMinutes(minutesDone)}</Txt> {t('ofPlanned', { planned })}
-          </Txt>
+          <View accessible testID="hours" style={[layout.wrap, styles.figures]}>
+            <Txt kind="headline">{formatMinutes(minutesDone)} </Txt>
+            <Txt tone="secondary">{t('ofPlanned', { planned })}</Txt>
+          </View>
           <ProgressBar label={t('progress')} value={minutesDone} max={minutesPlanned} height={8} />
         </>
       )}

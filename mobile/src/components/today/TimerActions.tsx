@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FocusTimerView } from '../../hooks/today/useFocusTimer.ts';
 import { layout } from '../../styles/layout.ts';
+import { styles } from '../../styles/today/Today.styles.ts';
 import { Button, type ButtonProps } from '../ui/Button.tsx';
 
 export function TimerActions({ view, onLeave }: { view: FocusTimerView; onLeave: () => void }) {
@@ -33,15 +34,15 @@ export function TimerActions({ view, onLeave }: { view: FocusTimerView; onLeave:
   const [main, ...others] = actions[reading?.phase ?? 'ready'];
 
   return (
-    <>
+    <View style={layout.stack}>
       {main && <Button {...main} />}
-      <View style={layout.row}>
+      <View style={styles.actions}>
         {others.map((action) => (
-          <View key={action.label} style={layout.fill}>
+          <View key={action.label} style={styles.action}>
             <Button kind="outline" {...action} />
           </View>
         ))}
       </View>
-    </>
+    </View>
   );
 }

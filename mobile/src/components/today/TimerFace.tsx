@@ -21,7 +21,7 @@ export function TimerFace({ view: { task, reading, secondsLeft, breaks } }: { vi
   }
 
   return (
-    <View style={[styles.face, layout.centered, layout.sections]}>
+    <View style={[styles.grow, layout.centered, layout.sections]}>
       <Ring share={seconds / (wholeMinutes * 60)} size={260}>
         <Txt kind="hero" role="timer" numberOfLines={1} adjustsFontSizeToFit>
           {formatSeconds(seconds)}

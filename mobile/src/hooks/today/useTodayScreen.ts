@@ -14,7 +14,7 @@ const sum = (values: number[]) => values.reduce((total, value) => total + value,
 export function useTodayScreen() {
   const account = useAccount();
   const navigation = useAppNavigation();
-  const { user, plan, subjects, chapters } = useSnapshot();
+  const { user, plan, chapters } = useSnapshot();
   const { tasks, scoreDays } = useStore(account.tasks.state);
   const today = useToday();
   const setDone = useSetDone();
@@ -42,7 +42,7 @@ export function useTodayScreen() {
     if (daysToExam < 0) return 'examPassed';
     if (daysToExam === 0) return 'examDay';
     if (planned.length > 0) return planned.every(isDone) ? 'allDone' : 'studying';
-    return subjects.length === 0 || chapters.length === 0 ? 'noSubjects' : 'nothingPlanned';
+    return chapters.length === 0 ? 'noSubjects' : 'nothingPlanned';
   }
 
   return {

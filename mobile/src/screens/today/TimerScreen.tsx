@@ -25,7 +25,7 @@ export function TimerScreen({ route, navigation }: ScreenProps<'Timer'>) {
 
   const { task, otherTask } = view;
   return (
-    <Screen header={header} footer={<TimerActions view={view} onLeave={navigation.goBack} />}>
+    <Screen header={header}>
       <View style={layout.tight}>
         <Txt kind="capital" tone="secondary">
           {t(`common:taskType.${task.type}`)} · {formatMinutes(task.minutes)}
@@ -36,6 +36,7 @@ export function TimerScreen({ route, navigation }: ScreenProps<'Timer'>) {
       </View>
       {otherTask && <Notice tone="info" text={t('timer.other', { title: otherTask.chapterTitle })} />}
       <TimerFace view={view} />
+      <TimerActions view={view} onLeave={navigation.goBack} />
     </Screen>
   );
 }

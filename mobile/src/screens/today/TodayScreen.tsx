@@ -30,7 +30,7 @@ export function TodayScreen() {
       ) : (
         <NoTasks situation={situation} />
       )}
-      {view.missed.length > 0 && <MissedTasks view={view} />}
+      {view.daysToExam > 0 && view.missed.length > 0 && <MissedTasks view={view} />}
     </Screen>
   );
 }
