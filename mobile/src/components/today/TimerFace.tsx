@@ -23,7 +23,7 @@ export function TimerFace({ view: { task, reading, secondsLeft, breaks } }: { vi
   return (
     <View style={[styles.grow, layout.centered, layout.sections]}>
       <Ring share={seconds / (wholeMinutes * 60)} size={260}>
-        <Txt kind="hero" role="timer" numberOfLines={1} adjustsFontSizeToFit>
+        <Txt kind="hero" role="timer" maxFontSizeMultiplier={1.25} numberOfLines={1} adjustsFontSizeToFit>
           {formatSeconds(seconds)}
         </Txt>
       </Ring>
