@@ -26,6 +26,7 @@ export function Header({ title, icon, onBack, children }: Props) {
         kind={onBack ? 'cardTitle' : 'title'}
         role="heading"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
         style={[layout.fill, icon && styles.afterIcon]}
       >
         {title}

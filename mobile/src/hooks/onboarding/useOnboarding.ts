@@ -3,12 +3,14 @@ import { examDateProblem } from '@cma/core/api/fields.ts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormContext, useWatch, type FieldPath } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { deviceZone, localDay } from '../../utils/dates.ts';
 import { useAccount } from '../useAccount.ts';
 import { useAction } from '../useAction.ts';
 
 const answers = accountApi.onboard.body.extend({
+  // The server judges the zone. A phone's engine can refuse its own, and no field would show why.
+  tz: z.string(),
   examDate: accountApi.onboard.body.shape.examDate.superRefine((examDate, context) => {
     const problem = examDateProblem(examDate, localDay(new Date()));
     if (problem) context.addIssue(problem);
