@@ -8,7 +8,13 @@ import { WEB_BUILD_DIR } from '../backend/src/config/paths.ts';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const SOURCE_FOLDERS = ['core/src', 'mobile/src', 'mobile/assets'];
-const SOURCE_FILES = ['package-lock.json', 'mobile/app.json', 'mobile/index.ts', 'mobile/babel.config.js'];
+const SOURCE_FILES = [
+  'package-lock.json',
+  'mobile/app.json',
+  'mobile/index.ts',
+  'mobile/babel.config.js',
+  'mobile/metro.config.js',
+];
 
 /** The arguments that run Expo's command line for the app, with its calls to Expo's servers off. */
 export const expoCommand = (args: string[], env: NodeJS.ProcessEnv = {}) =>

@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/shell/ToastHost.tsx';
 import { AccountContext } from './hooks/useAccount.ts';
@@ -12,19 +11,17 @@ import { WelcomeScreen } from './screens/account/WelcomeScreen.tsx';
 export function App() {
   const session = useLaunch();
   return (
-    <GestureHandlerRootView>
-      <I18nextProvider i18n={i18n}>
-        <SafeAreaProvider>
-          <StatusBar style="dark" />
-          {session?.status === 'signedOut' && <WelcomeScreen farewell={session.farewell} />}
-          {session?.status === 'signedIn' && (
-            <AccountContext value={session.account}>
-              <SignedIn />
-            </AccountContext>
-          )}
-          <ToastHost />
-        </SafeAreaProvider>
-      </I18nextProvider>
-    </GestureHandlerRootView>
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        {session?.status === 'signedOut' && <WelcomeScreen farewell={session.farewell} />}
+        {session?.status === 'signedIn' && (
+          <AccountContext value={session.account}>
+            <SignedIn />
+          </AccountContext>
+        )}
+        <ToastHost />
+      </SafeAreaProvider>
+    </I18nextProvider>
   );
 }

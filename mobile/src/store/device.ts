@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { announceMark } from '../services/device/announce.ts';
 import { keepAwake } from '../services/device/awake.ts';
 import { watchConnection } from '../services/device/connection';
-import { loadFonts } from '../services/device/fonts.ts';
+import { loadFonts } from '../services/device/fonts';
 import { watchForeground } from '../services/device/foreground.ts';
 import { localDay } from '../utils/dates.ts';
 

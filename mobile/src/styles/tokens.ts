@@ -74,13 +74,16 @@ export const size = { target: 44, column: 560, tabBar: 60 } as const;
 export const shadow = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.05)' } as const;
 export const outlined = { borderWidth: 1, borderColor: color.outline } as const;
 
+/** A browser needs a font to use until ours has come. A phone takes one name only. */
+const family = (name: string) => (process.env.EXPO_OS === 'web' ? `${name}, sans-serif` : name);
+
 export const font = {
-  400: 'Inter_400Regular',
-  500: 'Inter_500Medium',
-  600: 'Inter_600SemiBold',
-  700: 'Inter_700Bold',
-  800: 'Inter_800ExtraBold',
-  900: 'Inter_900Black',
+  400: family('Inter_400Regular'),
+  500: family('Inter_500Medium'),
+  600: family('Inter_600SemiBold'),
+  700: family('Inter_700Bold'),
+  800: family('Inter_800ExtraBold'),
+  900: family('Inter_900Black'),
 } as const;
 
 const face = (fontSize: number, weight: keyof typeof font, lineHeight: number, more?: TextStyle): TextStyle => ({
