@@ -29,6 +29,8 @@ interface RunningServer {
 
 /** The time that aborted work gets to reply and let go of what it holds. */
 const WIND_UP_MS = 2000;
+/** With Node's 5 seconds, a busy server closes a connection on which a request is already waiting. */
+const KEEP_ALIVE_MS = 65_000;
 
 function urlOf(server: Server): string {
   const bound = server.address();
@@ -51,6 +53,8 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
       return work.finally(() => (working -= 1));
     }),
   );
+
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
 
   async function close() {
     let connected = true;
