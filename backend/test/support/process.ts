@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { TEST_SETTINGS } from './server.ts';
 
-/** Runs a file of `backend/src` as a process of its own, with only these settings. */
+/** Runs a file, named from `backend/src`, as a process of its own, with only these settings. */
 export function runProgram(file: string, env: Record<string, string>, args: string[] = []) {
   const path = fileURLToPath(new URL(`../../src/${file}`, import.meta.url));
-  const child = spawn(process.execPath, ['--import', 'tsx', path, ...args], { env: { ...TEST_SETTINGS, ...env } });
+  const loader = file.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loader, path, ...args], { env: { ...TEST_SETTINGS, ...env } });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
@@ -14,8 +15,8 @@ export function runProgram(file: string, env: Record<string, string>, args: stri
 }
 
 /** The server as a process, for tests that signal or kill it. It reads the real clock. */
-export async function startServerProcess(env: Record<string, string>) {
-  const { child, ended } = runProgram('main.ts', env);
+export async function startServerProcess(env: Record<string, string>, file = 'main.ts') {
+  const { child, ended } = runProgram(file, env);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', (text: string) => {
       const address = text.match(/running at (\S+)/)?.[1];
@@ -27,5 +28,5 @@ export async function startServerProcess(env: Record<string, string>) {
     child.kill(signal);
     return ended;
   }
-  return { url, stop };
+  return { url, pid: child.pid, stop };
 }
