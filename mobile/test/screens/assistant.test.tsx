@@ -16,7 +16,6 @@ test('a message is sent in the chosen mode and answered', async () => {
   expect((await call('GET', `/assistant/threads/${id}`)).messages[0].mode).toBe('solve');
 });
 
-// Jest cannot run the `import()` that brings this in, so it is drawn by itself.
 test('C1: an answer is formatted, and its figures read as written', () => {
   render(<FormattedAnswer text={'**Profit** is 500*12*3\n\n|Year|Cash|\n|-|-|\n|1|₹900|'} />);
   expect(screen.getByText('Profit')).toHaveStyle({ fontFamily: 'Inter_700Bold' });

@@ -2,6 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+// The app loads this late. Compiling it inside a test would use up the test's time.
+import '../../src/components/plan/SortableRows.tsx';
 import { launchAsStudent, openTab, press, type } from '../support/app.tsx';
 
 // Reanimated's stock stand-in lacks much that the sortable list uses. The real one runs on the stand-in for worklets.
