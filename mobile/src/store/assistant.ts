@@ -5,6 +5,7 @@ import { errorText } from '../locales/i18n.ts';
 import { MODEL_WAIT_MS } from '../services/api/client.ts';
 import { failedWith, isRefusal } from '../services/api/failure.ts';
 import type { AccountParts, AccountServices } from './accountServices.ts';
+import { keepLatest } from './keepLatest.ts';
 import { createRemote } from './remote.ts';
 import { toast } from './toast.ts';
 
@@ -33,6 +34,7 @@ export function createAssistant(services: AccountServices, { subscription }: Acc
   const saved = storage.slot('unsentChat', unsent);
   const state = createStore<Unsent>(() => ({ drafts: {}, outgoing: [] }));
   const threads = createRemote(services, 'threads', assistantApi.threads.reply, () => api(assistantApi.threads, {}));
+  const noteSeen = keepLatest(storage, 'thread', 'threadOrder');
   const copies = new Map<string, ReturnType<typeof createRemote<typeof messageList>>>();
 
   function messagesOf(id: string) {
@@ -86,6 +88,7 @@ export function createAssistant(services: AccountServices, { subscription }: Acc
       return others;
     });
     if (copy.state.getState().data === null) await copy.refresh();
+    await noteSeen(threadId);
   }
 
   async function deliver(message: Outgoing) {
@@ -147,6 +150,7 @@ export function createAssistant(services: AccountServices, { subscription }: Acc
         if (answered.has(message.id)) settle(message.id);
         else if (message.role === 'user' && message.status === 'sent') void resend(message);
       }
+      await noteSeen(threadId);
     },
 
     async send(threadId: string, { questionId, text, ...choices }: Draft) {

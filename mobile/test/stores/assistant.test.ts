@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { aServerWithModel, eventually } from '../../../backend/test/support/perTest.ts';
-import { newStudent } from '../../../backend/test/support/student.ts';
+import { aServer, aServerWithModel, eventually } from '../../../backend/test/support/perTest.ts';
+import { newProStudent, newStudent } from '../../../backend/test/support/student.ts';
 import { aPhone } from './support/phone.ts';
 
 const draft = { mode: 'explain', text: 'What is cost?' };
@@ -64,4 +64,21 @@ test('a deleted thread leaves none of its text on the device', async () => {
   assistant.setDraft(threadId, draft);
   await assistant.remove(threadId);
   expect([...phone.device.values.values()].join()).not.toContain(draft.text);
+});
+
+test('the device keeps the 50 conversations seen last, and fetches an older one again', async () => {
+  const server = await aServer();
+  const student = await newProStudent(server);
+  const phone = aPhone(server);
+  const { assistant } = await phone.launch(student);
+  const ids = Array.from({ length: 51 }, () => assistant.begin());
+  for (const id of ids) await assistant.send(id, draft);
+
+  phone.online = false;
+  const { assistant: reopened } = await phone.launch(student);
+  for (const id of [ids[1], ids[0]]) await reopened.open(id);
+  expect([textsIn(reopened, ids[0]), textsIn(reopened, ids[1])?.length]).toEqual([undefined, 2]);
+  phone.online = true;
+  await reopened.open(ids[0]);
+  expect(textsIn(reopened, ids[0])).toHaveLength(2);
 });

@@ -1,25 +1,20 @@
 import type { RequestOf } from '@cma/core/api/endpoint.ts';
 import { attemptResult, practiceApi, type AttemptResult } from '@cma/core/api/practice.ts';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { AccountServices } from '../accountServices.ts';
-
-/** Device storage is small, and a full store could not take a tick. So only the results seen last are kept. */
-const KEPT_ON_DEVICE = 100;
+import { keepLatest } from '../keepLatest.ts';
 
 export type Report = RequestOf<typeof practiceApi.report>['body'];
 
 export function createResults({ api, storage }: AccountServices) {
   const saved = storage.folder('results', attemptResult);
-  const savedOrder = storage.slot('resultOrder', z.array(z.string()));
+  const noteSeen = keepLatest(storage, 'results', 'resultOrder');
   const state = createStore<Record<string, AttemptResult>>(() => ({}));
 
   async function keep(result: AttemptResult) {
     state.setState({ [result.id]: result });
     await saved.item(result.id).write(result);
-    const order = [result.id, ...((await savedOrder.read()) ?? []).filter((id) => id !== result.id)];
-    await Promise.all(order.slice(KEPT_ON_DEVICE).map((id) => saved.item(id).remove()));
-    await savedOrder.write(order.slice(0, KEPT_ON_DEVICE));
+    await noteSeen(result.id);
   }
 
   return {
