@@ -21,16 +21,16 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results']),
   { files: ['mobile/**'], extends: [expo] },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     rules: Object.assign({}, ...typescript.configs.strict.map(({ rules }) => rules)),
   },
-  { files: ['**/*.{js,mjs,ts,tsx}'], ignores: ['mobile/**'], extends: [typescript.configs.base] },
+  { files: ['**/*.{js,mjs,ts,mts,tsx}'], ignores: ['mobile/**'], extends: [typescript.configs.base] },
   {
-    files: ['**/*.{js,mjs,ts,tsx}'],
+    files: ['**/*.{js,mjs,ts,mts,tsx}'],
     rules: { eqeqeq: 'error', 'no-empty': 'error', 'no-empty-pattern': 'error', 'prefer-const': 'error' },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }] },
   },
   // TypeScript resolves imports, platform files included.
@@ -39,7 +39,7 @@ export default defineConfig(
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' },
   },
   {
-    files: ['{core,backend,mobile}/src/**/*.{ts,tsx}'],
+    files: ['{core,backend,mobile}/src/**/*.{ts,mts,tsx}'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },

@@ -1,5 +1,6 @@
 #!/usr/bin/env bash
 # Runs a command with TEST_DATABASE_URL naming a throwaway PostgreSQL on loopback. Needs Debian's postgresql package.
+# With --serve in place of a command, it prints the address and obeys `crash` and `start` lines until its input closes.
 set -euo pipefail
 
 bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
@@ -18,6 +19,17 @@ port=$(node -e "const s = net.createServer().listen(0, '127.0.0.1', () => { cons
 password=$(node -p 'crypto.randomUUID()')
 echo "$password" >"$dir/password"
 pg initdb -U postgres -A scram-sha-256 --pwfile "$dir/password" -E UTF8 --no-locale --no-sync
-pg pg_ctl start -w -l "$dir/log" -o "-p $port -h 127.0.0.1 -k '' -c max_connections=300 -c fsync=off"
+start() { pg pg_ctl start -w -l "$dir/log" -o "-p $port -h 127.0.0.1 -k '' -c max_connections=300 -c fsync=off"; }
+start
 
-TEST_DATABASE_URL="postgres://postgres:$password@127.0.0.1:$port/postgres" "$@"
+export TEST_DATABASE_URL="postgres://postgres:$password@127.0.0.1:$port/postgres"
+if [ "$1" != --serve ]; then
+  "$@"
+  exit
+fi
+
+echo "$TEST_DATABASE_URL"
+while read -r order; do
+  if [ "$order" = crash ]; then pg pg_ctl stop -m immediate; else start; fi
+  echo done
+done

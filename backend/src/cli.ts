@@ -2,6 +2,7 @@
 /** The installed package's one command. In a checkout, each of these is an npm script. */
 const COMMANDS = new Map<string, () => Promise<unknown>>([
   ['serve', () => import('./main.ts')],
+  ['backup', () => import('./commands/backup.ts')],
   ['catalog', () => import('./commands/catalog.ts')],
   ['question-reports', () => import('./commands/questionReports.ts')],
   ['model-check', () => import('./commands/modelCheck.ts')],

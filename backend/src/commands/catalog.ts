@@ -1,8 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile, writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { exportCatalog, importCatalog } from '../services/catalog/curate.ts';
+import { asTyped } from './asTyped.ts';
 import { runOnDatabase } from './runOnDatabase.ts';
 
 const USAGE = `Usage: npm run catalog -- import FILE [--prune]
@@ -10,9 +10,6 @@ const USAGE = `Usage: npm run catalog -- import FILE [--prune]
 
 /** Without it, Excel does not read a CSV file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
-
-/** npm runs a script in the project's root, and leaves the folder where the command was typed in INIT_CWD. */
-const asTyped = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
 
 async function readText(path: string): Promise<string> {
   const bytes = await readFile(asTyped(path));

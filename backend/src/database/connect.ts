@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -28,9 +28,11 @@ async function switchToWal(database: Sqlite.Database, triesLeft = 5): Promise<vo
   }
 }
 
+const sqliteFile = (dataDir: string) => join(dataDir, 'study.sqlite');
+
 async function sqlite(dataDir: string): Promise<Dialect> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(join(dataDir, 'study.sqlite'));
+  const database = new Sqlite(sqliteFile(dataDir));
   await switchToWal(database);
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
@@ -65,5 +67,16 @@ export async function openDatabase({ databaseUrl, dataDir }: Settings, log: Logg
   } catch (error) {
     await db.destroy();
     throw error;
+  }
+}
+
+/** Writes a consistent copy while a server runs, and never over a file. It migrates nothing, so it is safe before an upgrade. */
+export function backUpSqlite(dataDir: string, file: string): void {
+  const database = new Sqlite(sqliteFile(dataDir), { fileMustExist: true });
+  try {
+    writeFileSync(file, '', { flag: 'wx', mode: 0o600 });
+    database.prepare('vacuum into ?').run(file);
+  } finally {
+    database.close();
   }
 }

@@ -3,6 +3,7 @@ import { addDays, daysBetween } from '@cma/core/calendar/day.ts';
 import type { Context } from '../context.ts';
 import { deleteEndedTokens, deleteFreeUsesBefore } from '../database/repositories/expired.ts';
 import { deleteEndedCounts } from '../database/repositories/rateCounts.ts';
+import { deleteExpiredCodes } from '../database/repositories/signIn.ts';
 import { listActiveStudents } from '../database/repositories/students.ts';
 import { deleteSupersededTasks } from '../database/repositories/tasks.ts';
 import { catchUp, SUPERSEDED_DAYS } from './plan/replan.ts';
@@ -42,6 +43,7 @@ export async function pruneExpired({ db, clock, shutdown }: Context): Promise<vo
   const now = clock().toISOString();
   await deleteEndedTokens(db, now);
   await deleteEndedCounts(db, now);
+  await deleteExpiredCodes(db, now);
   await deleteFreeUsesBefore(db, addDays(dayIn('UTC', now), -FREE_USES_KEPT_DAYS));
   const before = later(now, -SUPERSEDED_DAYS * DAY_MS);
   while (!shutdown.aborted && (await deleteSupersededTasks(db, before, TASKS_AT_ONCE)) > 0) await letRequestsRun();

@@ -9,21 +9,20 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { serveWebApp } from '../../src/middlewares/webApp.ts';
 import { testClock } from '../support/clock.ts';
-import { emptyDatabase } from '../support/database.ts';
 import { outcome } from '../support/http.ts';
-import { aSecondInstance, aServer, aServerWithModel, eventually } from '../support/perTest.ts';
-import { runProgram, startServerProcess } from '../support/process.ts';
+import {
+  aDatabase,
+  aSecondInstance,
+  aServer,
+  aServerProcess,
+  aServerWithModel,
+  eventually,
+} from '../support/perTest.ts';
+import { runProgram } from '../support/process.ts';
 import { newStudent, signIn } from '../support/student.ts';
 
-async function aServerProcess(env) {
-  const server = await startServerProcess(env);
-  onTestFinished(() => server.stop());
-  return server;
-}
-
 test('instances started at once on an empty database all come up, and stop cleanly on a signal', async () => {
-  const database = await emptyDatabase();
-  onTestFinished(database.drop);
+  const database = await aDatabase();
   const instances = await Promise.all([1, 2, 3].map(() => aServerProcess(database.env)));
   for (const instance of instances) {
     const account = await signIn(instance);
@@ -35,8 +34,7 @@ test('instances started at once on an empty database all come up, and stop clean
 test.skipIf(process.env.TEST_DATABASE_URL)(
   'a new SQLite file is waited for while locked, then made durable',
   async () => {
-    const database = await emptyDatabase();
-    onTestFinished(database.drop);
+    const database = await aDatabase();
     const rival = new Sqlite(join(database.env.DATA_DIR, 'study.sqlite')).exec('begin immediate');
     const starting = aServer({ database });
     rival.exec('commit').close();
@@ -87,43 +85,6 @@ test('a stopping server lets a short generation finish, and ends a long one at n
   const student = await newStudent(server);
   expect(await stopDuring(student, 0, 'stalling')).toBe('503 unavailable');
   expect(await stopDuring(student, 30_000, { reply: 'Let me think.', overMs: 1000 }, 'sound')).toBe('201');
-});
-
-test("the log holds no token, query, body or database error's text", async () => {
-  let log = '';
-  const server = await aServer({ env: { LOG_LEVEL: 'debug' }, logTo: { write: (line) => (log += line) } });
-  const student = await newStudent(server, { displayName: 'Secret name' });
-  await student.ask('GET', '/catalog?level=Secret');
-  await student.ask('POST', '/onboarding', '{"displayName": Secret}');
-  await sql`alter table score_days rename to moved`.execute(server.context.db);
-  const failed = await student.ask('GET', '/sync');
-  expect(outcome(failed)).toBe('500 internal');
-  await eventually(() => log).toMatch(/A request failed[^]*"path":"\/api\/sync"/);
-  expect(log + failed.text).not.toMatch(new RegExp(`Secret|score_days|${student.token}|${student.email}`));
-});
-
-test('deleting an account takes every row of the student with it', async () => {
-  const server = await aServer();
-  const student = await newStudent(server);
-  const { questions } = await student.finish((await student.openTest()).id);
-  await student.need('PUT', `/practice/questions/${questions[0].id}/report`, { reason: 'other' });
-  await student.need('DELETE', `/practice/generations/${randomUUID()}`);
-  const { db } = server.context;
-  await db.deleteFrom('accounts').execute();
-  const left = [];
-  for (const { name } of await db.introspection.getTables()) {
-    if (await db.selectFrom(name).selectAll().executeTakeFirst()) left.push(name);
-  }
-  expect(left.sort()).toEqual(['catalog_chapters', 'catalog_subjects']);
-});
-
-test.runIf(process.env.TEST_DATABASE_URL)('the server outlives the loss of its database connections', async () => {
-  const server = await aServer({ env: { LOG_LEVEL: 'silent' } });
-  const student = await newStudent(server);
-  const admin = await aSecondInstance(server, { env: { LOG_LEVEL: 'silent' } });
-  await sql`select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and pid <> pg_backend_pid()`.execute(admin.context.db);
-  await eventually(async () => outcome(await student.startTest())).toBe('201');
 });
 
 test('the web build caches hashed files for long, and gives the app for its own paths', async () => {

@@ -2,6 +2,8 @@
 import { expect, onTestFinished } from 'vitest';
 import { startStandInModel } from '../../src/services/ai/standIn/server.ts';
 import { testClock } from './clock.ts';
+import { emptyDatabase } from './database.ts';
+import { startServerProcess } from './process.ts';
 import { startTestServer, type TestServer, type TestServerOptions } from './server.ts';
 
 export const NOON = '2027-03-10T12:00:00.000Z';
@@ -21,6 +23,19 @@ export async function aServerWithModel(options: TestServerOptions = {}) {
   onTestFinished(model.close);
   const env = { AI_BASE_URL: model.url, AI_MODEL: 'stand-in', ...options.env };
   return { model, env, server: await aServer({ ...options, env }) };
+}
+
+export async function aServerProcess(env: Record<string, string>) {
+  const server = await startServerProcess(env);
+  onTestFinished(() => server.stop());
+  return server;
+}
+
+/** A database that outlives the servers on it. */
+export async function aDatabase(create = emptyDatabase) {
+  const database = await create();
+  onTestFinished(database.drop);
+  return database;
 }
 
 /** `expect.poll` with time enough for a busy machine. */

@@ -16,6 +16,12 @@ async function pickExamDate(day) {
 }
 
 test('signs in, keeps the token in the keychain, and onboards with one elective', async () => {
+  // As a phone's engine can, this one refuses to be given a time zone, its own included.
+  const { DateTimeFormat } = Intl;
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone) throw new RangeError('Incorrect timeZone information provided');
+    return new DateTimeFormat(locale, options);
+  });
   launch();
   await type('Email', 'not an email');
   await press('Continue with email');

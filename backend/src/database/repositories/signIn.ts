@@ -1,13 +1,14 @@
 import type { Db, Instant, Tables } from '../tables.ts';
 
-export async function replaceCode(db: Db, code: Tables['signInCodes'], now: Instant): Promise<void> {
-  await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
-  await db
+export const replaceCode = (db: Db, code: Tables['signInCodes']) =>
+  db
     .insertInto('signInCodes')
     .values(code)
     .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(code))
     .execute();
-}
+
+export const deleteExpiredCodes = (db: Db, now: Instant) =>
+  db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
 
 /** Counts a try and gives the code to compare with, in one statement, so that parallel guesses get no extra tries. */
 export const takeTry = (db: Db, emailHash: string, maxTries: number, now: Instant) =>

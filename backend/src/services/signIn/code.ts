@@ -38,7 +38,7 @@ export async function sendCode(context: Context, email: string, address: string)
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const now = context.clock().toISOString();
   const expiresAt = later(now, LIFE_MINUTES * MINUTE_MS);
-  await replaceCode(context.db, { emailHash, codeHash: codeHashOf(email, code), tries: 0, expiresAt }, now);
+  await replaceCode(context.db, { emailHash, codeHash: codeHashOf(email, code), tries: 0, expiresAt });
   await deliverCode(context, email, code, LIFE_MINUTES);
 }
 
