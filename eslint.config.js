@@ -24,7 +24,7 @@ export default defineConfig(
     files: ['**/*.{ts,mts,tsx}'],
     rules: Object.assign({}, ...typescript.configs.strict.map(({ rules }) => rules)),
   },
-  { files: ['**/*.{js,mjs,ts,mts,tsx}'], ignores: ['mobile/**'], extends: [typescript.configs.base] },
+  { files: ['**/*.{js,mjs,ts,mts,tsx}'], ignores: ['mobile/**/*.{js,ts,tsx}'], extends: [typescript.configs.base] },
   {
     files: ['**/*.{js,mjs,ts,mts,tsx}'],
     rules: { eqeqeq: 'error', 'no-empty': 'error', 'no-empty-pattern': 'error', 'prefer-const': 'error' },
