@@ -61,6 +61,18 @@ test('N1: a reminder asks for permission, follows the picker, and goes on signin
   await waitFor(() => expect(system.scheduled).toEqual([]));
 });
 
+test('N1: deleting the account takes its reminders off the phone', async () => {
+  await launchAsStudent();
+  await press('Settings');
+  await press(/^Daily reminder/, 'switch');
+  await waitFor(() => expect(scheduledTimes()).toEqual(['19:00']));
+  await press('Delete account');
+  await type('Type DELETE to confirm', 'DELETE');
+  await press('Delete for good');
+  await screen.findByText(/Your account is deleted/);
+  expect(system.scheduled).toEqual([]);
+});
+
 test("with permission denied, Settings gives the hint and opens the phone's settings", async () => {
   system.allows = false;
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
