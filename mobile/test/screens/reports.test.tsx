@@ -27,5 +27,6 @@ test('pulling the leaderboard refreshes it', async () => {
   await call('PATCH', '/me', { showOnBoard: false });
   await fireEventAsync(screen.UNSAFE_getAllByType(FlatList).at(-1), 'refresh');
   expect(await screen.findByText('You are hidden from the leaderboard.')).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/Meera/)).toBeNull();
+  // The other preset has a Meera of its own on the same server.
+  expect(screen.queryByLabelText(/Meera \(you\)/)).toBeNull();
 });
