@@ -53,8 +53,16 @@ export async function drag(pointer, row: Locator, onto: Locator) {
   const [from, to] = [await row.boundingBox(), await onto.boundingBox()];
   const [x, y] = [from.x + 22, from.y + from.height / 2];
   await pointer.move(x, y);
-  await pointer.down();
-  await expect.poll(async () => (await row.boundingBox()).width).toBeGreaterThan(from.width * 1.02);
+  // The list ignores a press that comes before it has measured its rows, so press again as a person would.
+  let held = false;
+  await expect(async () => {
+    if (held) await pointer.up();
+    await pointer.down();
+    held = true;
+    await expect
+      .poll(async () => (await row.boundingBox()).width, { timeout: 4000 })
+      .toBeGreaterThan(from.width * 1.02);
+  }).toPass({ timeout: 40_000 });
   for (let step = 1; step <= DRAG_STEPS; step += 1) await pointer.move(x, y + ((to.y - from.y) * step) / DRAG_STEPS);
   await expect.poll(async () => Math.abs((await onto.boundingBox()).y - to.y)).toBeGreaterThan(from.height / 2);
   await pointer.up();
