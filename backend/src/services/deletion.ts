@@ -1,9 +1,8 @@
+import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import type { Context } from '../context.ts';
-import { closeAccount, deleteClosedAccounts } from '../database/repositories/accounts.ts';
+import { closeAccount, eraseAccount, findClosedAccount } from '../database/repositories/accounts.ts';
+import { lockStudent } from '../database/repositories/students.ts';
 import { removeFromBoard } from './leaderboard.ts';
-
-/** Few at a time, so that a purge never holds the database for long. */
-const PURGE_BATCH = 20;
 
 export const deleteAccount = ({ db, clock }: Context, accountId: string): Promise<void> =>
   db.transaction().execute(async (trx) => {
@@ -11,7 +10,15 @@ export const deleteAccount = ({ db, clock }: Context, accountId: string): Promis
     await closeAccount(trx, accountId, clock().toISOString());
   });
 
+/** One account at a time, and its student's row first, as in every other transaction. Any other order can deadlock. */
 export async function purgeDeletedAccounts({ db, shutdown }: Context): Promise<void> {
-  let purged = PURGE_BATCH;
-  while (purged > 0 && !shutdown.aborted) purged = await deleteClosedAccounts(db, PURGE_BATCH);
+  while (!shutdown.aborted) {
+    const closed = await findClosedAccount(db);
+    if (!closed) return;
+    await db.transaction().execute(async (trx) => {
+      await lockStudent(trx, closed.id);
+      await eraseAccount(trx, closed.id);
+    });
+    await letRequestsRun();
+  }
 }

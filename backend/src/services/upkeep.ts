@@ -7,6 +7,7 @@ import { deleteExpiredCodes } from '../database/repositories/signIn.ts';
 import { listActiveStudents } from '../database/repositories/students.ts';
 import { deleteSupersededTasks } from '../database/repositories/tasks.ts';
 import { catchUp, SUPERSEDED_DAYS } from './plan/replan.ts';
+import { isRefusal } from './refusal.ts';
 import { withStudent } from './student.ts';
 import { DAY_MS, dayIn, later, laterOf } from './time.ts';
 
@@ -31,7 +32,9 @@ export async function catchUpActiveStudents(context: Context): Promise<void> {
         const isDue = firstPending !== null && firstPending < today && daysBetween(seenOn, today) <= ACTIVE_DAYS;
         if (isDue) await withStudent(context, id, catchUp);
       } catch (err) {
-        log.error({ err, studentId: id }, 'The missed-day check failed for a student');
+        // Another instance may have purged the student since this page was read.
+        const isPurged = isRefusal(err) && err.code === 'onboarding_needed';
+        if (!isPurged) log.error({ err, studentId: id }, 'The missed-day check failed for a student');
       }
       await letRequestsRun();
     }

@@ -29,15 +29,15 @@ export const deleteToken = (db: Db, hash: string) => db.deleteFrom('tokens').whe
 export const deleteExpiredTokens = (db: Db, accountId: string, now: Instant) =>
   db.deleteFrom('tokens').where('accountId', '=', accountId).where('expiresAt', '<=', now).execute();
 
-/** Frees the email and takes away every way in. The rows wait for `deleteClosedAccounts`. */
+/** Frees the email and takes away every way in. The rows wait for `eraseAccount`. */
 export async function closeAccount(db: Db, id: string, now: Instant): Promise<void> {
   await db.updateTable('accounts').set({ email: null, deletedRequestedAt: now }).where('id', '=', id).execute();
   await db.deleteFrom('tokens').where('accountId', '=', id).execute();
   await db.deleteFrom('identities').where('accountId', '=', id).execute();
 }
 
-/** Deletes up to `limit` closed accounts, and by cascade all their rows. Gives how many. */
-export async function deleteClosedAccounts(db: Db, limit: number): Promise<number> {
-  const closed = db.selectFrom('accounts').select('id').where('deletedRequestedAt', 'is not', null).limit(limit);
-  return (await db.deleteFrom('accounts').where('id', 'in', closed).returning('id').execute()).length;
-}
+export const findClosedAccount = (db: Db) =>
+  db.selectFrom('accounts').select('id').where('deletedRequestedAt', 'is not', null).limit(1).executeTakeFirst();
+
+/** All the account's rows go with it, by cascade. */
+export const eraseAccount = (db: Db, id: string) => db.deleteFrom('accounts').where('id', '=', id).execute();
