@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -75,7 +75,13 @@ export function backUpSqlite(dataDir: string, file: string): void {
   const database = new Sqlite(sqliteFile(dataDir), { fileMustExist: true });
   try {
     writeFileSync(file, '', { flag: 'wx', mode: 0o600 });
-    database.prepare('vacuum into ?').run(file);
+    try {
+      database.prepare('vacuum into ?').run(file);
+    } catch (error) {
+      // Left there, an empty file would pass for a backup, and restore as a new database.
+      rmSync(file);
+      throw error;
+    }
   } finally {
     database.close();
   }
