@@ -78,9 +78,11 @@ export const findEntry = (db: Db, studentId: string) =>
   namedEntries(db, null).where('studentId', '=', studentId).executeTakeFirst();
 
 export async function countEntriesAbove(db: Db, level: Level | null, points: number): Promise<number> {
-  const { count } = await entriesAt(db, level)
+  // The order steers PostgreSQL to count in the index rather than read the table.
+  const above = entriesAt(db, level).select('points').where('points', '>', points).orderBy('points');
+  const { count } = await db
+    .selectFrom(above.as('above'))
     .select((eb) => eb.cast<number>(eb.fn.countAll(), 'integer').as('count'))
-    .where('points', '>', points)
     .executeTakeFirstOrThrow();
   return count;
 }
