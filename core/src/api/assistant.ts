@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { excerpt } from '../excerpt.ts';
 import { LIMITS } from '../limits.ts';
 import { emptyReply, idParams, type Endpoint } from './endpoint.ts';
 import { instant, storableText } from './fields.ts';
@@ -18,10 +19,7 @@ export const messageText = storableText('Type a message')
 const TITLE_LENGTH = 60;
 
 /** A thread is named after the start of its first message. */
-export function threadTitle(firstMessage: string): string {
-  const characters = [...firstMessage.replace(/\s+/g, ' ').trim()];
-  return characters.slice(0, TITLE_LENGTH).join('') + (characters.length > TITLE_LENGTH ? '…' : '');
-}
+export const threadTitle = (firstMessage: string): string => excerpt(firstMessage.trim(), TITLE_LENGTH);
 
 const chatThread = z.object({
   id: z.string(),

@@ -1,13 +1,11 @@
 import type { ReviewedQuestion } from '@cma/core/api/practice.ts';
+import { excerpt } from '@cma/core/excerpt.ts';
 import { isRight } from '@cma/core/practice/scoring.ts';
 import { i18n } from '../locales/i18n.ts';
 
 const QUOTED_CHARACTERS = 140;
 
-function quote(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  return characters.slice(0, QUOTED_CHARACTERS).join('') + (characters.length > QUOTED_CHARACTERS ? '…' : '');
-}
+const quote = (text: string) => excerpt(text, QUOTED_CHARACTERS);
 
 /** A short message about a reviewed question. The id lets the server give the model the whole of it. */
 export function assistantPrefill(question: ReviewedQuestion): { text: string; questionId: string } {
