@@ -39,7 +39,7 @@ export default defineConfig(
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' },
   },
   {
-    files: ['{core,backend,mobile}/src/**/*.{ts,mts,tsx}'],
+    files: ['{core,backend,mobile}/src/**/*.{ts,mts,tsx}', 'bank/lib/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
@@ -60,6 +60,13 @@ export default defineConfig(
           message: 'Take randomness as an argument.',
         },
       ],
+    },
+  },
+  layer(['bank/{lib,src}/**'], 'The bank imports only core.', '/(backend|mobile)/'),
+  {
+    files: ['mobile/src/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ regex: '/bank/', message: 'Keys stay off the phone.' }] }],
     },
   },
   layer(['backend/src/routes/**'], 'Routes go through services.', folders('database'), QUERIES),

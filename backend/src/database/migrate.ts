@@ -5,6 +5,8 @@ import * as plans from './migrations/003-plans.ts';
 import * as assistant from './migrations/004-assistant.ts';
 import * as leaderboard from './migrations/005-leaderboard.ts';
 import * as signIn from './migrations/006-sign-in.ts';
+import * as bank from './migrations/007-bank.ts';
+import * as mocksAndReview from './migrations/008-mocks-and-review.ts';
 import type { Db } from './tables.ts';
 
 /** Listed here rather than read from the folder, so that a bundler finds them. A released one is never edited. */
@@ -15,6 +17,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-assistant': assistant,
   '005-leaderboard': leaderboard,
   '006-sign-in': signIn,
+  '007-bank': bank,
+  '008-mocks-and-review': mocksAndReview,
 };
 
 export async function migrate(db: Db): Promise<void> {

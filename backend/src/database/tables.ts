@@ -1,5 +1,4 @@
 import type { Level, OrderMode } from '@cma/core/api/fields.ts';
-import type { QuestionSource, REPORT_REASONS } from '@cma/core/api/practice.ts';
 import type { Chapter } from '@cma/core/api/records.ts';
 import type { Day } from '@cma/core/calendar/day.ts';
 import type { FREE_PER_DAY } from '@cma/core/limits.ts';
@@ -7,6 +6,7 @@ import type { Kysely } from 'kysely';
 import type { AssistantTables } from './tables/assistant.ts';
 import type { LeaderboardTables } from './tables/leaderboard.ts';
 import type { PlanTables } from './tables/plan.ts';
+import type { PracticeTables } from './tables/practice.ts';
 import type { SignInTables } from './tables/signIn.ts';
 
 // One schema serves SQLite and PostgreSQL, so every column is text or an integer. Names are snake_case in SQL.
@@ -16,7 +16,7 @@ export type Instant = string;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
-export interface Tables extends PlanTables, AssistantTables, LeaderboardTables, SignInTables {
+export interface Tables extends PlanTables, PracticeTables, AssistantTables, LeaderboardTables, SignInTables {
   /** Every row of a student hangs from this one. Deletion frees the email at once. */
   accounts: { id: string; email: string | null; createdAt: Instant; deletedRequestedAt: Instant | null };
   tokens: { hash: string; accountId: string; expiresAt: Instant };
@@ -38,6 +38,9 @@ export interface Tables extends PlanTables, AssistantTables, LeaderboardTables, 
     position: number;
     defaultMinutes: number;
     difficulty: number;
+    /** Its share of the paper's marks, in hundredths of a per cent. */
+    weight: number | null;
+    topicId: string | null;
   };
   /** The profile made at onboarding. Its id is the account's. */
   students: {
@@ -78,6 +81,8 @@ export interface Tables extends PlanTables, AssistantTables, LeaderboardTables, 
     /** The catalogue chapter that it was copied from. These outlast a renaming. */
     catalogPaper: string | null;
     catalogTitle: string | null;
+    catalogTopicId: string | null;
+    weight: number | null;
     chosenTopicId: string | null;
     practiceCorrect: number;
     practiceTotal: number;
@@ -88,52 +93,6 @@ export interface Tables extends PlanTables, AssistantTables, LeaderboardTables, 
   };
   freeUses: { studentId: string; kind: keyof typeof FREE_PER_DAY; day: Day; used: number };
   scoreDays: { studentId: string; date: Day; points: number; streak: number };
-  /** A test that the model is writing, or one that ended with no attempt. Its id becomes the attempt's. */
-  generations: {
-    id: string;
-    studentId: string;
-    state: 'running' | 'failed' | 'cancelled';
-    /** Tells one run from a later one under the same id. */
-    runId: string | null;
-    ready: number;
-    leaseEndsAt: Instant;
-  };
-  attempts: {
-    id: string;
-    studentId: string;
-    /** 1 for a student's first attempt. Start times can tie, and these cannot. */
-    ordinal: number;
-    /** Not a foreign key: an attempt and its points outlast the chapter. */
-    chapterId: string;
-    chapterTitle: string;
-    topicId: string | null;
-    level: Level;
-    source: QuestionSource;
-    instantAnswers: Flag;
-    questionCount: number;
-    /** The student's date at the start, to which its points go. */
-    day: Day;
-    firstOfDay: Flag;
-    startedAt: Instant;
-    finishedAt: Instant | null;
-    correct: number | null;
-    points: number | null;
-    seconds: number | null;
-  };
-  questions: {
-    id: string;
-    attemptId: string;
-    position: number;
-    stem: string;
-    /** A JSON list, as is `optionNotes`. */
-    options: string;
-    optionNotes: string;
-    correctIndex: number;
-    explanation: string;
-    arithmeticChecked: Flag;
-    chosenIndex: number | null;
-  };
-  questionReports: { questionId: string; reason: (typeof REPORT_REASONS)[number]; detail: string; reportedAt: Instant };
 }
 
 /** The database, or a transaction on it. */

@@ -10,6 +10,7 @@ import { assistantRoutes } from './assistant.ts';
 import { leaderboardRoutes } from './leaderboard.ts';
 import { signInRoutes } from './signIn.ts';
 import { syncRoutes } from './sync.ts';
+import { topicRoutes } from './topics.ts';
 
 export const ALL_ROUTES: Route[] = [
   ...signInRoutes,
@@ -17,6 +18,7 @@ export const ALL_ROUTES: Route[] = [
   ...catalogRoutes,
   ...syncRoutes,
   ...practiceRoutes,
+  ...topicRoutes,
   ...billingRoutes,
   ...planRoutes,
   ...syllabusRoutes,

@@ -3,7 +3,9 @@ import type { Chapter } from '@cma/core/api/records.ts';
 import { difficultyOf, statusOf } from '@cma/core/plan/chapter.ts';
 import { findChapter, findChapters, updateChapter, type ChapterRow } from '../database/repositories/chapters.ts';
 import { tallyTicks } from '../database/repositories/tasks.ts';
-import { topics } from './practice/topics.ts';
+import { bank } from './bank.ts';
+import { toPercent } from './catalog/weight.ts';
+import { topicIdFor } from './practice/topics.ts';
 import { notFound, refusal } from './refusal.ts';
 import type { StudentScope } from './student.ts';
 import { toHours } from './time.ts';
@@ -18,7 +20,8 @@ export const toChapter = (chapter: ChapterRow, level: Level): Chapter => ({
   status: chapter.status,
   completedAt: chapter.completedAt,
   fromCatalog: chapter.catalogPaper !== null,
-  topicId: topics.forChapter(chapter, level)?.id ?? null,
+  weightPercent: toPercent(chapter.weight),
+  topicId: topicIdFor(chapter, level),
   practice: { correct: chapter.practiceCorrect, total: chapter.practiceTotal },
 });
 
@@ -33,7 +36,7 @@ export async function chooseTopic(scope: StudentScope, chapterId: string, chosen
   if (chapter.catalogPaper !== null) {
     throw refusal('invalid_input', 'A chapter from the catalogue keeps its own topic', 'topicId');
   }
-  if (!topics.withId(chosenTopicId)) throw refusal('invalid_input', 'Choose a topic from the list', 'topicId');
+  if (!bank.has(chosenTopicId)) throw refusal('invalid_input', 'Choose a topic from the list', 'topicId');
   await updateChapter(scope.db, chapterId, { chosenTopicId });
   return toChapter({ ...chapter, chosenTopicId }, scope.student.level);
 }

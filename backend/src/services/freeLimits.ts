@@ -14,14 +14,15 @@ const USED_UP: Record<Kind, string> = {
 const isFree = (scope: StudentScope) => entitlementOf(scope).tier === 'free';
 const allowance = ({ student, today }: StudentScope, kind: Kind) => ({ studentId: student.id, kind, day: today });
 
+export const isUsedUp = async (scope: StudentScope, kind: Kind, underWay = 0): Promise<boolean> =>
+  isFree(scope) && (await countFreeUses(scope.db, allowance(scope, kind))) + underWay >= FREE_PER_DAY[kind];
+
 /**
  * Refuses when today's free uses are gone, counting those `underWay` as used. Call it before slow work, which then
  * costs nothing if it fails.
  */
 export async function checkFreeUse(scope: StudentScope, kind: Kind, underWay = 0): Promise<void> {
-  if (isFree(scope) && (await countFreeUses(scope.db, allowance(scope, kind))) + underWay >= FREE_PER_DAY[kind]) {
-    throw refusal('free_limit', USED_UP[kind]);
-  }
+  if (await isUsedUp(scope, kind, underWay)) throw refusal('free_limit', USED_UP[kind]);
 }
 
 /** Checks again and counts one use. Call it in the transaction that saves what the use paid for. */

@@ -10,7 +10,10 @@ import { notFound, refusal } from './refusal.ts';
 import type { StudentScope } from './student.ts';
 import { toMinutes } from './time.ts';
 
-type NewChapter = Pick<ChapterRow, 'title' | 'estMinutes' | 'difficulty' | 'catalogPaper' | 'catalogTitle'>;
+type NewChapter = Pick<
+  ChapterRow,
+  'title' | 'estMinutes' | 'difficulty' | 'catalogPaper' | 'catalogTitle' | 'catalogTopicId' | 'weight'
+>;
 
 const UNTOUCHED = {
   status: 'not_started',
@@ -29,6 +32,8 @@ const fromTyped = ({ title, estHours, difficulty }: z.output<typeof typedChapter
   difficulty: difficulty ?? null,
   catalogPaper: null,
   catalogTitle: null,
+  catalogTopicId: null,
+  weight: null,
 });
 
 const fromPaper = ({ id, paper, title, chapters }: CatalogPaper) => ({
@@ -40,6 +45,8 @@ const fromPaper = ({ id, paper, title, chapters }: CatalogPaper) => ({
     difficulty: chapter.difficulty,
     catalogPaper: paper,
     catalogTitle: chapter.title,
+    catalogTopicId: chapter.topicId,
+    weight: chapter.weight,
   })),
 });
 

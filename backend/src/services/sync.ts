@@ -14,6 +14,8 @@ import { entitlementOf } from './billing.ts';
 import { toChapter } from './chapters.ts';
 import { readSyllabus } from './plan/order.ts';
 import { catchUp, offerRevision } from './plan/replan.ts';
+import { countReviewsDue } from './practice/review.ts';
+import { closeOverdueMocks } from './practice/scoring.ts';
 import { toUser, type StudentScope } from './student.ts';
 import { earlierOf, toHours } from './time.ts';
 
@@ -55,6 +57,7 @@ async function readProgress(scope: StudentScope) {
 export async function readSnapshot(scope: StudentScope): Promise<Snapshot> {
   const { db, student, today } = scope;
   if (student.seenOn !== today) await updateStudent(db, student.id, { seenOn: today });
+  await closeOverdueMocks(scope);
   await catchUp(scope);
   const plan = await findPlan(db, student.id);
   const { subjects, chapters } = await readSyllabus(scope);
@@ -69,5 +72,6 @@ export async function readSnapshot(scope: StudentScope): Promise<Snapshot> {
     remainingMinutes: chapters.reduce((sum, chapter) => sum + studyLeft(chapter), 0),
     ...(await readProgress(scope)),
     entitlement: entitlementOf(scope),
+    reviewsDue: await countReviewsDue(scope),
   };
 }

@@ -51,13 +51,27 @@ function requestsOf(student: BusyStudent, paperId: string, repeat: boolean) {
     'PUT /chapters/:id/topic': { params: { id: chapterId }, body: { topicId: chapter.topicId } },
 
     'POST /practice/attempts': {
-      body: { id: id(open.id), chapterId, questionCount: 5, source: 'builtIn', instantAnswers: true },
+      body: {
+        id: id(open.id),
+        chapterId,
+        questionCount: 5,
+        source: 'builtIn',
+        mix: 'calculations',
+        instantAnswers: true,
+      },
     },
     'GET /practice/generations/:id': { params: { id: open.id } },
     'DELETE /practice/generations/:id': { params: { id: open.id } },
     'GET /practice/attempts': { query: { before: open.id } },
     'GET /practice/attempts/:id': { params: { id: result.id } },
-    'PUT /practice/attempts/:id/answers/:questionId': { params: { id: open.id, questionId }, body: { chosenIndex: 1 } },
+    'PUT /practice/attempts/:id/answers/:questionId': {
+      params: { id: open.id, questionId },
+      body: { chosenIndex: 1, at: NOON },
+    },
+    'DELETE /practice/attempts/:id': { params: { id: open.id } },
+    'GET /chapters/:id/notes': { params: { id: chapterId } },
+    'GET /topics/:topicId/notes': { params: { topicId: chapter.topicId } },
+    'GET /topics/:topicId/tests': { params: { topicId: chapter.topicId } },
     'POST /practice/attempts/:id/finish': {
       params: { id: open.id },
       body: { at: NOON, seconds: 90, answers: [{ questionId, chosenIndex: 2 }] },

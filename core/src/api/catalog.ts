@@ -15,7 +15,14 @@ const catalogSubject = z.object({
   title: z.string(),
   position: z.int(),
   chapters: z.array(
-    z.object({ id: z.string(), title: z.string(), position: z.int(), defaultHours: z.number(), difficulty: z.int() }),
+    z.object({
+      id: z.string(),
+      title: z.string(),
+      position: z.int(),
+      defaultHours: z.number(),
+      weightPercent: z.number().nullable(),
+      difficulty: z.int(),
+    }),
   ),
 });
 export type CatalogSubject = z.infer<typeof catalogSubject>;

@@ -16,6 +16,8 @@ export const ERROR_STATUS = {
   generation_cancelled: 409,
   topic_needed: 409,
   model_needed: 409,
+  too_few_questions: 409,
+  nothing_due: 409,
   exam_passed: 409,
   too_large: 413,
   rate_limited: 429,

@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
-import { TEST_LENGTHS } from '../practice/question.ts';
+import { MOCK_PAPER } from '../practice/mock.ts';
+import { TEST_LENGTHS, TEST_MIXES } from '../practice/question.ts';
 import { emptyReply, idParams, type Endpoint } from './endpoint.ts';
 import { instant, level, storableText } from './fields.ts';
 import { chapterRecord } from './records.ts';
+import { bankName } from './topics.ts';
 
 const testLength = z.literal(TEST_LENGTHS, 'Choose 5, 10 or 20 questions');
 /** Null is a blank. */
 const chosenIndex = z.int().min(0).max(3).nullable();
+/** `at` is when it was made: now, unless given. Of two choices for a question, the later stands. */
+const choice = z.object({ chosenIndex, at: instant.optional() });
+const textOrNull = z.string().nullable().default(null);
 
 const questionSource = z.enum(['model', 'builtIn']);
 export type QuestionSource = z.infer<typeof questionSource>;
@@ -18,14 +23,30 @@ export const answerKey = z.object({
   explanation: z.string(),
   optionNotes: z.array(z.string()),
   arithmeticChecked: z.boolean(),
+  /** The bank's concept or family. Null for a question that a model wrote. */
+  itemId: textOrNull,
+  /** The law or standard behind it. */
+  citation: textOrNull,
+  /** The section of the notes that teaches it. */
+  notes: z.object({ topicId: z.string(), section: z.string() }).nullable().default(null),
 });
 export type AnswerKey = z.infer<typeof answerKey>;
 
-const askedQuestion = z.object({ id: z.string(), stem: z.string(), options: z.array(z.string()), chosenIndex });
-
-const attemptSummary = z.object({
+const askedQuestion = z.object({
   id: z.string(),
-  chapterId: z.string(),
+  stem: z.string(),
+  options: z.array(z.string()),
+  chosenIndex,
+  chapterId: textOrNull,
+});
+
+export const attemptSummary = z.object({
+  id: z.string(),
+  kind: z.enum(['chapter', 'mock', 'review']).default('chapter'),
+  /** Given for a chapter test, as `subjectId` is for a mock. */
+  chapterId: textOrNull,
+  subjectId: textOrNull,
+  /** The test's title, which for a mock is its paper's. */
   chapterTitle: z.string(),
   level,
   source: questionSource,
@@ -33,6 +54,8 @@ const attemptSummary = z.object({
   instantAnswers: z.boolean(),
   questionCount: z.int(),
   startedAt: instant,
+  /** When a mock's time runs out. */
+  endsAt: instant.nullable().default(null),
   /** Null while the attempt is open, as are `correct`, `points` and `seconds`. */
   finishedAt: instant.nullable(),
   correct: z.int().nullable(),
@@ -43,6 +66,8 @@ export type AttemptSummary = z.infer<typeof attemptSummary>;
 
 export const openAttempt = attemptSummary.extend({
   finishedAt: z.null(),
+  /** Given with a mock, so that a device whose clock is wrong still counts down truly. */
+  serverTime: instant.nullable().default(null),
   questions: z.array(askedQuestion.extend({ key: answerKey.nullable() })),
 });
 export type OpenAttempt = z.infer<typeof openAttempt>;
@@ -88,17 +113,29 @@ export const practiceApi = {
   start: {
     method: 'POST',
     path: '/practice/attempts',
-    summary: 'Create a test. The same id gives the same test',
+    summary: 'Create a chapter test, a mock paper or a review of mistakes. The same id gives the same test',
     access: 'student',
     status: 201,
-    body: z.object({
-      id: z.uuid(),
-      chapterId: z.uuid(),
-      questionCount: testLength,
-      /** The model where one is connected, unless given. */
-      source: questionSource.optional(),
-      instantAnswers: z.boolean().default(false),
-    }),
+    body: z.discriminatedUnion(
+      'kind',
+      [
+        z.object({
+          id: z.uuid(),
+          kind: z.literal('chapter').optional(),
+          chapterId: z.uuid(),
+          questionCount: testLength,
+          /** The model where one is connected, unless this, `mix` or `unit` is given. */
+          source: questionSource.optional(),
+          /** These two narrow the built-in questions. */
+          mix: z.enum(TEST_MIXES).optional(),
+          unit: bankName.optional(),
+          instantAnswers: z.boolean().default(false),
+        }),
+        z.object({ id: z.uuid(), kind: z.literal('mock'), subjectId: z.uuid() }),
+        z.object({ id: z.uuid(), kind: z.literal('review') }),
+      ],
+      'Choose a chapter test, a mock or a review',
+    ),
     reply: z.union([attemptResult, openAttempt]),
   },
   progress: {
@@ -133,13 +170,22 @@ export const practiceApi = {
     params: idParams,
     reply: z.union([attemptResult, openAttempt]),
   },
+  discard: {
+    method: 'DELETE',
+    path: '/practice/attempts/:id',
+    summary:
+      'Discard an unfinished test. It counts for nothing, and gives back neither the free test nor the claim to points',
+    access: 'student',
+    params: idParams,
+    reply: emptyReply,
+  },
   answer: {
     method: 'PUT',
     path: '/practice/attempts/:id/answers/:questionId',
     summary: 'Save a choice. The key comes back only when the choice is final',
     access: 'student',
     params: idParams.extend({ questionId: z.uuid() }),
-    body: z.object({ chosenIndex }),
+    body: choice,
     reply: z.object({ key: answerKey.nullable() }),
   },
   finish: {
@@ -155,8 +201,8 @@ export const practiceApi = {
         seconds: z.int().min(0).max(MAX_TEST_SECONDS).optional(),
         /** Choices not yet sent, saved with the score in one step. A final answer is left as it is. */
         answers: z
-          .array(z.object({ questionId: z.uuid(), chosenIndex }))
-          .max(20)
+          .array(choice.extend({ questionId: z.uuid() }))
+          .max(MOCK_PAPER.foundation.questions)
           .default([]),
       })
       .prefault({}),

@@ -35,6 +35,8 @@ export const chapterRecord = z.object({
   completedAt: instant.nullable(),
   /** Copied from the catalogue, which then fixes its topic. A typed chapter's topic can be chosen. */
   fromCatalog: z.boolean(),
+  /** Its share of its paper's 100 marks. Null for a typed chapter. */
+  weightPercent: z.number().nullable().default(null),
   /** The topic of built-in questions that the chapter uses. */
   topicId: z.string().nullable(),
   /** Right answers and questions over finished attempts, less the questions that the student reported. */

@@ -31,6 +31,8 @@ export const snapshot = z.object({
   scoreDays: z.array(scoreDayRecord),
   streak: z.int(),
   entitlement: entitlementRecord,
+  /** How many mistakes are due for review. */
+  reviewsDue: z.int().default(0),
 });
 export type Snapshot = z.infer<typeof snapshot>;
 

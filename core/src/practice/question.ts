@@ -1,6 +1,12 @@
 export const TEST_LENGTHS = [5, 10, 20] as const;
 export type TestLength = (typeof TEST_LENGTHS)[number];
 
+/** The most items in one review of mistakes. */
+export const REVIEW_LENGTH = 20;
+
+export const TEST_MIXES = ['mixed', 'theory', 'calculations'] as const;
+export type TestMix = (typeof TEST_MIXES)[number];
+
 /** A question as its source writes it, before any check. */
 export interface WrittenQuestion {
   stem: string;

@@ -14,8 +14,8 @@ export const percentOf = (part: number, whole: number): number => (whole ? Math.
 export const practicePoints = (correct: number, questionCount: number): number =>
   Math.round((10 * correct) / questionCount);
 
-/** The seconds that the exam allows for one multiple-choice question. */
-export const EXAM_PACE_SECONDS: Record<Level, number> = { foundation: 72, intermediate: 216, final: 216 };
+/** Seconds for one question. Only Foundation's exam times them: at the other levels this is a suggestion. */
+export const EXAM_PACE_SECONDS: Record<Level, number> = { foundation: 72, intermediate: 120, final: 120 };
 
 /** A strength is 75% or more, and a weakness is under 50%. `total` is at least 1. */
 export function standingOf(correct: number, total: number): 'strong' | 'middling' | 'weak' {

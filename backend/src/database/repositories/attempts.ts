@@ -1,5 +1,5 @@
 import type { Day } from '@cma/core/calendar/day.ts';
-import type { Db, Tables } from '../tables.ts';
+import type { Db, Instant, Tables } from '../tables.ts';
 
 export type AttemptRow = Tables['attempts'];
 
@@ -11,12 +11,51 @@ const newestFirst = (db: Db, studentId: string) =>
   db.selectFrom('attempts').selectAll().where('studentId', '=', studentId).orderBy('ordinal', 'desc');
 
 export function listAttempts(db: Db, studentId: string, limit: number, beforeOrdinal?: number) {
-  const page = newestFirst(db, studentId).limit(limit);
+  const page = newestFirst(db, studentId).where('discardedAt', 'is', null).limit(limit);
   return (beforeOrdinal === undefined ? page : page.where('ordinal', '<', beforeOrdinal)).execute();
 }
 
-export const findLatestOnChapter = (db: Db, studentId: string, chapterId: string) =>
-  newestFirst(db, studentId).where('chapterId', '=', chapterId).limit(1).executeTakeFirst();
+/** On any chapter or paper, or on this one. A discarded attempt counts. */
+export function findLatestAttempt(db: Db, studentId: string, targetId?: string) {
+  const latest = newestFirst(db, studentId).limit(1);
+  return (targetId === undefined ? latest : latest.where('targetId', '=', targetId)).executeTakeFirst();
+}
+
+const open = (db: Db, studentId: string) =>
+  db
+    .selectFrom('attempts')
+    .selectAll()
+    .where('studentId', '=', studentId)
+    .where('finishedAt', 'is', null)
+    .where('discardedAt', 'is', null);
+
+export const listOpenAttempts = (db: Db, studentId: string, limit: number) =>
+  open(db, studentId).orderBy('startedAt', 'desc').limit(limit).execute();
+
+export const listOverdueMocks = (db: Db, studentId: string, now: Instant) =>
+  open(db, studentId).where('endsAt', '<=', now).execute();
+
+/** The `latest` finished mocks of each paper, oldest first. */
+export function listMockScores(db: Db, studentId: string, latest: number) {
+  const numbered = db
+    .selectFrom('attempts')
+    .selectAll()
+    .select((eb) =>
+      eb.fn
+        .agg<number>('row_number')
+        .over((over) => over.partitionBy('targetId').orderBy('ordinal', 'desc'))
+        .as('age'),
+    )
+    .where((eb) => eb.and({ studentId, kind: 'mock' }))
+    .where('finishedAt', 'is not', null);
+  return db
+    .selectFrom(numbered.as('mocks'))
+    .select(['id', 'targetId as subjectId', 'day', 'correct', 'questionCount as total'])
+    .$narrowType<{ correct: number }>()
+    .where('age', '<=', latest)
+    .orderBy('ordinal')
+    .execute();
+}
 
 /** False when the id is taken. */
 export async function insertAttempt(db: Db, attempt: AttemptRow): Promise<boolean> {

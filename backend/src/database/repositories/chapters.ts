@@ -13,12 +13,23 @@ const chaptersOf = (db: Db, studentId: string) =>
 export const listChapters = (db: Db, studentId: string) =>
   chaptersOf(db, studentId).orderBy('subjects.position').orderBy('chapters.position').execute();
 
-export const findChapter = (db: Db, studentId: string, id: string) =>
+const withPapers = (db: Db, studentId: string) =>
   chaptersOf(db, studentId)
     .leftJoin('catalogSubjects', 'catalogSubjects.id', 'subjects.sourceCatalogId')
-    .select(['subjects.title as subjectTitle', 'catalogSubjects.level as paperLevel'])
-    .where('chapters.id', '=', id)
-    .executeTakeFirst();
+    .select(['subjects.title as subjectTitle', 'catalogSubjects.level as paperLevel']);
+
+export const findChapter = (db: Db, studentId: string, id: string) =>
+  withPapers(db, studentId).where('chapters.id', '=', id).executeTakeFirst();
+
+export const listSubjectChapters = (db: Db, studentId: string, subjectId: string) =>
+  withPapers(db, studentId).where('subjectId', '=', subjectId).orderBy('chapters.position').execute();
+
+export const setAccuracy = (db: Db, studentId: string, id: string, tally: { correct: number; total: number }) =>
+  db
+    .updateTable('chapters')
+    .set({ practiceCorrect: tally.correct, practiceTotal: tally.total })
+    .where((eb) => eb.and({ id, studentId }))
+    .execute();
 
 /** Gives the rows that it wrote: a client may choose an id, which may be taken. */
 export const insertChapters = (db: Db, chapters: ChapterRow[]) =>

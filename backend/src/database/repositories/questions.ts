@@ -3,24 +3,31 @@ import type { Question } from '@cma/core/practice/question.ts';
 import { z } from 'zod';
 import { flag, type Db, type Tables } from '../tables.ts';
 
-export interface StoredQuestion extends Question {
+type QuestionRow = Tables['questions'];
+type Choice = Pick<QuestionRow, 'chosenIndex' | 'chosenAt'>;
+
+export interface NewQuestion extends Question, Pick<QuestionRow, 'chapterId' | 'itemId'> {
+  /** Given when it is asked again in a review. */
+  reviewKey?: string;
+}
+
+export interface StoredQuestion extends NewQuestion, Choice {
   id: string;
   attemptId: string;
-  chosenIndex: number | null;
+  reviewKey: string;
   reported: boolean;
 }
 
 const textList = z.array(z.string());
 const readList = (json: string) => textList.parse(JSON.parse(json));
 
-const withReports = (db: Db) =>
-  db.selectFrom('questions').leftJoin('questionReports', 'questionReports.questionId', 'questions.id');
-
-async function selectQuestions(db: Db, by: 'id' | 'attemptId', value: string): Promise<StoredQuestion[]> {
-  const rows = await withReports(db)
+async function selectQuestions(db: Db, by: 'id' | 'attemptId', values: string[]): Promise<StoredQuestion[]> {
+  const rows = await db
+    .selectFrom('questions')
+    .leftJoin('questionReports', 'questionReports.questionId', 'questions.id')
     .select(['id', 'attemptId', 'stem', 'options', 'optionNotes', 'correctIndex', 'explanation'])
-    .select(['arithmeticChecked', 'chosenIndex', 'reportedAt'])
-    .where(by, '=', value)
+    .select(['arithmeticChecked', 'chapterId', 'itemId', 'reviewKey', 'chosenIndex', 'chosenAt', 'reportedAt'])
+    .where(by, 'in', values)
     .orderBy('position')
     .execute();
   return rows.map(({ options, optionNotes, arithmeticChecked, reportedAt, ...row }) => ({
@@ -32,59 +39,48 @@ async function selectQuestions(db: Db, by: 'id' | 'attemptId', value: string): P
   }));
 }
 
-export const listQuestions = (db: Db, attemptId: string) => selectQuestions(db, 'attemptId', attemptId);
-export const findQuestion = async (db: Db, id: string) => (await selectQuestions(db, 'id', id)).at(0);
+export const listQuestions = (db: Db, attemptId: string) => selectQuestions(db, 'attemptId', [attemptId]);
+export const findQuestions = (db: Db, ids: string[]) => selectQuestions(db, 'id', ids);
+export const findQuestion = async (db: Db, id: string) => (await findQuestions(db, [id])).at(0);
 
-export const insertQuestions = (db: Db, attemptId: string, questions: Question[]) =>
-  db
-    .insertInto('questions')
-    .values(
-      questions.map((question, position) => ({
-        id: randomUUID(),
-        attemptId,
-        position,
-        stem: question.stem,
-        options: JSON.stringify(question.options),
-        optionNotes: JSON.stringify(question.optionNotes),
-        correctIndex: question.correctIndex,
-        explanation: question.explanation,
-        arithmeticChecked: flag(question.arithmeticChecked),
-      })),
-    )
-    .execute();
+export function insertQuestions(db: Db, attempt: { id: string; studentId: string }, questions: NewQuestion[]) {
+  const rows = questions.map((question, position) => {
+    const id = randomUUID();
+    return {
+      id,
+      attemptId: attempt.id,
+      ownerId: attempt.studentId,
+      chapterId: question.chapterId,
+      itemId: question.itemId,
+      reviewKey: question.reviewKey ?? question.itemId ?? id,
+      position,
+      stem: question.stem,
+      options: JSON.stringify(question.options),
+      optionNotes: JSON.stringify(question.optionNotes),
+      correctIndex: question.correctIndex,
+      explanation: question.explanation,
+      arithmeticChecked: flag(question.arithmeticChecked),
+    };
+  });
+  return db.insertInto('questions').values(rows).execute();
+}
 
-export const saveChoice = (db: Db, id: string, chosenIndex: number | null) =>
-  db.updateTable('questions').set({ chosenIndex }).where('id', '=', id).execute();
+export const saveChoice = (db: Db, id: string, choice: Choice) =>
+  db.updateTable('questions').set(choice).where('id', '=', id).execute();
 
-/** The stems that a student was last set on a chapter or a topic, newest first. */
-export async function recentStems(db: Db, studentId: string, by: 'chapterId' | 'topicId', id: string, limit: number) {
+/** The stems of a student's last tests on a chapter, newest first. */
+export async function recentStems(db: Db, studentId: string, chapterId: string, limit: number) {
   const rows = await db
     .selectFrom('attempts')
     .innerJoin('questions', 'questions.attemptId', 'attempts.id')
     .select('stem')
     .where('studentId', '=', studentId)
-    .where(by, '=', id)
+    .where('targetId', '=', chapterId)
     .orderBy('ordinal', 'desc')
     .limit(limit)
     .execute();
   return rows.map(({ stem }) => stem);
 }
-
-/** Right answers and questions over a chapter's finished attempts, less the reported questions. */
-export const tallyChapter = (db: Db, studentId: string, chapterId: string) =>
-  withReports(db)
-    .innerJoin('attempts', 'attempts.id', 'questions.attemptId')
-    .select((eb) => [
-      eb
-        .cast<number>(eb.fn.countAll().filterWhereRef('chosenIndex', '=', 'correctIndex'), 'integer')
-        .as('practiceCorrect'),
-      eb.cast<number>(eb.fn.countAll(), 'integer').as('practiceTotal'),
-    ])
-    .where('studentId', '=', studentId)
-    .where('chapterId', '=', chapterId)
-    .where('finishedAt', 'is not', null)
-    .where('reportedAt', 'is', null)
-    .executeTakeFirstOrThrow();
 
 export const putReport = (db: Db, report: Tables['questionReports']) =>
   db
@@ -99,7 +95,7 @@ export async function listReports(db: Db, limit: number) {
     .selectFrom('questionReports')
     .innerJoin('questions', 'questions.id', 'questionReports.questionId')
     .innerJoin('attempts', 'attempts.id', 'questions.attemptId')
-    .select(['reportedAt', 'reason', 'detail', 'level', 'chapterTitle', 'source', 'topicId'])
+    .select(['reportedAt', 'reason', 'detail', 'level', 'chapterTitle', 'source', 'topicId', 'itemId'])
     .select(['stem', 'options', 'correctIndex', 'chosenIndex', 'explanation'])
     .orderBy('reportedAt', 'desc')
     .limit(limit)

@@ -6,6 +6,7 @@ import type { Context } from '../../context.ts';
 import { hasCatalog, insertPapers, listPapers } from '../../database/repositories/catalog.ts';
 import { toHours } from '../time.ts';
 import { readCatalogCsv } from './csv.ts';
+import { toPercent } from './weight.ts';
 
 /** Only an empty catalogue is seeded, so that a curator's changes outlast a restart. */
 export async function seedCatalog({ db }: Pick<Context, 'db'>): Promise<void> {
@@ -19,11 +20,12 @@ export async function listCatalog({ db }: Context, level: Level): Promise<Catalo
     ...paper,
     group: paperGroup,
     elective: elective === 1,
-    chapters: chapters.map(({ id, title, position, defaultMinutes, difficulty }) => ({
+    chapters: chapters.map(({ id, title, position, defaultMinutes, weight, difficulty }) => ({
       id,
       title,
       position,
       defaultHours: toHours(defaultMinutes),
+      weightPercent: toPercent(weight),
       difficulty,
     })),
   }));

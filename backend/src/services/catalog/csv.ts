@@ -6,12 +6,14 @@ import type { CatalogPaper } from '../../database/repositories/catalog.ts';
 import { flag } from '../../database/tables.ts';
 import { toHours, toMinutes } from '../time.ts';
 import { readSheet, type SheetRow } from './sheet.ts';
+import { toPercent, toWeight } from './weight.ts';
 
 const HOURS_A_PAPER: Record<field.Level, number> = { foundation: 60, intermediate: 90, final: 110 };
 
 /** Every row of a paper repeats these. */
 const PAPER_COLUMNS = ['level', 'paper', 'code', 'group', 'elective', 'subject'] as const;
 const REQUIRED_COLUMNS = [...PAPER_COLUMNS, 'position', 'chapter', 'difficulty'];
+const OPTIONAL_COLUMNS = ['hours', 'weightPercent', 'topic'];
 const PROBLEMS_SHOWN = 20;
 
 /** With a decimal point or comma, or an exponent. No figure here reaches a thousand, so neither can be grouping. */
@@ -56,6 +58,7 @@ const csvRow = z.object({
       .pipe(figure)
       .pipe(within(0.1, 100)),
   ),
+  topic: orBlank(z.string().toLowerCase()),
 });
 type Row = z.output<typeof csvRow> & { line: number };
 
@@ -111,18 +114,20 @@ const positionOf = (paper: string) =>
 
 /** One row is one chapter. Ids come from paper numbers and positions, so they are the same in every database. */
 export function readCatalogCsv(text: string): CatalogPaper[] {
-  return checkRows(readSheet(text, REQUIRED_COLUMNS, ['hours', 'weightPercent'])).flatMap((rows) => {
+  return checkRows(readSheet(text, REQUIRED_COLUMNS, OPTIONAL_COLUMNS)).flatMap((rows) => {
     const [first] = rows.sort((one, other) => one.position - other.position);
     if (!first) return [];
     const { level, paper, code, group, elective, subject } = first;
     const id = `paper-${paper}`;
-    const chapters = rows.map(({ chapter, position, hours, weightPercent, difficulty }) => ({
+    const chapters = rows.map(({ chapter, position, hours, weightPercent, difficulty, topic }) => ({
       id: `${id}-${position}`,
       subjectId: id,
       title: chapter,
       position,
       defaultMinutes: toMinutes(hours ?? defaultHours(level, weightPercent ?? 0)),
       difficulty,
+      weight: toWeight(weightPercent),
+      topicId: topic,
     }));
     return {
       id,
@@ -140,7 +145,7 @@ export function readCatalogCsv(text: string): CatalogPaper[] {
 
 export function writeCatalogCsv(papers: CatalogPaper[]): string {
   const rows = papers.flatMap(({ level, paper, code, paperGroup, elective, title: subject, chapters }) =>
-    chapters.map(({ position, title, difficulty, defaultMinutes }) => ({
+    chapters.map(({ position, title, difficulty, defaultMinutes, weight, topicId }) => ({
       level,
       paper,
       code,
@@ -151,12 +156,14 @@ export function writeCatalogCsv(papers: CatalogPaper[]): string {
       chapter: title,
       difficulty,
       hours: toHours(defaultMinutes),
+      weightPercent: toPercent(weight),
+      topic: topicId,
     })),
   );
   // A spreadsheet that splits at semicolons would otherwise find a new cell, and perhaps a formula, inside a title.
   return stringify(rows, {
     header: true,
-    columns: [...REQUIRED_COLUMNS, 'hours'],
+    columns: [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS],
     escape_formulas: true,
     quoted_match: ';',
   });

@@ -103,7 +103,7 @@ export async function tickPracticeTask(scope: StudentScope, attempt: AttemptRow,
   const day = dayAt(scope, finishedAt);
   // A test that ran past midnight belongs to the task that the missed-day check brings forward.
   if (day === scope.today) await catchUp(scope);
-  const tasks = await listPracticeTasks(scope.db, scope.student.id, attempt.chapterId, day);
+  const tasks = await listPracticeTasks(scope.db, scope.student.id, attempt.targetId, day);
   if (tasks.some(({ status }) => status === 'done')) return;
   const task =
     tasks.find(({ mark }) => mark !== 'superseded') ??

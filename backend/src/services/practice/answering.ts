@@ -1,46 +1,49 @@
 import type { ValidRequestOf } from '@cma/core/api/endpoint.ts';
 import type { AnswerKey, AttemptResult, practiceApi } from '@cma/core/api/practice.ts';
-import { isRight, practicePoints } from '@cma/core/practice/scoring.ts';
-import { updateAttempt, type AttemptRow } from '../../database/repositories/attempts.ts';
-import { updateChapter } from '../../database/repositories/chapters.ts';
-import { listQuestions, putReport, saveChoice, tallyChapter } from '../../database/repositories/questions.ts';
-import { tickPracticeTask } from '../plan/completions.ts';
+import { findAttempt, updateAttempt, type AttemptRow } from '../../database/repositories/attempts.ts';
+import { listQuestions, putReport, saveChoice, type StoredQuestion } from '../../database/repositories/questions.ts';
 import { notFound, refusal } from '../refusal.ts';
-import { recomputeScores } from '../scores.ts';
 import type { StudentScope } from '../student.ts';
-import { DAY_MS, heldBetween } from '../time.ts';
-import { isFinal, keyIfFinal, ownAttempt, ownQuestion, showResult } from './attempts.ts';
+import { heldBetween } from '../time.ts';
+import {
+  isFinal,
+  isSettled,
+  keyIfFinal,
+  ownAttempt,
+  ownQuestion,
+  showAttempt,
+  showResult,
+  unlessForeign,
+} from './attempts.ts';
+import { recomputeFrom, scoreAttempt } from './scoring.ts';
 
 type RequestTo<Name extends keyof typeof practiceApi> = ValidRequestOf<(typeof practiceApi)[Name]>;
+type Choice = RequestTo<'answer'>['body'];
 
-async function recomputeAccuracy({ db, student }: StudentScope, chapterId: string): Promise<void> {
-  await updateChapter(db, chapterId, await tallyChapter(db, student.id, chapterId));
+/** The latest choice wins, whichever arrives first. Gives the question as it then stands, or null if it is too late to change. */
+async function takeChoice({ db, now }: StudentScope, attempt: AttemptRow, question: StoredQuestion, choice: Choice) {
+  const { chosenIndex } = choice;
+  const chosenAt = heldBetween(choice.at ?? now, attempt.startedAt, now);
+  if (isFinal(attempt, question) || chosenAt > (attempt.endsAt ?? now)) {
+    return chosenIndex === question.chosenIndex ? question : null;
+  }
+  if (question.chosenAt !== null && chosenAt < question.chosenAt) return question;
+  if (chosenAt !== question.chosenAt || chosenIndex !== question.chosenIndex) {
+    await saveChoice(db, question.id, { chosenIndex, chosenAt });
+  }
+  return { ...question, chosenIndex, chosenAt };
 }
 
 export async function answerQuestion(
-  { db, student }: StudentScope,
-  { params, body: { chosenIndex } }: RequestTo<'answer'>,
+  scope: StudentScope,
+  { params, body }: RequestTo<'answer'>,
 ): Promise<AnswerKey | null> {
-  const { attempt, question } = await ownQuestion(db, student.id, params.questionId);
+  const { attempt, question } = await ownQuestion(scope.db, scope.student.id, params.questionId);
   if (attempt.id !== params.id) throw notFound('question');
-  if (chosenIndex !== question.chosenIndex) {
-    if (isFinal(attempt, question)) throw refusal('answer_final', 'This answer is final and cannot be changed');
-    await saveChoice(db, question.id, chosenIndex);
-  }
-  return keyIfFinal(attempt, { ...question, chosenIndex });
-}
-
-/** Saves the choices that came with a finish, and gives the questions as they then stand. */
-async function saveLastChoices({ db }: StudentScope, attempt: AttemptRow, { answers }: RequestTo<'finish'>['body']) {
-  const questions = await listQuestions(db, attempt.id);
-  for (const { questionId, chosenIndex } of answers) {
-    const question = questions.find(({ id }) => id === questionId);
-    if (!question) throw notFound('question');
-    if (isFinal(attempt, question) || question.chosenIndex === chosenIndex) continue;
-    question.chosenIndex = chosenIndex;
-    await saveChoice(db, questionId, chosenIndex);
-  }
-  return questions;
+  const answered = await takeChoice(scope, attempt, question, body);
+  if (!answered) throw refusal('answer_final', 'This answer is final and cannot be changed');
+  if (attempt.provisional) await scoreAttempt(scope, attempt, { at: scope.now, provisional: true });
+  return keyIfFinal(attempt, answered);
 }
 
 export async function finishAttempt(
@@ -49,21 +52,30 @@ export async function finishAttempt(
 ): Promise<AttemptResult> {
   const { db, student, now } = scope;
   const attempt = await ownAttempt(db, student.id, params.id);
-  if (attempt.finishedAt !== null) return showResult(db, attempt);
+  if (isSettled(attempt)) return showResult(db, attempt);
 
-  const correct = (await saveLastChoices(scope, attempt, body)).filter(isRight).length;
-  const finishedAt = heldBetween(body.at ?? now, attempt.startedAt, now);
-  const elapsedMs = Math.min(Date.parse(finishedAt) - Date.parse(attempt.startedAt), DAY_MS);
-  const finished = await updateAttempt(db, attempt.id, {
-    finishedAt,
-    correct,
-    points: attempt.firstOfDay ? practicePoints(correct, attempt.questionCount) : 0,
-    seconds: body.seconds ?? Math.round(elapsedMs / 1000),
-  });
-  await recomputeAccuracy(scope, attempt.chapterId);
-  await tickPracticeTask(scope, attempt, finishedAt);
-  await recomputeScores(scope, attempt.day);
-  return showResult(db, finished);
+  const questions = await listQuestions(db, attempt.id);
+  for (const { questionId, chosenIndex, at = body.at } of body.answers) {
+    const question = questions.find(({ id }) => id === questionId);
+    if (!question) throw notFound('question');
+    Object.assign(question, await takeChoice(scope, attempt, question, { chosenIndex, at }));
+  }
+  return showResult(db, await scoreAttempt(scope, attempt, { at: body.at ?? now, seconds: body.seconds }));
+}
+
+/** Reading a mock whose time has run out shows its keys, and so settles it. */
+export async function readAttempt(scope: StudentScope, id: string) {
+  const { db, student, now } = scope;
+  const attempt = await ownAttempt(db, student.id, id);
+  const isOverdue = !isSettled(attempt) && attempt.endsAt !== null && attempt.endsAt <= now;
+  return showAttempt(scope, isOverdue ? await scoreAttempt(scope, attempt, { at: now }) : attempt);
+}
+
+/** The row stays, so that the day's claim to points stays spent. A finished test is left as it is. */
+export async function discardAttempt({ db, student, now }: StudentScope, id: string): Promise<void> {
+  const attempt = unlessForeign(await findAttempt(db, id), student.id);
+  if (!attempt) throw notFound('test');
+  if (attempt.finishedAt === null && attempt.discardedAt === null) await updateAttempt(db, id, { discardedAt: now });
 }
 
 /** Only a final question can be reported. The attempt's score and points stay. */
@@ -72,5 +84,5 @@ export async function reportQuestion(scope: StudentScope, { params, body }: Requ
   if (!isFinal(attempt, question))
     throw refusal('answer_not_final', 'You can report a question once you see its answer');
   await putReport(scope.db, { ...body, questionId: question.id, reportedAt: scope.now });
-  await recomputeAccuracy(scope, attempt.chapterId);
+  await recomputeFrom(scope, [question]);
 }

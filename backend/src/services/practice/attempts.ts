@@ -1,11 +1,11 @@
+import { topicIdOf } from '@cma/bank/topic.ts';
 import type { AnswerKey, AttemptResult, AttemptSummary, OpenAttempt } from '@cma/core/api/practice.ts';
-import type { Context } from '../../context.ts';
-import { findAttempt, listAttempts, type AttemptRow } from '../../database/repositories/attempts.ts';
+import { findAttempt, type AttemptRow } from '../../database/repositories/attempts.ts';
 import { findQuestion, listQuestions, type StoredQuestion } from '../../database/repositories/questions.ts';
 import type { Db } from '../../database/tables.ts';
-import { notFound } from '../refusal.ts';
-
-const PAGE_SIZE = 20;
+import { bank } from '../bank.ts';
+import { notFound, refusal } from '../refusal.ts';
+import type { StudentScope } from '../student.ts';
 
 /** Passes on a row of the student's, or none. Another student's is refused. */
 export function unlessForeign<Row extends { studentId: string }>(row: Row | undefined, studentId: string) {
@@ -13,44 +13,60 @@ export function unlessForeign<Row extends { studentId: string }>(row: Row | unde
   return row;
 }
 
+function unlessDiscarded(attempt: AttemptRow): AttemptRow {
+  if (attempt.discardedAt !== null) throw refusal('not_found', 'That test was discarded');
+  return attempt;
+}
+
 export async function ownAttempt(db: Db, studentId: string, id: string): Promise<AttemptRow> {
   const attempt = unlessForeign(await findAttempt(db, id), studentId);
   if (!attempt) throw notFound('test');
-  return attempt;
+  return unlessDiscarded(attempt);
 }
 
 export async function ownQuestion(db: Db, studentId: string, id: string) {
   const question = await findQuestion(db, id);
   const attempt = question && (await findAttempt(db, question.attemptId));
   if (!question || attempt?.studentId !== studentId) throw notFound('question');
-  return { attempt, question };
+  return { attempt: unlessDiscarded(attempt), question };
 }
+
+/** Finished for good. */
+export const isSettled = ({ finishedAt, provisional }: AttemptRow): boolean => finishedAt !== null && !provisional;
 
 /** The one rule for when a choice is locked and its key may be shown. */
 export const isFinal = (attempt: AttemptRow, { chosenIndex }: StoredQuestion): boolean =>
-  attempt.finishedAt !== null || (attempt.instantAnswers === 1 && chosenIndex !== null);
+  isSettled(attempt) || (attempt.instantAnswers === 1 && chosenIndex !== null);
 
-const keyOf = ({ correctIndex, explanation, optionNotes, arithmeticChecked }: StoredQuestion): AnswerKey => ({
-  correctIndex,
-  explanation,
-  optionNotes,
-  arithmeticChecked,
-});
+function keyOf({ correctIndex, explanation, optionNotes, arithmeticChecked, itemId }: StoredQuestion): AnswerKey {
+  const item = itemId === null ? undefined : bank.item(itemId);
+  const notes = item ? { topicId: topicIdOf(item.id), section: item.section } : null;
+  return { correctIndex, explanation, optionNotes, arithmeticChecked, itemId, citation: item?.citation ?? null, notes };
+}
 
 export const keyIfFinal = (attempt: AttemptRow, question: StoredQuestion): AnswerKey | null =>
   isFinal(attempt, question) ? keyOf(question) : null;
 
-const asAsked = ({ id, stem, options, chosenIndex }: StoredQuestion) => ({ id, stem, options, chosenIndex });
+const asAsked = ({ id, stem, options, chosenIndex, chapterId }: StoredQuestion) => ({
+  id,
+  stem,
+  options,
+  chosenIndex,
+  chapterId,
+});
 
-const toSummary = (attempt: AttemptRow): AttemptSummary => ({
+export const toSummary = (attempt: AttemptRow): AttemptSummary => ({
   id: attempt.id,
-  chapterId: attempt.chapterId,
+  kind: attempt.kind,
+  chapterId: attempt.kind === 'chapter' ? attempt.targetId : null,
+  subjectId: attempt.kind === 'mock' ? attempt.targetId : null,
   chapterTitle: attempt.chapterTitle,
   level: attempt.level,
   source: attempt.source,
   instantAnswers: attempt.instantAnswers === 1,
   questionCount: attempt.questionCount,
   startedAt: attempt.startedAt,
+  endsAt: attempt.endsAt,
   finishedAt: attempt.finishedAt,
   correct: attempt.correct,
   points: attempt.points,
@@ -74,22 +90,16 @@ export async function showResult(db: Db, attempt: AttemptRow): Promise<AttemptRe
   };
 }
 
-export async function showAttempt(db: Db, attempt: AttemptRow): Promise<OpenAttempt | AttemptResult> {
-  if (attempt.finishedAt !== null) return showResult(db, attempt);
+export async function showAttempt(
+  { db, now }: StudentScope,
+  attempt: AttemptRow,
+): Promise<OpenAttempt | AttemptResult> {
+  if (isSettled(attempt)) return showResult(db, attempt);
   const questions = await listQuestions(db, attempt.id);
   return {
     ...toSummary(attempt),
     finishedAt: null,
+    serverTime: attempt.endsAt && now,
     questions: questions.map((question) => ({ ...asAsked(question), key: keyIfFinal(attempt, question) })),
   };
-}
-
-export const readAttempt = async ({ db }: Context, studentId: string, id: string) =>
-  showAttempt(db, await ownAttempt(db, studentId, id));
-
-export async function pageOfAttempts({ db }: Context, studentId: string, before?: string) {
-  const from = before === undefined ? undefined : await ownAttempt(db, studentId, before);
-  const rows = await listAttempts(db, studentId, PAGE_SIZE + 1, from?.ordinal);
-  const attempts = rows.slice(0, PAGE_SIZE).map(toSummary);
-  return { attempts, next: rows.length > PAGE_SIZE ? (attempts.at(-1)?.id ?? null) : null };
 }

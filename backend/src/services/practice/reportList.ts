@@ -5,7 +5,8 @@ import type { Db } from '../../database/tables.ts';
 const inert = (text: string) => text.replace(/\s+/g, ' ').replace(/[\p{Cc}\p{Bidi_Control}]/gu, '\uFFFD');
 
 function describe(report: QuestionReport): string {
-  const source = report.source === 'model' ? 'the model' : `built-in topic ${report.topicId}`;
+  const builtIn = report.itemId ?? report.topicId;
+  const source = builtIn === null ? 'the model' : `built-in ${builtIn}`;
   const options = report.options.map((option, index) => {
     const marks = [index === report.correctIndex && '[key]', index === report.chosenIndex && '[chosen]'];
     return [`${index + 1}.`, ...marks.filter(Boolean), option].join(' ');

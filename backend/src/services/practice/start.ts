@@ -10,14 +10,19 @@ import { checkFreeUse } from '../freeLimits.ts';
 import { requireRunning } from '../lease.ts';
 import { refusal } from '../refusal.ts';
 import { withStudent, type StudentScope } from '../student.ts';
-import { showAttempt, unlessForeign } from './attempts.ts';
+import { readAttempt } from './answering.ts';
+import { unlessForeign } from './attempts.ts';
+import { startBuiltIn } from './builtInTest.ts';
 import { generateQuestions } from './generation.ts';
 import { findHeldLease, isLive, keepLease, requireIdle, takeLease, waitWhileLive } from './lease.ts';
-import { saveAttempt, startBuiltIn, type TestOrder } from './newAttempt.ts';
+import { startMock } from './mock.ts';
+import { saveAttempt, type ChapterOrder, type TestOrder } from './newAttempt.ts';
+import { startReview } from './review.ts';
 
 type Attempt = OpenAttempt | AttemptResult;
 
 interface Job {
+  order: ChapterOrder;
   run: Run;
   model: Model;
   request: QuestionRequest;
@@ -31,7 +36,7 @@ const STEMS_TO_AVOID = 40;
 async function nextStep(scope: StudentScope, model: Model | null, order: TestOrder, joined: boolean): Promise<Step> {
   const { db, student, now } = scope;
   const saved = unlessForeign(await findAttempt(db, order.id), student.id);
-  if (saved) return { next: 'reply', attempt: await showAttempt(db, saved) };
+  if (saved) return { next: 'reply', attempt: await readAttempt(scope, saved.id) };
 
   const generation = unlessForeign(await findGeneration(db, order.id), student.id);
   if (generation?.state === 'cancelled') throw refusal('generation_cancelled', 'This test was cancelled');
@@ -39,9 +44,12 @@ async function nextStep(scope: StudentScope, model: Model | null, order: TestOrd
   if (isLive(generation, now)) return { next: 'wait' };
   if (joined && generation?.state !== 'running') throw refusal('generation_failed', 'Could not create questions');
 
-  const chapter = await ownChapter(scope, order.chapterId);
+  if (order.kind === 'review') return { next: 'reply', attempt: await startReview(scope, order.id) };
   await requireIdle(scope);
-  const source = order.source ?? (model ? 'model' : 'builtIn');
+  if (order.kind === 'mock') return { next: 'reply', attempt: await startMock(scope, order.id, order.subjectId) };
+
+  const chapter = await ownChapter(scope, order.chapterId);
+  const source = order.source ?? (model && !order.mix && !order.unit ? 'model' : 'builtIn');
   if (source === 'builtIn') return { next: 'reply', attempt: await startBuiltIn(scope, order, chapter) };
   if (!model) throw refusal('model_needed', 'No AI model is connected. Use the built-in questions');
 
@@ -51,13 +59,13 @@ async function nextStep(scope: StudentScope, model: Model | null, order: TestOrd
     subject: chapter.subjectTitle,
     chapter: chapter.title,
     count: order.questionCount,
-    recentStems: await recentStems(db, student.id, 'chapterId', chapter.id, STEMS_TO_AVOID),
+    recentStems: await recentStems(db, student.id, chapter.id, STEMS_TO_AVOID),
   };
-  return { next: 'generate', job: { run: await takeLease(scope, order.id), model, request } };
+  return { next: 'generate', job: { order, run: await takeLease(scope, order.id), model, request } };
 }
 
 /** Calls the model outside any transaction. Null when that gave no test, or the run was no longer ours by the end. */
-async function generate(context: Context, studentId: string, order: TestOrder, { run, model, request }: Job) {
+async function generate(context: Context, studentId: string, { order, run, model, request }: Job) {
   const lease = keepLease(context, run);
   const signal = lease.lost;
   try {
@@ -71,12 +79,15 @@ async function generate(context: Context, studentId: string, order: TestOrder, {
     return await withStudent(context, studentId, async (scope) => {
       if (!(await findHeldLease(scope.db, run))) return null;
       const { title: chapterTitle } = await ownChapter(scope, order.chapterId);
-      return saveAttempt(scope, order, {
+      return saveAttempt(scope, {
+        id: order.id,
+        kind: 'chapter',
+        targetId: order.chapterId,
+        chapterTitle,
         source: 'model',
         level: request.level,
-        topicId: null,
-        chapterTitle,
-        questions,
+        instantAnswers: order.instantAnswers,
+        questions: questions.map((question) => ({ ...question, chapterId: order.chapterId, itemId: null })),
       });
     });
   } finally {
@@ -93,7 +104,7 @@ export async function startAttempt(context: Context, studentId: string, order: T
     if (step.next === 'wait') {
       await waitWhileLive(context, order.id);
     } else {
-      const attempt = await generate(context, studentId, order, step.job);
+      const attempt = await generate(context, studentId, step.job);
       if (attempt) return attempt;
     }
   }

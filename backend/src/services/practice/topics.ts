@@ -1,52 +1,55 @@
+import { lengthsOf, poolOf } from '@cma/bank/choose.ts';
+import { once } from '@cma/bank/once.ts';
+import type { Topic } from '@cma/bank/topic.ts';
 import type { Level } from '@cma/core/api/fields.ts';
 import type { TopicRecord } from '@cma/core/api/practice.ts';
+import type { TopicTests } from '@cma/core/api/topics.ts';
+import { TEST_LENGTHS, TEST_MIXES } from '@cma/core/practice/question.ts';
 import type { ChapterRow } from '../../database/repositories/chapters.ts';
-import { ALL_TOPICS } from './builtIn/allTopics.ts';
-import { lengthsOf } from './builtIn/assemble.ts';
-import type { Topic } from './builtIn/topic.ts';
+import { bank } from '../bank.ts';
+import { notFound } from '../refusal.ts';
+import { titleMatcher } from './titleMatcher.ts';
 
-type ChapterOrigin = Pick<ChapterRow, 'title' | 'catalogPaper' | 'catalogTitle' | 'chosenTopicId'>;
+type ChapterOrigin = Pick<ChapterRow, 'title' | 'catalogPaper' | 'catalogTopicId' | 'chosenTopicId'>;
 
-/** A title's letters and digits, so that case, spacing, punctuation and "&" for "and" make no difference. */
-const plain = (title: string) =>
-  title
-    .toLowerCase()
-    .replaceAll('&', 'and')
-    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+/** A topic with fewer items is practised whole. */
+const ITEMS_OF_A_LARGE_TOPIC = 40;
 
-const placeOf = (paper: string, title: string) => `${paper}/${plain(title)}`;
+const matcher = once(() => titleMatcher(bank.topics()));
 
-function indexBy(list: Topic[], keysOf: (topic: Topic) => string[]) {
-  const index = new Map<string, Topic[]>();
-  for (const topic of list)
-    for (const key of new Set(keysOf(topic))) index.set(key, [...(index.get(key) ?? []), topic]);
-  return (key: string) => index.get(key) ?? [];
+/** A typed chapter is matched on each read, so a topic added later reaches existing students. */
+export function topicIdFor({ title, catalogPaper, catalogTopicId, chosenTopicId }: ChapterOrigin, level: Level) {
+  const stored = catalogPaper === null ? chosenTopicId : catalogTopicId;
+  if (stored !== null && bank.has(stored)) return stored;
+  return catalogPaper === null ? matcher()(title, level) : null;
 }
 
-/** A chapter's topic is looked up on each read and never stored, so a topic added later reaches existing students. */
-export function indexTopics(list: Topic[]) {
-  const byId = indexBy(list, ({ id }) => [id]);
-  const byPlace = indexBy(list, ({ chapters }) => chapters.map(({ paper, title }) => placeOf(paper, title)));
-  const byTitle = indexBy(list, ({ title, aliases = [], chapters }) =>
-    [title, ...aliases, ...chapters.map((chapter) => chapter.title)].map(plain),
-  );
+export const topicFor = (chapter: ChapterOrigin, level: Level) => bank.topic(topicIdFor(chapter, level) ?? '');
 
-  function matchTitle(title: string, level: Level): Topic | undefined {
-    const matches = byTitle(plain(title));
-    const atLevel = matches.filter((topic) => topic.level === level);
-    const best = atLevel.length > 0 ? atLevel : matches;
-    return best.length === 1 ? best[0] : undefined;
+export function topicWithId(id: string): Topic {
+  const topic = bank.topic(id);
+  if (!topic) throw notFound('topic');
+  return topic;
+}
+
+/** The bank's check holds every topic to a mixed test of each length, so no questions are read for this. */
+export const topicRecords = once((): TopicRecord[] =>
+  bank
+    .topics()
+    .map((topic) => ({ id: topic.id, title: topic.title, level: topic.level, lengths: [...TEST_LENGTHS] }))
+    .sort((a, b) => a.title.localeCompare(b.title)),
+);
+
+export function testsOf(topic: Topic): TopicTests {
+  const items = bank.items(topic);
+  function mixesOf(unit?: string) {
+    const { concepts, families } = poolOf(topic, items, 'mixed', unit);
+    return TEST_MIXES.filter((mix) => mix === 'mixed' || (concepts.length > 0 && families.length > 0))
+      .map((mix) => ({ mix, lengths: lengthsOf(poolOf(topic, items, mix, unit)) }))
+      .filter(({ lengths }) => lengths.length > 0);
   }
-
-  return {
-    withId: (id: string) => byId(id).at(0),
-    forChapter({ title, catalogPaper, catalogTitle, chosenTopicId }: ChapterOrigin, level: Level): Topic | undefined {
-      if (catalogPaper !== null) return byPlace(placeOf(catalogPaper, catalogTitle ?? title)).at(0);
-      return byId(chosenTopicId ?? '').at(0) ?? matchTitle(title, level);
-    },
-    records: (): TopicRecord[] =>
-      list.map((topic) => ({ id: topic.id, title: topic.title, level: topic.level, lengths: lengthsOf(topic) })),
-  };
+  const units = Object.entries(items.length < ITEMS_OF_A_LARGE_TOPIC ? {} : topic.units)
+    .map(([id, title]) => ({ id, title, mixes: mixesOf(id) }))
+    .filter(({ mixes }) => mixes.length > 0);
+  return { mixes: mixesOf(), units };
 }
-
-export const topics = indexTopics(ALL_TOPICS);

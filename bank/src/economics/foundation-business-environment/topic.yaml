@@ -1,0 +1,7 @@
+title: Economic and business environment
+level: foundation
+aliases:
+  - Business Environment
+  - PESTEL and VUCAFU
+units:
+  general: General

@@ -1,0 +1,6 @@
+title: Money and banking
+level: foundation
+units:
+  general: General
+families:
+  creditCreation: {unit: general, section: general}

@@ -1,0 +1,7 @@
+title: Business communication
+level: foundation
+aliases:
+  - Communication
+  - Business Communications
+units:
+  general: General
