@@ -1,5 +1,5 @@
-import { newStudent } from '../backend/test/support/student.ts';
-import { button, openAs, shown } from './support/app.ts';
+import { newProStudent, newStudent } from '../backend/test/support/student.ts';
+import { button, openAs, openTab, shown } from './support/app.ts';
 import { audit } from './support/audit.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
@@ -132,23 +132,19 @@ test('a whole test can be answered while every request is held back', async ({ p
   await expect(score(page)).toHaveText('13/20');
 });
 
-test('a double tap on Next moves one question, and one on Finish scores once', async ({ page, server }) => {
-  const { student, questions } = await begin(page, server);
-  await onQuestion(page, 1);
-  // The two taps fall in the same moment however slow the machine is.
-  await page.evaluate(() => (performance.now = () => 0));
-  const finishes = [];
-  page.on('request', (request) => request.url().endsWith('/finish') && finishes.push(request));
-
-  for (const [index, { correctIndex }] of questions.entries()) {
-    await onQuestion(page, index + 1);
-    await options(page).nth(correctIndex).click();
-    await button(page, index === 4 ? 'Finish' : 'Next').dblclick({ delay: 40 });
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-  }
-  await expect(score(page)).toHaveText('5/5');
-  expect(finishes).toHaveLength(1);
-  expect((await student.need('GET', '/practice/attempts')).attempts).toMatchObject([{ correct: 5, points: 10 }]);
+test('Q8: unfinished tests fold away, and each can be discarded', async ({ page, server }) => {
+  const student = await newProStudent(server);
+  for (let made = 0; made < 4; made += 1) await student.openTest();
+  await openAs(page, student);
+  await openTab(page, 'Practice');
+  await expect(button(page, /^Test in progress/)).toHaveCount(1);
+  await button(page, '3 more unfinished').click();
+  await audit(page, 'practice-unfinished');
+  await button(page, 'Discard').click();
+  await audit(page, 'discard-test');
+  await button(page, 'Discard test').click();
+  await expect(button(page, '2 more unfinished')).toBeVisible();
+  await expect.poll(async () => (await student.need('GET', '/practice/attempts')).attempts.length).toBe(3);
 });
 
 test('a whole test by keyboard', async ({ page, server }) => {

@@ -6,18 +6,30 @@ import { answerAll, onQuestion, openSetUp, options, questionsOnScreen, score, st
 
 const attemptsOf = async (student) => (await student.need('GET', '/practice/attempts')).attempts;
 
-test('the free limit opens the subscription sheet, and Pro lifts it', async ({ page, server }) => {
+test('Q1: set-up says that the free test is used, and Get Pro then starts the test', async ({ page, server }) => {
   const student = await newStudent(server);
   await student.finish((await student.openTest()).id);
   await openAs(page, student);
   await openSetUp(page);
+  await expect(shown(page, "You have used today's free test")).toBeVisible();
   await start(page);
   await expect(shown(page, 'It charges nothing')).toBeVisible();
   await audit(page, 'subscription');
   expect(await attemptsOf(student)).toHaveLength(1);
   await button(page, 'Get Pro').click();
-  await start(page);
   await onQuestion(page, 1);
+});
+
+test('Q3: a test that is open on another device is offered before Pro is', async ({ page, server }) => {
+  const student = await newStudent(server);
+  const { questions } = await student.openTest();
+  await openAs(page, student);
+  await openSetUp(page);
+  await start(page);
+  await button(page, 'Start a new one with Pro').waitFor();
+  await audit(page, 'set-up-test-waiting');
+  await button(page, 'Continue that test').click();
+  await expect(page.getByTestId('stem')).toHaveText(questions[0].stem);
 });
 
 test('a typed chapter gets no questions until the student names its topic, which is remembered', async ({
@@ -89,6 +101,25 @@ test.describe('with the stand-in model', () => {
     expect(await attemptsOf(student)).toEqual([]);
     await start(page);
     await onQuestion(page, 1);
+  });
+
+  test('Q5: the wait names its chapter, and a failure that comes after leaving is shown', async ({
+    page,
+    server,
+    model,
+  }) => {
+    await setUp(page, server);
+    model.play('stalling', 'malformed');
+    await start(page, { length: 20 });
+    await expect(shown(page, /^[1-9]\d? of 20 ready$/)).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, /^Class notes/).click();
+    await expect(shown(page, 'Writing questions on “Marginal costing”')).toBeVisible();
+    await button(page, 'Back').click();
+    await model.close();
+    await expect(shown(page, 'Your test on “Marginal costing” could not be created')).toBeVisible();
+    await button(page, 'See why').click();
+    await expect(shown(page, 'Could not create questions')).toBeVisible();
   });
 
   test('P4: a lost reply and a second try give one attempt and one model call', async ({ page, server, model }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { newStudent } from '../backend/test/support/student.ts';
 import { button, openAs, openTab, shown } from './support/app.ts';
 import { audit } from './support/audit.ts';
@@ -49,7 +50,15 @@ test('offline it can be ticked as practised from a book', async ({ page, server,
 
 test('at the free limit it can be ticked as practised from a book', async ({ page, server }) => {
   const student = await openPracticeTask(page, server);
-  await student.openTest();
+  await student.finish(
+    (
+      await student.need('POST', '/practice/attempts', {
+        id: randomUUID(),
+        kind: 'mock',
+        subjectId: student.chapters[0].subjectId,
+      })
+    ).id,
+  );
   await start(page);
   await button(page.getByRole('dialog'), 'Close').last().click();
   await tickFromABook(page, "You have used today's free test. You can");

@@ -1,3 +1,4 @@
+import type { Level } from '@cma/core/api/fields.ts';
 import { TEST_LENGTHS, type TestLength, type TestMix } from '@cma/core/practice/question.ts';
 import { shuffled, type Random } from '@cma/core/random.ts';
 import { isConcept, type Item, type Topic } from './topic.ts';
@@ -8,6 +9,9 @@ export interface Pool {
   families: Item[];
   calculationShare: number;
 }
+
+/** The mixed test that every topic of a level can fill. It is also the least size of a topic. */
+export const SURE_LENGTH: Record<Level, TestLength> = { foundation: 20, intermediate: 20, final: 10 };
 
 /** When each item was last seen, as any number that grows with time. */
 export type LastSeen = ReadonlyMap<string, number>;

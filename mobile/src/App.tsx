@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/shell/ToastHost.tsx';
+import { TapShield } from './components/ui/TapShield.tsx';
 import { AccountContext } from './hooks/useAccount.ts';
 import { useLaunch } from './hooks/useLaunch.ts';
 import { i18n } from './locales/i18n.ts';
@@ -21,6 +22,7 @@ export function App() {
           </AccountContext>
         )}
         <ToastHost />
+        <TapShield />
       </SafeAreaProvider>
     </I18nextProvider>
   );

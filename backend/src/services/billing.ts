@@ -21,7 +21,7 @@ export const entitlementOf = ({ student: { proUntil }, now }: StudentScope): Ent
 export async function purchase(scope: StudentScope, planId: BillingPlan['id']): Promise<Entitlement> {
   const { db, settings, student, now } = scope;
   const plan = plansOnOffer(settings).find(({ id }) => id === planId);
-  if (!plan) throw refusal('billing_unavailable', 'Subscriptions are not available on this server');
+  if (!plan) throw refusal('billing_unavailable', 'Pro is not on sale at present');
   const proUntil = later(now, plan.days * DAY_MS);
   if (student.proUntil && student.proUntil > proUntil) return entitlementOf(scope);
   return entitlementOf({ ...scope, student: await updateStudent(db, student.id, { proUntil }) });

@@ -4,7 +4,7 @@ import { answersScoring } from '../support/answers.ts';
 import { outcome } from '../support/http.ts';
 import { aServer, NOON } from '../support/perTest.ts';
 import { runProgram } from '../support/process.ts';
-import { newProStudent } from '../support/student.ts';
+import { newProStudent, newStudent } from '../support/student.ts';
 
 const KEY_FIELDS = /correctIndex|explanation|optionNotes|arithmeticChecked/;
 
@@ -154,4 +154,34 @@ test('attempts are listed newest first, 20 at a time', async () => {
   const second = await student.need('GET', `/practice/attempts?before=${first.next}`);
   expect([...first.attempts, ...second.attempts].map(({ id }) => id)).toEqual(ids);
   expect([first.attempts.length, second.next]).toEqual([20, null]);
+});
+
+test('Q4: of two choices for a question the later stands, whichever arrives first', async () => {
+  const server = await aServer();
+  const student = await newStudent(server);
+  const { id, questions } = await student.openTest();
+  server.clock.advance(600_000);
+  await student.need('PUT', `/practice/attempts/${id}/answers/${questions[0].id}`, {
+    chosenIndex: 2,
+    at: '2027-03-10T12:05:00Z',
+  });
+  const result = await student.finish(id, {
+    answers: [{ questionId: questions[0].id, chosenIndex: 1, at: '2027-03-10T12:01:00Z' }],
+  });
+  expect(result.questions[0].chosenIndex).toBe(2);
+});
+
+test('Q8: a discarded test leaves the lists and accuracy, and gives no second claim to points', async () => {
+  const server = await aServer();
+  const student = await newProStudent(server);
+  const first = await student.openTest();
+  for (const path of Array(2).fill(`/practice/attempts/${first.id}`)) await student.need('DELETE', path);
+  expect(outcome(await student.ask('POST', `/practice/attempts/${first.id}/finish`))).toBe('404 not_found');
+  expect([
+    (await student.need('GET', '/practice/attempts')).attempts,
+    (await student.need('GET', '/practice/overview')).open,
+  ]).toEqual([[], []]);
+  const { id } = await student.openTest();
+  expect((await student.finish(id, { answers: await answersScoring(server, id, 5) })).points).toBe(0);
+  expect((await student.sync()).chapters[0].practice).toEqual({ correct: 5, total: 5 });
 });

@@ -77,3 +77,19 @@ test('text that looks like a formula is exported as text, and comes back the sam
   expect(exported).toContain("final,20A,'@X,IV,yes,'-Risk,1,'=1+1,3,2");
   expect(await importCatalog(db, exported, true)).toContain('Nothing changed.');
 });
+
+test('a retitled chapter keeps its questions and marks, and a file from 0.1.0 takes neither away', async () => {
+  const server = await aServer();
+  const { db } = server.context;
+  const exported = await exportCatalog(db);
+  const withoutNewColumns = exported.replace(/,[^,\n]*,[^,\n]*$/gm, '');
+  expect(withoutNewColumns.split('\n')[0]).toBe(HEADER);
+  expect(await importCatalog(db, withoutNewColumns, true)).toContain('Nothing changed.');
+
+  await importCatalog(db, exported.replace(',Probability,', ',Chance,'), true);
+  const { chapters } = await newStudent(server, { level: 'foundation', catalogSubjectIds: ['paper-3'], subjects: [] });
+  expect(chapters[6]).toMatchObject({ title: 'Chance', topicId: 'foundation-probability', weightPercent: 15 });
+  await expect(importCatalog(db, exported.replace('foundation-probability', 'luck'), true)).rejects.toThrow(
+    'Paper 3, chapter 7: the bank has no topic "luck"',
+  );
+});

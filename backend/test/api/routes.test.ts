@@ -32,12 +32,14 @@ test('every route asks for the access that it declares', async () => {
   }
 });
 
-/** The paths of all the fields that a JSON Schema declares, with `0` for the items of a list. */
-const declaredIn = ({ properties = {}, items }, above) =>
-  Object.entries(items ? { 0: items } : properties).flatMap(([key, field]) => [
+/** The paths of all the fields that a JSON Schema declares, with `0` for the items of a list. Of a union, the first kind's. */
+function declaredIn({ properties = {}, items, oneOf }, above) {
+  if (oneOf) return declaredIn(oneOf[0], above);
+  return Object.entries(items ? { 0: items } : properties).flatMap(([key, field]) => [
     `${above}.${key}`,
     ...declaredIn(field, `${above}.${key}`),
   ]);
+}
 
 /** These need a mailed code or a provider, and have tests of their own. */
 const REAL_SIGN_IN = ['POST /auth/code', 'POST /auth/social/start', 'POST /auth/social/finish'];
@@ -88,6 +90,9 @@ test("another student's id, in any path, query or body, shows nothing of theirs 
     }
     if (withAllIds) shown += (await send(server, endpoint, withAllIds)).text;
   }
+
+  const mock = { id: randomUUID(), kind: 'mock', subjectId: owner.chapter.subjectId };
+  outcomes['a mock body.subjectId'] = outcome(await other.ask('POST', '/practice/attempts', mock));
 
   const refused = Object.fromEntries(Object.keys(outcomes).map((field) => [field, '404 not_found']));
   expect(outcomes).toEqual({ ...refused, ...HARMLESS });

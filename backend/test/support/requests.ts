@@ -1,6 +1,7 @@
 // A valid request for every route, for the tests that sweep them all. routes.test.ts fails when one is missing.
 import { randomUUID } from 'node:crypto';
 import { ALL_ROUTES } from '../../src/routes/allRoutes.ts';
+import { bank } from '../../src/services/bank.ts';
 import type { BusyStudent } from './busyStudent.ts';
 import { NOON } from './perTest.ts';
 import { clientFor, signIn } from './student.ts';
@@ -56,7 +57,9 @@ function requestsOf(student: BusyStudent, paperId: string, repeat: boolean) {
         chapterId,
         questionCount: 5,
         source: 'builtIn',
+        kind: 'chapter',
         mix: 'calculations',
+        unit: bank.item('marginal-costing/breakEvenUnits').unit,
         instantAnswers: true,
       },
     },

@@ -1,22 +1,17 @@
 import type { Level } from '@cma/core/api/fields.ts';
 import { isReadable } from '@cma/core/practice/checks/readable.ts';
 import { coversTheRest, dependsOnOrder } from '@cma/core/practice/checks/references.ts';
-import type { TestLength } from '@cma/core/practice/question.ts';
-import { lengthsOf, poolOf, weightOf } from '../choose.ts';
+import { lengthsOf, poolOf, SURE_LENGTH, weightOf } from '../choose.ts';
 import type { NoteSection } from '../notes.ts';
 import { conceptQuestion } from '../pose.ts';
 import { isConcept, nameOf, topicIdOf, type ConceptItem, type Item, type Topic } from '../topic.ts';
 
-const FLOORS: Record<Level, { perPercent: number; least: TestLength }> = {
-  foundation: { perPercent: 4, least: 20 },
-  intermediate: { perPercent: 3, least: 20 },
-  final: { perPercent: 2, least: 10 },
-};
+const SIZE_FOR_A_MARK: Record<Level, number> = { foundation: 4, intermediate: 3, final: 2 };
 const LEAST_WORDS_OF_NOTES = 270;
 const CITES_STATUTE = /\b(?:Act|Code), \d{4}|\b(?:[Ss]ection|Article) \d/;
 
 export const floorOf = (level: Level, weightPercent: number): number =>
-  Math.max(FLOORS[level].least, Math.round(FLOORS[level].perPercent * weightPercent));
+  Math.max(SURE_LENGTH[level], Math.round(SIZE_FOR_A_MARK[level] * weightPercent));
 
 export const sizeOf = (items: Item[]): number => items.reduce((size, item) => size + weightOf(item), 0);
 
@@ -43,7 +38,7 @@ function itemFaults(topic: Topic, item: Item, notes: NoteSection[]): string[] {
 /** What is wrong with a topic's size, units, items and notes. */
 export function contentFaults(topic: Topic, items: Item[], notes: NoteSection[], floor: number): string[] {
   const size = sizeOf(items);
-  const { least } = FLOORS[topic.level];
+  const least = SURE_LENGTH[topic.level];
   const borrowed = sizeOf(items.filter(({ id }) => topicIdOf(id) !== topic.id));
   const words = notes.flatMap(({ markdown }) => markdown.split(/\s+/)).length;
   return found([

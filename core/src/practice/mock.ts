@@ -1,5 +1,6 @@
 import type { Level } from '../api/fields.ts';
 import { shuffled, type Random } from '../random.ts';
+import { isRight } from './scoring.ts';
 
 /** Foundation's whole paper, and the multiple-choice section at the other levels. */
 export const MOCK_PAPER: Record<Level, { questions: number; minutes: number }> = {
@@ -38,4 +39,21 @@ export function apportion<T extends { share: number }>(parts: T[], count: number
     dealt = upTo;
     return { ...part, quota };
   });
+}
+
+const WEAKEST_SHOWN = 3;
+
+/** A mock's marks in each chapter that it touched, and the three in which the student did worst. */
+export function marksByChapter(
+  questions: { chapterId: string | null; chosenIndex: number | null; correctIndex: number }[],
+) {
+  const chapters = [...new Set(questions.map(({ chapterId }) => chapterId))].map((chapterId) => {
+    const own = questions.filter((question) => question.chapterId === chapterId);
+    return { chapterId, marks: MARKS_A_QUESTION * own.filter(isRight).length, outOf: MARKS_A_QUESTION * own.length };
+  });
+  const weakest = chapters
+    .filter(({ marks, outOf }) => marks < outOf)
+    .sort((a, b) => a.marks / a.outOf - b.marks / b.outOf || b.outOf - a.outOf)
+    .slice(0, WEAKEST_SHOWN);
+  return { chapters, weakest };
 }

@@ -3,16 +3,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SubscriptionSheet } from '../components/billing/SubscriptionSheet.tsx';
 import { useStartingRoutes } from '../hooks/useStartingRoutes.ts';
 import { useOfferReason } from '../hooks/useSubscription.ts';
-import { AttemptScreen } from '../screens/practice/AttemptScreen.tsx';
-import { RetryMistakesScreen } from '../screens/practice/RetryMistakesScreen.tsx';
-import { TestSetUpScreen } from '../screens/practice/TestSetUpScreen.tsx';
-import { TimerScreen } from '../screens/today/TimerScreen.tsx';
-import { SubjectChaptersScreen } from '../screens/plan/SubjectChaptersScreen.tsx';
-import { AddSubjectsScreen } from '../screens/plan/AddSubjectsScreen.tsx';
-import { ReorderScreen } from '../screens/plan/ReorderScreen.tsx';
 import { ChatScreen } from '../screens/assistant/ChatScreen.tsx';
 import { LeaderboardScreen } from '../screens/leaderboard/LeaderboardScreen.tsx';
+import { NotesScreen } from '../screens/notes/NotesScreen.tsx';
+import { AddSubjectsScreen } from '../screens/plan/AddSubjectsScreen.tsx';
+import { ReorderScreen } from '../screens/plan/ReorderScreen.tsx';
+import { SubjectChaptersScreen } from '../screens/plan/SubjectChaptersScreen.tsx';
+import { AttemptScreen } from '../screens/practice/AttemptScreen.tsx';
+import { MockSetUpScreen } from '../screens/practice/MockSetUpScreen.tsx';
+import { RetryMistakesScreen } from '../screens/practice/RetryMistakesScreen.tsx';
+import { TestSetUpScreen } from '../screens/practice/TestSetUpScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
+import { TimerScreen } from '../screens/today/TimerScreen.tsx';
 import { linking, type AppRoutes } from './routes.ts';
 import { containerOptions, screenOptions } from './shared.ts';
 import { Tabs } from './Tabs.tsx';
@@ -27,6 +29,8 @@ export function AppStack() {
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="TestSetUp" component={TestSetUpScreen} />
+        <Stack.Screen name="MockSetUp" component={MockSetUpScreen} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Attempt" component={AttemptScreen} />
         <Stack.Screen name="RetryMistakes" component={RetryMistakesScreen} />
         <Stack.Screen name="Timer" component={TimerScreen} />

@@ -22,6 +22,8 @@ export type AppRoutes = {
   Settings: undefined;
   /** `taskId` is the practice task that led here, if one did. */
   TestSetUp: { chapterId: string; taskId?: string };
+  MockSetUp: { subjectId: string };
+  Notes: { topicId: string; section?: string };
   Attempt: { attemptId: string };
   RetryMistakes: { attemptId: string };
 };
@@ -46,6 +48,8 @@ export const linking: LinkingOptions<AppRoutes> = {
       Leaderboard: 'leaderboard',
       Settings: 'settings',
       TestSetUp: 'practice/new/:chapterId',
+      MockSetUp: 'practice/mock/:subjectId',
+      Notes: 'notes/:topicId/:section?',
       Attempt: 'practice/tests/:attemptId',
       RetryMistakes: 'practice/tests/:attemptId/retry',
     },

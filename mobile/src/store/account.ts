@@ -1,19 +1,22 @@
 import type { AccountServices } from './accountServices.ts';
+import { createAssistant } from './assistant.ts';
+import { createLeaderboard } from './leaderboard.ts';
+import { createNotes } from './notes.ts';
 import { createOutbox } from './outbox.ts';
 import { createAnswering } from './practice/answering.ts';
 import { createGeneration } from './practice/generation.ts';
 import { createHistory } from './practice/history.ts';
+import { createOverview, createReadiness } from './practice/overview.ts';
 import { createResults } from './practice/results.ts';
+import { createReview } from './practice/review.ts';
 import { createSheets } from './practice/sheets.ts';
 import { createSources } from './practice/sources.ts';
-import { createTasks } from './tasks.ts';
-import { createTimer } from './timer.ts';
-import { createSyllabus } from './syllabus.ts';
-import { createAssistant } from './assistant.ts';
-import { createLeaderboard } from './leaderboard.ts';
 import { createSettings } from './settings.ts';
 import { createStudy } from './study.ts';
 import { createSubscription } from './subscription.ts';
+import { createSyllabus } from './syllabus.ts';
+import { createTasks } from './tasks.ts';
+import { createTimer } from './timer.ts';
 
 /**
  * Every store of one signed-in account, filled from the device. Each sign-in makes a new set, so a reply that
@@ -27,9 +30,15 @@ export async function openAccount(services: AccountServices) {
   const history = createHistory(services);
   const results = createResults(services);
   const sheets = createSheets(services);
-  const onScored = () => void Promise.all([study.sync(), history.refresh()]);
-  const answering = createAnswering(services, { outbox, sheets, results, onScored });
-  const generation = createGeneration(services, { outbox, answering, subscription });
+  const overview = createOverview(services, outbox);
+  const readiness = createReadiness(services);
+  async function onClosed(closedId: string) {
+    await overview.update((known) => ({ ...known, open: known.open.filter(({ id }) => id !== closedId) }));
+    void Promise.all([study.sync(), history.refresh(), overview.refresh(), readiness.refresh()]);
+  }
+  const answering = createAnswering(services, { outbox, sheets, results, onClosed });
+  const generation = createGeneration(services, { outbox, answering, subscription, overview });
+  const review = createReview(services, { outbox, study, sheets, answering });
   const parts = { outbox, study, subscription };
   const tasks = createTasks(services, parts);
   const timer = createTimer(services, parts);
@@ -39,9 +48,11 @@ export async function openAccount(services: AccountServices) {
   const settings = createSettings(services, parts);
 
   await Promise.all(
-    [outbox, study, sources, history, sheets, timer, assistant, leaderboard].map((store) => store.load()),
+    [outbox, study, sources, history, overview, readiness, sheets, timer, assistant, leaderboard].map((store) =>
+      store.load(),
+    ),
   );
-  await generation.load();
+  await Promise.all([generation.load(), answering.closeOverdue()]);
   return {
     outbox,
     study,
@@ -52,6 +63,10 @@ export async function openAccount(services: AccountServices) {
     sheets,
     answering,
     generation,
+    overview,
+    readiness,
+    review,
+    notes: createNotes(services),
     tasks,
     timer,
     syllabus,

@@ -10,11 +10,11 @@ const TRIES_FOR_NEW_DAY = 30;
  * Syncs now, on reconnecting, on coming to the front, when the day changes, and again while the server is out of
  * reach. Gives the way to stop.
  */
-export function keepInSync({ study, outbox, timer }: Account): () => void {
+export function keepInSync({ study, outbox, timer, answering }: Account): () => void {
   let triesForNewDay = TRIES_FOR_NEW_DAY;
 
   async function catchUp() {
-    await Promise.all([study.followZone(deviceZone()), timer.settle()]);
+    await Promise.all([study.followZone(deviceZone()), timer.settle(), answering.closeOverdue()]);
     await study.sync();
     // A device with no snapshot has only now learnt the account's zone.
     await study.followZone(deviceZone());
@@ -33,7 +33,7 @@ export function keepInSync({ study, outbox, timer }: Account): () => void {
     if (newDay || (now.online && !before.online) || (now.inFront && !before.inFront)) void catchUp();
   });
   const retrying = setInterval(() => {
-    void timer.settle();
+    void Promise.all([timer.settle(), answering.closeOverdue()]);
     const { online, inFront } = device.state.getState();
     if (online && inFront && !study.state.getState().refreshing && isBehind()) void catchUp();
   }, RETRY_MS);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { AccountStorage } from '../services/storage/accountStorage.ts';
 
 /** Device storage is small, and a full store could not take a tick. So only the copies seen last are kept. */
-export const KEPT_ON_DEVICE = { results: 100, thread: 50 };
+export const KEPT_ON_DEVICE = { results: 100, thread: 50, notes: 120 };
 
 /** Gives the way to note that a copy in the folder was seen, which drops the oldest beyond the folder's limit. */
 export function keepLatest(storage: AccountStorage, folder: keyof typeof KEPT_ON_DEVICE, orderName: string) {

@@ -9,19 +9,23 @@ import type { Study } from './study.ts';
 export type OfferReason = keyof typeof FREE_PER_DAY | 'browsing';
 
 export function createSubscription({ billing, now }: AccountServices, study: Study) {
-  const state = createStore<{ reason: OfferReason | null }>(() => ({ reason: null }));
-  const close = () => state.setState({ reason: null });
+  const state = createStore<{ reason: OfferReason | null; onPro?: () => void }>(() => ({ reason: null }));
+  const close = () => state.setState({ reason: null }, true);
 
   async function take(entitlement: Entitlement) {
     await study.update(() => ({ entitlement }));
-    if (entitlement.tier === 'pro') close();
+    if (entitlement.tier === 'pro') {
+      state.getState().onPro?.();
+      close();
+    }
     return entitlement;
   }
 
   return {
     state,
     close,
-    offer: (reason: OfferReason) => state.setState({ reason }),
+    /** `onPro` carries on with what the limit stopped. */
+    offer: (reason: OfferReason, onPro?: () => void) => state.setState({ reason, onPro }),
     /** The device's copy can outlive the plan, as when the student is offline on its last day. */
     inForce: (held: Entitlement): Entitlement =>
       held.expiresAt && new Date(held.expiresAt) <= now() ? { tier: 'free', expiresAt: null } : held,

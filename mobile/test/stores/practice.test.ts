@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
-import { aServer, aServerWithModel, eventually } from '../../../backend/test/support/perTest.ts';
 import { answersScoring } from '../../../backend/test/support/answers.ts';
+import { aServer, aServerWithModel, eventually } from '../../../backend/test/support/perTest.ts';
 import { newProStudent, newStudent } from '../../../backend/test/support/student.ts';
 import { aPhone } from './support/phone.ts';
+import { cutOff, networkWhere } from './support/study.ts';
 
 const DAY_MS = 86_400_000;
 const wish = (student, changes = {}) => ({
@@ -43,7 +44,7 @@ test('a test finished offline survives a restart, and counts for the day it was 
 test('an answer made final on another phone stands, and this phone shows that one', async () => {
   const server = await aServer();
   const student = await newStudent(server);
-  const { app, id } = await startOnPhone(server, student, { instantAnswers: true });
+  const { app, id } = await startOnPhone(server, student, { instantAnswers: true, mix: 'calculations' });
   const questionId = app.sheets.get(id).attempt.questions[0].id;
   await student.need('PUT', `/practice/attempts/${id}/answers/${questionId}`, { chosenIndex: 3 });
 
@@ -105,4 +106,90 @@ test('the device keeps the 100 results seen last, and fetches an older one again
   expect(await reopened.results.recall(ids[1])).toBe(true);
   await reopened.answering.open(ids[0]);
   expect(reopened.results.state.getState()[ids[0]].questions).toHaveLength(5);
+});
+
+test('Q4: an answer corrected on another phone shows here, and stands when this one finishes', async () => {
+  const server = await aServer();
+  const student = await newStudent(server);
+  const { app, id } = await startOnPhone(server, student);
+  const [first, second] = await answersScoring(server, id, 5);
+  for (const { questionId, chosenIndex } of [first, second])
+    await app.answering.choose(id, questionId, (chosenIndex + 1) % 4);
+  await app.outbox.flush();
+  const correct = ({ questionId, chosenIndex }) =>
+    student.need('PUT', `/practice/attempts/${id}/answers/${questionId}`, { chosenIndex });
+  server.clock.advance(1000);
+  await correct(first);
+  await app.answering.refresh(id);
+  expect(app.sheets.get(id).attempt.questions[0].chosenIndex).toBe(first.chosenIndex);
+  await correct(second);
+  server.clock.advance(1000);
+  await app.answering.finish(id);
+  await app.outbox.flush();
+  expect(app.results.state.getState()[id].correct).toBe(2);
+});
+
+test('Q6: an answer cleared while that call fails does not score', async () => {
+  const server = await aServer();
+  const { phone, app, id } = await startOnPhone(server, await newStudent(server));
+  const [{ questionId, chosenIndex }] = await answersScoring(server, id, 5);
+  await app.answering.choose(id, questionId, chosenIndex);
+  await app.outbox.flush();
+  phone.network = networkWhere(questionId, async () =>
+    Response.json({ error: { code: 'internal', message: 'No' } }, { status: 500 }),
+  );
+  await app.answering.choose(id, questionId, null);
+  await app.answering.finish(id);
+  await app.outbox.flush();
+  expect(app.results.state.getState()[id].correct).toBe(0);
+});
+
+test('Q3: a test whose reply was lost is offered after going back, and before Pro on another phone', async () => {
+  const server = await aServer();
+  const student = await newStudent(server);
+  const phone = aPhone(server);
+  const app = await phone.launch(student);
+  phone.network = networkWhere('/practice/attempts', (send) => send().then(cutOff));
+  await app.generation.start(wish(student));
+  const { id } = app.generation.state.getState().order;
+  app.generation.clearOutcome(student.chapters[0].id);
+  phone.network = fetch;
+  await app.generation.start(wish(student));
+  expect(app.generation.state.getState()).toMatchObject({ status: 'delivered', order: { id } });
+
+  const other = await aPhone(server).launch(student);
+  await other.generation.start(wish(student));
+  expect(other.generation.state.getState()).toMatchObject({ status: 'limited', unfinished: { id } });
+  expect(other.subscription.state.getState().reason).toBeNull();
+});
+
+test('Q10: a refresh keeps the older results that were opened', async () => {
+  const server = await aServer();
+  const student = await newProStudent(server);
+  for (let made = 0; made < 41; made += 1) await student.openTest();
+  const { history } = await aPhone(server).launch(student);
+  await history.refresh();
+  await history.showOlder();
+  await student.openTest();
+  await history.refresh();
+  expect(new Set(history.state.getState().data.attempts.map(({ id }) => id)).size).toBe(41);
+});
+
+test('a mock counts down truly on a phone whose clock is a day fast', async () => {
+  const server = await aServer();
+  const student = await newStudent(server, { level: 'foundation', catalogSubjectIds: ['paper-1'], subjects: [] });
+  const app = await aPhone({ ...server, clock: { now: () => new Date(server.clock.now().getTime() + DAY_MS) } }).launch(
+    student,
+  );
+  await app.generation.start({ kind: 'mock', subjectId: student.chapters[0].subjectId });
+  const { id } = app.generation.state.getState().order;
+  const [inTime, tooLate] = await answersScoring(server, id, 2);
+  server.clock.advance(59 * 60_000);
+  expect(app.sheets.secondsLeft(app.sheets.get(id))).toBe(60);
+  await app.answering.choose(id, inTime.questionId, inTime.chosenIndex);
+  server.clock.advance(60_000);
+  await app.answering.choose(id, tooLate.questionId, tooLate.chosenIndex);
+  await app.answering.closeOverdue();
+  await app.outbox.flush();
+  expect(app.results.state.getState()[id]).toMatchObject({ correct: 1, seconds: 3600 });
 });

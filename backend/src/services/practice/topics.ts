@@ -1,4 +1,4 @@
-import { lengthsOf, poolOf } from '@cma/bank/choose.ts';
+import { lengthsOf, poolOf, SURE_LENGTH } from '@cma/bank/choose.ts';
 import { once } from '@cma/bank/once.ts';
 import type { Topic } from '@cma/bank/topic.ts';
 import type { Level } from '@cma/core/api/fields.ts';
@@ -32,11 +32,16 @@ export function topicWithId(id: string): Topic {
   return topic;
 }
 
-/** The bank's check holds every topic to a mixed test of each length, so no questions are read for this. */
+/** The bank's check holds every topic to these lengths, so no questions are read for this. */
 export const topicRecords = once((): TopicRecord[] =>
   bank
     .topics()
-    .map((topic) => ({ id: topic.id, title: topic.title, level: topic.level, lengths: [...TEST_LENGTHS] }))
+    .map(({ id, title, level }) => ({
+      id,
+      title,
+      level,
+      lengths: TEST_LENGTHS.filter((length) => length <= SURE_LENGTH[level]),
+    }))
     .sort((a, b) => a.title.localeCompare(b.title)),
 );
 

@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { Exchange } from '../../hooks/assistant/useConversation.ts';
-import { useFetched } from '../../hooks/useFetched.ts';
 import { styles } from '../../styles/assistant/Chat.styles.ts';
 import { layout } from '../../styles/layout.ts';
 import { night } from '../../styles/tokens.ts';
+import { FormattedText } from '../ui/FormattedText.tsx';
 import { Txt } from '../ui/Txt.tsx';
 import { Chip } from './Chip.tsx';
 import { Remark } from './Remark.tsx';
-
-const loadFormatting = () => import('./FormattedAnswer.tsx');
-
-/** Plain text until the formatter has loaded, which in a browser takes a connection. */
-function Answer({ text }: { text: string }) {
-  const { data: formatting } = useFetched(loadFormatting);
-  return formatting ? <formatting.FormattedAnswer text={text} /> : <Txt style={styles.text}>{text}</Txt>;
-}
 
 interface Props {
   exchange: Exchange;
@@ -35,7 +27,7 @@ export function ExchangeView({ exchange: { text, answer, error }, online, onRetr
       <View aria-live="polite">
         {answer !== undefined ? (
           <View style={styles.bubble} testID="answer">
-            <Answer text={answer} />
+            <FormattedText look="night" text={answer} />
           </View>
         ) : error ? (
           <View style={[layout.wrap, styles.failure]}>

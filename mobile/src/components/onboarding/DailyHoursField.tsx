@@ -18,6 +18,7 @@ export function DailyHoursField({ value, onChange }: { value: number; onChange: 
       <View style={layout.row}>
         <IconButton
           ringed
+          repeats
           icon="remove"
           label={t('schedule.fewerHours')}
           disabled={value <= min}
@@ -28,6 +29,7 @@ export function DailyHoursField({ value, onChange }: { value: number; onChange: 
         </Txt>
         <IconButton
           ringed
+          repeats
           icon="add"
           label={t('schedule.moreHours')}
           disabled={value >= max}

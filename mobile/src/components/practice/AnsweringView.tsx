@@ -50,7 +50,7 @@ export function AnsweringView({ sheet, question, onLeave }: Props) {
   return (
     <QuestionPage
       header={header}
-      status={<Pace attempt={attempt} />}
+      status={<Pace sheet={sheet} />}
       footer={footer}
       question={question}
       index={index}

@@ -1,7 +1,8 @@
-import type { Chapter } from '@cma/core/api/records.ts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useChapterFacts } from '../../hooks/practice/useChapterFacts.ts';
+import { useMockPaper } from '../../hooks/practice/useMockPaper.ts';
 import { useChapterList, type ChapterListRow } from '../../hooks/practice/usePracticeHome.ts';
 import { useAppNavigation } from '../../navigation/useAppNavigation.ts';
 import { layout } from '../../styles/layout.ts';
@@ -20,11 +21,8 @@ export function ChapterList({ top }: { top: ReactElement }) {
   const navigation = useAppNavigation();
   const { rows, builtInOnly, toggle } = useChapterList();
 
-  function standing({ practice, topicId, fromCatalog }: Chapter): string {
-    if (practice.total > 0) return t('home.accuracy', practice);
-    if (!builtInOnly || topicId) return t('home.unpractised');
-    return t(fromCatalog ? 'home.needsModel' : 'home.needsTopic');
-  }
+  const factsOf = useChapterFacts();
+  const mockOn = useMockPaper();
 
   function row(item: ChapterListRow) {
     if ('chapter' in item) {
@@ -34,7 +32,7 @@ export function ChapterList({ top }: { top: ReactElement }) {
           <LinkRow
             ruled
             title={chapter.title}
-            detail={standing(chapter)}
+            detail={factsOf(chapter)}
             onPress={() => navigation.navigate('TestSetUp', { chapterId: chapter.id })}
           >
             <AccuracyBadge {...chapter.practice} />
@@ -46,13 +44,30 @@ export function ChapterList({ top }: { top: ReactElement }) {
     const chapters = t('common:chapters', { count: item.chapters.length });
     const ready = item.chapters.filter(({ topicId }) => topicId).length;
     return (
-      <Tappable aria-expanded={open} onPress={() => toggle(subject.id)} style={styles.subject}>
-        <Card style={layout.row}>
-          <SubjectMark position={subject.position} />
-          <RowText title={subject.title} detail={builtInOnly ? t('home.ready', { chapters, ready }) : chapters} />
-          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="faint" />
-        </Card>
-      </Tappable>
+      <>
+        <Tappable aria-expanded={open} onPress={() => toggle(subject.id)} style={styles.subject}>
+          <Card style={layout.row}>
+            <SubjectMark position={subject.position} />
+            <RowText
+              title={subject.title}
+              detail={builtInOnly && ready < item.chapters.length ? t('home.ready', { chapters, ready }) : chapters}
+            />
+            <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="faint" />
+          </Card>
+        </Tappable>
+        {open && ready > 0 && (
+          <View style={styles.chapter}>
+            <LinkRow
+              ruled
+              title={t('mock.title')}
+              detail={t('mock.size', mockOn(item.chapters))}
+              onPress={() => navigation.navigate('MockSetUp', { subjectId: subject.id })}
+            >
+              <Icon name="stopwatch-outline" />
+            </LinkRow>
+          </View>
+        )}
+      </>
     );
   }
 

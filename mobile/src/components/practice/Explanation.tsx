@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout.ts';
 import { styles } from '../../styles/practice/Question.styles.ts';
+import { NotesButton } from '../notes/NotesButton.tsx';
 import { Badge } from '../ui/Badge.tsx';
 import { Heading } from '../ui/Heading.tsx';
 import { Txt } from '../ui/Txt.tsx';
@@ -11,7 +12,7 @@ import { letterOf } from './letters.ts';
 /** The student's own mistake first, then the working. */
 export function Explanation({ answerKey, chosenIndex }: { answerKey: AnswerKey; chosenIndex: number | null }) {
   const { t } = useTranslation('review');
-  const { correctIndex, explanation, optionNotes, arithmeticChecked } = answerKey;
+  const { correctIndex, explanation, optionNotes, arithmeticChecked, citation, notes } = answerKey;
   const wrongIndex = chosenIndex === correctIndex ? null : chosenIndex;
   return (
     <View style={styles.explanation}>
@@ -29,11 +30,17 @@ export function Explanation({ answerKey, chosenIndex }: { answerKey: AnswerKey; 
           </Txt>
         ))}
       </View>
+      {citation && (
+        <Txt kind="caption" tone="secondary" selectable>
+          {t('citation', { citation })}
+        </Txt>
+      )}
       {arithmeticChecked && (
         <View style={styles.checked}>
           <Badge tone="info" icon="calculator-outline" label={t('checked')} />
         </View>
       )}
+      {notes && <NotesButton {...notes} label={t('readNotes')} />}
     </View>
   );
 }

@@ -35,10 +35,10 @@ export function PastResults({ top, onPickChapter }: { top: ReactElement; onPickC
   return (
     <FlatList
       data={data?.attempts}
-      renderItem={({ item: { id, chapterTitle, startedAt, correct, questionCount: total } }) => (
+      renderItem={({ item: { id, kind, chapterTitle, startedAt, correct, questionCount: total } }) => (
         <LinkRow
           ruled
-          title={chapterTitle}
+          title={t(`titled.${kind}`, { title: chapterTitle })}
           detail={`${formatInstant(startedAt)} · ${correct === null ? t('home.unfinished') : t('home.score', { correct, total })}`}
           onPress={() => navigation.navigate('Attempt', { attemptId: id })}
         >

@@ -1,26 +1,28 @@
 import type { AttemptResult } from '@cma/core/api/practice.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useReview } from '../../hooks/practice/useReview.ts';
+import { useResult } from '../../hooks/practice/useResult.ts';
 import { layout } from '../../styles/layout.ts';
 import { Button } from '../ui/Button.tsx';
 import { EmptyState } from '../ui/EmptyState.tsx';
 import { Header } from '../ui/Header.tsx';
 import { Pills } from '../ui/Pills.tsx';
 import { Screen } from '../ui/Screen.tsx';
+import { MockMarks } from './MockMarks.tsx';
 import { ReportSheet } from './ReportSheet.tsx';
 import { ReviewedQuestionItem } from './ReviewedQuestionItem.tsx';
 import { ScoreSummary } from './ScoreSummary.tsx';
 
 export function ResultView({ result, onLeave }: { result: AttemptResult; onLeave: () => void }) {
   const { t } = useTranslation('review');
-  const { settled, filter, setFilter, shown, mistakeCount, reportingId, setReportingId, retryMistakes } =
-    useReview(result);
+  const { canRetry, filter, setFilter, shown, mistakeCount, reportingId, setReportingId, retryMistakes } =
+    useResult(result);
   return (
     <Screen header={<Header title={result.chapterTitle} onBack={onLeave} />}>
-      <View style={layout.stack} pointerEvents={settled ? 'auto' : 'none'}>
+      <View style={layout.stack}>
         <ScoreSummary result={result} />
-        {mistakeCount > 0 && <Button icon="refresh" label={t('retry.action')} onPress={retryMistakes} />}
+        {result.kind === 'mock' && <MockMarks result={result} />}
+        {canRetry && <Button icon="refresh" label={t('retry.action')} onPress={retryMistakes} />}
         <Pills
           label={t('filter.label')}
           choices={[

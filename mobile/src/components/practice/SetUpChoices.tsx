@@ -1,5 +1,4 @@
 import type { Chapter } from '@cma/core/api/records.ts';
-import { EXAM_PACE_SECONDS } from '@cma/core/practice/scoring.ts';
 import { useTranslation } from 'react-i18next';
 import type { TestSetUp } from '../../hooks/practice/useTestSetUp.ts';
 import { styles } from '../../styles/practice/Home.styles.ts';
@@ -9,13 +8,14 @@ import { Notice } from '../ui/Notice.tsx';
 import { RowText } from '../ui/RowText.tsx';
 import { SwitchRow } from '../ui/SwitchRow.tsx';
 import { Tiles } from '../ui/Tiles.tsx';
+import { QuestionChoices } from './QuestionChoices.tsx';
 import { TopicSheet } from './TopicSheet.tsx';
 
 const SOURCES = ['model', 'builtIn'] as const;
 
 export function SetUpChoices({ chapter, setUp }: { chapter: Chapter; setUp: TestSetUp }) {
   const { t } = useTranslation('practice');
-  const { choices, topic, level } = setUp;
+  const { choices, topic, pace } = setUp;
   const described = (value: (typeof SOURCES)[number]) => ({
     value,
     title: t(`source.${value}`),
@@ -23,13 +23,14 @@ export function SetUpChoices({ chapter, setUp }: { chapter: Chapter; setUp: Test
   });
   return (
     <>
+      {choices.source === 'builtIn' && <QuestionChoices builtIn={setUp.builtIn} />}
       <Tiles
         across
         label={t('setUp.length')}
         choices={choices.lengths.map((value) => ({
           value,
           title: String(value),
-          detail: t('setUp.lengthDetail', { minutes: Math.round((value * EXAM_PACE_SECONDS[level]) / 60) }),
+          detail: t('setUp.lengthDetail', { minutes: Math.round((value * pace) / 60) }),
         }))}
         value={choices.length}
         onChange={choices.setLength}

@@ -1,18 +1,18 @@
 import type { Chapter } from '@cma/core/api/records.ts';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useChapterFacts } from '../../hooks/practice/useChapterFacts.ts';
 import { useTestSetUp } from '../../hooks/practice/useTestSetUp.ts';
-import { layout } from '../../styles/layout.ts';
+import { NotesButton } from '../notes/NotesButton.tsx';
 import { FromABook } from '../today/FromABook.tsx';
-import { Button } from '../ui/Button.tsx';
 import { Header } from '../ui/Header.tsx';
 import { Loading } from '../ui/Loading.tsx';
-import { Notice } from '../ui/Notice.tsx';
+import { PageTitle } from '../ui/PageTitle.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { Txt } from '../ui/Txt.tsx';
 import { Creating } from './Creating.tsx';
 import { NeedsModel } from './NeedsModel.tsx';
 import { SetUpChoices } from './SetUpChoices.tsx';
+import { StartBar } from './StartBar.tsx';
 
 interface Props {
   chapter: Chapter;
@@ -24,40 +24,33 @@ interface Props {
 export function SetUpView({ chapter, taskId, onLeave }: Props) {
   const { t } = useTranslation('practice');
   const setUp = useTestSetUp(chapter);
-  const { offered, online, needsModel, creation, choices, topic } = setUp;
-  const choosing = offered.data !== null && !needsModel && !creation;
+  const factsOf = useChapterFacts();
+  const { offered, needsModel, creation, choices, topic } = setUp;
+  const choosing = offered.data !== null && !needsModel && !creation.state;
   const topicMissing = choices.source === 'builtIn' && !topic;
 
   const footer = choosing && (
-    <>
-      {!online && <Notice icon="cloud-offline-outline" text={t('setUp.offline')} />}
-      <Button
-        label={t(topicMissing ? 'setUp.topicFirst' : 'setUp.start')}
-        disabled={!online}
-        busy={setUp.chooseTopic.busy}
-        onPress={() => setUp.start()}
-      />
-    </>
+    <StartBar
+      creation={creation}
+      label={t(topicMissing ? 'setUp.topicFirst' : 'setUp.start')}
+      busy={setUp.chooseTopic.busy}
+      onPress={() => setUp.start()}
+    />
   );
 
   return (
     <Screen header={<Header title={t('setUp.title')} onBack={onLeave} />} footer={footer}>
-      <View style={layout.tight}>
-        <Txt kind="capital" tone="secondary">
-          {setUp.subject?.title}
-        </Txt>
-        <Txt kind="title" role="heading" aria-level={2}>
-          {chapter.title}
-        </Txt>
-        <Txt tone="secondary">
-          {chapter.practice.total ? t('home.accuracy', chapter.practice) : t('home.unpractised')}
-        </Txt>
-      </View>
+      <PageTitle label={setUp.subject?.title} title={chapter.title}>
+        <Txt tone="secondary">{factsOf(chapter)}</Txt>
+        {chapter.topicId && <NotesButton topicId={chapter.topicId} label={t('notes.read')} />}
+      </PageTitle>
       {taskId && <FromABook taskId={taskId} setUp={setUp} onTicked={onLeave} />}
       {choosing && <SetUpChoices chapter={chapter} setUp={setUp} />}
-      {creation && <Creating setUp={setUp} />}
-      {!creation && !offered.data && <Loading error={offered.error} onRetry={offered.retry} />}
-      {!creation && offered.data && needsModel && <NeedsModel readyChapters={setUp.readyChapters} />}
+      {creation.state && (
+        <Creating creation={creation} onUseBuiltIn={setUp.canUseBuiltIn ? setUp.startBuiltIn : undefined} />
+      )}
+      {!creation.state && !offered.data && <Loading error={offered.error} onRetry={offered.retry} />}
+      {!creation.state && offered.data && needsModel && <NeedsModel readyChapters={setUp.readyChapters} />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ export function WeeklyHours({ weeks }: { weeks: StudyWeek[] }) {
   const { t } = useTranslation('reports');
   const points = weeks.map(({ monday, minutes }) => ({
     label: formatDay(monday, 'short'),
-    hours: minutes / 60,
+    value: minutes / 60,
     time: formatMinutes(minutes),
   }));
   const inWords = points.map(({ label, time }) => t('weeks.week', { date: label, time })).join('. ');
@@ -27,8 +27,14 @@ export function WeeklyHours({ weeks }: { weeks: StudyWeek[] }) {
       {weeks.some(({ minutes }) => minutes > 0) ? (
         <>
           <ChartPanel height={180}>
-            {({ HoursLine }, size) => (
-              <HoursLine {...size} data={points} accessibilityLabel={t('weeks.chart', { weeks: inWords })} />
+            {({ TrendLine }, size) => (
+              // A top of at least 4 keeps the axis in whole hours.
+              <TrendLine
+                {...size}
+                leastTop={4}
+                data={points}
+                accessibilityLabel={t('weeks.chart', { weeks: inWords })}
+              />
             )}
           </ChartPanel>
           <PairedFigures figures={latest} />

@@ -19,15 +19,18 @@ interface Props<Datum> {
   accessibilityLabel: string;
 }
 
-export function HoursLine({ data, ...frame }: Props<{ label: string; hours: number }>) {
-  // A top of at least 4 keeps the axis in whole hours.
-  const top = Math.max(4, ...data.map(({ hours }) => hours));
+export function TrendLine({
+  data,
+  leastTop,
+  ...frame
+}: Props<{ label: string; value: number }> & { leastTop: number }) {
+  const top = Math.max(leastTop, ...data.map(({ value }) => value));
   return (
     <LineChart
       {...frame}
       data={data}
       xKey="label"
-      yKey="hours"
+      yKey="value"
       theme={THEME}
       yDomain={{ min: 0, max: top, nice: true }}
       labelStrategy="skip"

@@ -9,12 +9,14 @@ interface Props {
   /** A round outlined button, in place of a bare icon. */
   ringed?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, ringed = false, disabled = false }: Props) {
+export function IconButton({ icon, label, onPress, ringed = false, disabled = false, repeats }: Props) {
   return (
     <Tappable
       onPress={onPress}
+      repeats={repeats}
       aria-label={label}
       disabled={disabled}
       style={[styles.button, ringed && styles.ringed, disabled && styles.disabled]}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, type StyleProp, type ViewStyle } from 'react-native';
 import { styles } from '../../styles/ui/Overlay.styles.ts';
+import { TapShield } from './TapShield.tsx';
 
 interface Props {
   label: string;
@@ -17,6 +18,7 @@ export function Overlay({ label, onClose, style, children }: Props) {
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
         {children}
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

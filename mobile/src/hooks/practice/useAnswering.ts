@@ -4,24 +4,28 @@ import { useStore } from 'zustand';
 import { device } from '../../store/device.ts';
 import type { AnswerSheet, SheetQuestion } from '../../store/practice/sheets.ts';
 import { useAccount } from '../useAccount.ts';
-import { useDoubleTapGuard } from './useDoubleTapGuard.ts';
+import { usePace } from './usePace.ts';
 
 export function useAnswering({ attempt, index, revisit }: AnswerSheet, question: SheetQuestion) {
   const { answering, sheets, outbox } = useAccount();
   const { id, questions, instantAnswers } = attempt;
   const stalled = useStore(outbox.state, (state) => state.stalled);
   const [overlay, setOverlay] = useState<'map' | 'confirm' | null>(null);
-  const guard = useDoubleTapGuard();
+  const reachable = useStore(device.state, ({ online, inFront }) => online && inFront);
+  useFocusEffect(useCallback(() => void (reachable && answering.refresh(id)), [answering, id, reachable]));
 
   useFocusEffect(
     useCallback(() => {
       sheets.setOnScreen(id);
-      const clock = setInterval(() => device.state.getState().inFront && sheets.addSecond(id), 1000);
+      const clock = setInterval(() => {
+        if (device.state.getState().inFront) sheets.addSecond(id);
+        void answering.closeOverdue();
+      }, 1000);
       return () => {
         clearInterval(clock);
         sheets.setOnScreen(null);
       };
-    }, [sheets, id]),
+    }, [answering, sheets, id]),
   );
 
   const blanks = questions.filter(({ chosenIndex }) => chosenIndex === null);
@@ -45,16 +49,10 @@ export function useAnswering({ attempt, index, revisit }: AnswerSheet, question:
     goTo,
     finish,
     handIn,
-    choose(chosenIndex: number | null) {
-      guard.reset();
-      void answering.choose(id, question.id, chosenIndex);
-    },
+    choose: (chosenIndex: number | null) => void answering.choose(id, question.id, chosenIndex),
     toggleRevisit: () => void sheets.toggleRevisit(id, question.id),
-    forward: () => guard.once(() => (last ? finish() : goTo(index + 1))),
-    back() {
-      guard.reset();
-      goTo(index - 1);
-    },
+    forward: () => (last ? finish() : goTo(index + 1)),
+    back: () => goTo(index - 1),
     goToFirstOpen: () =>
       goTo(
         Math.max(
@@ -65,5 +63,13 @@ export function useAnswering({ attempt, index, revisit }: AnswerSheet, question:
   };
 }
 
-export const useSecondsTaken = (attemptId: string): number =>
-  useStore(useAccount().sheets.state, ({ seconds }) => seconds[attemptId] ?? 0);
+/** A test's clock, in seconds. `left` is null for a test with no time limit. */
+export function useTestClock(sheet: AnswerSheet) {
+  const { sheets } = useAccount();
+  const { id, questionCount } = sheet.attempt;
+  return {
+    taken: useStore(sheets.state, ({ seconds }) => seconds[id] ?? 0),
+    left: useStore(sheets.state, () => sheets.secondsLeft(sheet)),
+    aim: questionCount * usePace(),
+  };
+}

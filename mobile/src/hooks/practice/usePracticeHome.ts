@@ -9,9 +9,14 @@ export type ChapterListRow =
   { id: string; subject: Subject; chapters: Chapter[]; open: boolean } | { id: string; chapter: Chapter };
 
 export function usePracticeHome() {
-  const { sources, history } = useAccount();
+  const { sources, history, overview } = useAccount();
   const [view, setView] = useState<'chapters' | 'results'>('chapters');
-  useFocusEffect(useCallback(() => void Promise.all([sources.refresh(), history.refresh()]), [sources, history]));
+  useFocusEffect(
+    useCallback(
+      () => void Promise.all([sources.refresh(), history.refresh(), overview.refresh()]),
+      [sources, history, overview],
+    ),
+  );
   return { view, setView };
 }
 
@@ -43,13 +48,4 @@ export function useChapterList() {
 export function usePastResults() {
   const { history } = useAccount();
   return { ...useStore(history.state), retry: history.refresh, older: useAction(history.showOlder) };
-}
-
-/** Tests that wait for the student: those open on this device, and one still being created. */
-export function useTestsInHand() {
-  const { sheets, generation } = useAccount();
-  const { chapters } = useSnapshot();
-  const open = useStore(sheets.state, (state) => state.sheets);
-  const creatingId = useStore(generation.state, (state) => (state.status === 'working' ? state.order.chapterId : null));
-  return { sheets: Object.values(open), creating: chapters.find(({ id }) => id === creatingId) };
 }

@@ -1,16 +1,17 @@
 import type { ReviewedQuestion } from '@cma/core/api/practice.ts';
 import { isRight } from '@cma/core/practice/scoring.ts';
 import { useState } from 'react';
-import { useDoubleTapGuard } from './useDoubleTapGuard.ts';
 
-const mistakesAfresh = (questions: ReviewedQuestion[]): ReviewedQuestion[] =>
-  questions.filter((question) => !isRight(question)).map((question) => ({ ...question, chosenIndex: null }));
+/** A question that the student has reported is not asked again. */
+export const mistakesAfresh = (questions: ReviewedQuestion[]): ReviewedQuestion[] =>
+  questions
+    .filter((question) => !isRight(question) && !question.reported)
+    .map((question) => ({ ...question, chosenIndex: null }));
 
 /** Replays the questions that were missed, on the device alone. */
 export function useRetryMistakes(taken: ReviewedQuestion[]) {
   const [round, setRound] = useState(() => mistakesAfresh(taken));
   const [index, setIndex] = useState(0);
-  const guard = useDoubleTapGuard();
   const current = round[index];
 
   return {
@@ -20,10 +21,9 @@ export function useRetryMistakes(taken: ReviewedQuestion[]) {
     /** Undefined once the round is over. */
     question: current && { ...current, key: current.chosenIndex === null ? null : current },
     choose(chosenIndex: number) {
-      guard.reset();
       setRound(round.map((each) => (each === current ? { ...each, chosenIndex } : each)));
     },
-    forward: () => guard.once(() => setIndex(index + 1)),
+    forward: () => setIndex(index + 1),
     again() {
       setRound(mistakesAfresh(round));
       setIndex(0);

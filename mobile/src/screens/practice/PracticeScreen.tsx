@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChapterList } from '../../components/practice/ChapterList.tsx';
+import { DueMistakes } from '../../components/practice/DueMistakes.tsx';
 import { PastResults } from '../../components/practice/PastResults.tsx';
 import { TestsInHand } from '../../components/practice/TestsInHand.tsx';
 import { SyncNotices } from '../../components/shell/SyncNotices.tsx';
@@ -19,6 +20,7 @@ export function PracticeScreen() {
     <View style={layout.stack}>
       <SyncNotices />
       <TestsInHand />
+      <DueMistakes />
       <Pills
         label={t('view.label')}
         choices={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}

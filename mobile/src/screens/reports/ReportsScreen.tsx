@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FinishForecast } from '../../components/reports/FinishForecast.tsx';
 import { OverallShare } from '../../components/reports/OverallShare.tsx';
+import { PaperStandings } from '../../components/reports/PaperStandings.tsx';
 import { StandingList } from '../../components/reports/StandingList.tsx';
 import { SubjectShares } from '../../components/reports/SubjectShares.tsx';
 import { WeeklyHours } from '../../components/reports/WeeklyHours.tsx';
@@ -39,6 +40,7 @@ export function ReportsScreen() {
               </Txt>
             )}
           </View>
+          <PaperStandings />
           <WeeklyHours weeks={weeks} />
           <SubjectShares subjects={subjects} />
           <StandingList standing="weak" chapters={weak} />

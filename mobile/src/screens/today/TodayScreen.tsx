@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DueMistakes } from '../../components/practice/DueMistakes.tsx';
 import { SyncNotices } from '../../components/shell/SyncNotices.tsx';
 import { TabHeader } from '../../components/shell/TabHeader.tsx';
 import { DaySummary } from '../../components/today/DaySummary.tsx';
@@ -24,6 +25,7 @@ export function TodayScreen() {
         <ShortfallNotice />
         <DaySummary view={view} />
         <RunningTimer />
+        <DueMistakes />
       </View>
       {situation === 'studying' || situation === 'allDone' ? (
         <PlannedTasks view={view} />

@@ -1,21 +1,29 @@
-import { practiceApi } from '@cma/core/api/practice.ts';
-import type { z } from 'zod';
+import { practiceApi, type AttemptSummary } from '@cma/core/api/practice.ts';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { errorText } from '../../locales/i18n.ts';
 import { MODEL_WAIT_MS } from '../../services/api/client.ts';
-import { failedWith } from '../../services/api/failure.ts';
+import { failedWith, isRefusal } from '../../services/api/failure.ts';
 import type { AccountServices } from '../accountServices.ts';
 import type { Outbox } from '../outbox.ts';
 import type { Subscription } from '../subscription.ts';
 import type { Answering } from './answering.ts';
+import type { Overview } from './overview.ts';
 
-const order = practiceApi.start.body;
+const [chapterOrder, mockOrder] = practiceApi.start.body.options;
+const order = z.union([chapterOrder, mockOrder]);
 type TestOrder = z.output<typeof order>;
+export type TestWish = Omit<z.output<typeof chapterOrder>, 'id'> | Omit<z.output<typeof mockOrder>, 'id'>;
+
+/** The id of its chapter, or of a mock's subject. */
+export const targetOf = (wish: TestWish): string => (wish.kind === 'mock' ? wish.subjectId : wish.chapterId);
 
 type GenerationState =
   | { status: 'idle' }
   | { status: 'working'; order: TestOrder; ready: number }
   | { status: 'failed'; order: TestOrder; error: string; modelFailed: boolean }
+  /** The free test is used, and an unfinished one is there to be offered before Pro is. */
+  | { status: 'limited'; order: TestOrder; unfinished: AttemptSummary }
   | { status: 'delivered'; order: TestOrder };
 
 const POLL_MS = 700;
@@ -24,13 +32,20 @@ interface Parts {
   outbox: Outbox;
   answering: Answering;
   subscription: Subscription;
+  overview: Overview;
 }
 
 /** The one test being created. */
-export function createGeneration({ api, storage, newId }: AccountServices, { outbox, answering, subscription }: Parts) {
+export function createGeneration(
+  { api, storage, newId }: AccountServices,
+  { outbox, answering, subscription, overview }: Parts,
+) {
   const saved = storage.slot('testOrder', order);
   const state = createStore<GenerationState>(() => ({ status: 'idle' }));
   const show = (next: GenerationState) => state.setState(next, true);
+
+  /** An order whose reply was lost. The server may have its test, which the same id fetches at no second cost. */
+  let unconfirmed: TestOrder | null = null;
 
   function awaited({ id }: TestOrder): boolean {
     const current = state.getState();
@@ -56,33 +71,39 @@ export function createGeneration({ api, storage, newId }: AccountServices, { out
     }
   }
 
-  async function run(wanted: TestOrder) {
+  const offerPro = (wanted: TestOrder) => subscription.offer('practice', () => void run(wanted));
+
+  async function outcomeOf(wanted: TestOrder, error: unknown): Promise<GenerationState> {
+    if (failedWith(error, 'generation_cancelled')) return { status: 'idle' };
+    if (!failedWith(error, 'free_limit')) {
+      const modelFailed = failedWith(error, 'generation_failed');
+      if (!modelFailed && !isRefusal(error) && awaited(wanted)) unconfirmed = wanted;
+      return { status: 'failed', order: wanted, error: errorText(error), modelFailed };
+    }
+    await overview.refresh();
+    const unfinished = overview.state.getState().data?.open.find(({ kind }) => kind !== 'review');
+    if (unfinished) return { status: 'limited', order: wanted, unfinished };
+    offerPro(wanted);
+    return { status: 'idle' };
+  }
+
+  async function run(wanted: TestOrder): Promise<void> {
+    if (unconfirmed?.id === wanted.id) unconfirmed = null;
     show({ status: 'working', order: wanted, ready: 0 });
     await saved.write(wanted);
     const polling = setInterval(() => awaited(wanted) && void countReady(wanted), POLL_MS);
-    const outcome = await waitForTest(wanted).then(
-      (): GenerationState => ({ status: 'delivered', order: wanted }),
-      (error: unknown): GenerationState => {
-        if (failedWith(error, 'generation_cancelled')) return { status: 'idle' };
-        if (!failedWith(error, 'free_limit')) {
-          return {
-            status: 'failed',
-            order: wanted,
-            error: errorText(error),
-            modelFailed: failedWith(error, 'generation_failed'),
-          };
-        }
-        subscription.offer('practice');
-        return { status: 'idle' };
-      },
-    );
+    const [wait] = await Promise.allSettled([waitForTest(wanted)]);
     clearInterval(polling);
+    if (wait.status === 'rejected' && failedWith(wait.reason, 'generation_running') && unconfirmed)
+      return run(unconfirmed);
+    const outcome: GenerationState =
+      wait.status === 'fulfilled' ? { status: 'delivered', order: wanted } : await outcomeOf(wanted, wait.reason);
     if (!awaited(wanted)) return;
     show(outcome);
     await saved.remove();
   }
 
-  const queueCancel = outbox.channel('cancelTest', order.shape.id, async (id) => {
+  const queueCancel = outbox.channel('cancelTest', chapterOrder.shape.id, async (id) => {
     const { cancelled } = await api(practiceApi.cancel, { params: { id } });
     // Too late to stop: the test exists, so it is kept for the student to take.
     if (!cancelled) await answering.open(id);
@@ -97,12 +118,11 @@ export function createGeneration({ api, storage, newId }: AccountServices, { out
       if (wanted) void run(wanted);
     },
 
-    async start(wish: Omit<TestOrder, 'id'>) {
-      const current = state.getState();
-      if (current.status === 'working') return;
-      // After a lost reply the server may have the test already, and the same id fetches it at no second cost.
-      const again = current.status === 'failed' && !current.modelFailed && current.order.chapterId === wish.chapterId;
-      await run({ ...wish, id: again ? current.order.id : newId() });
+    offerPro,
+
+    async start(wish: TestWish) {
+      if (state.getState().status === 'working') return;
+      await run({ ...wish, id: unconfirmed && targetOf(unconfirmed) === targetOf(wish) ? unconfirmed.id : newId() });
     },
 
     async cancel() {
@@ -112,9 +132,11 @@ export function createGeneration({ api, storage, newId }: AccountServices, { out
       await Promise.all([saved.remove(), queueCancel(current.order.id, current.order.id)]);
     },
 
-    /** Forgets a success or failure that has been shown. */
-    clearOutcome() {
-      if (state.getState().status !== 'working') show({ status: 'idle' });
+    /** Forgets a success or failure on this chapter or paper, once it has been shown. */
+    clearOutcome(targetId: string) {
+      const current = state.getState();
+      if (current.status === 'idle' || current.status === 'working') return;
+      if (targetOf(current.order) === targetId) show({ status: 'idle' });
     },
   };
 }

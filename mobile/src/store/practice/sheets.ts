@@ -11,6 +11,8 @@ const sheet = z.object({
   revisit: z.array(z.string()),
   /** The student has finished, and the score has yet to come. */
   handedIn: z.boolean(),
+  /** How far the device's clock was ahead of the server's when a mock came. */
+  clockAheadMs: z.number().default(0),
 });
 /** An attempt as it stands on this device. */
 export type AnswerSheet = z.infer<typeof sheet>;
@@ -27,13 +29,15 @@ interface SheetsState {
 const SAVE_CLOCK_EVERY_S = 5;
 
 /** The open attempts, each stored on every change so that a closed app resumes where it was. */
-export function createSheets({ storage }: AccountServices) {
+export function createSheets({ storage, now }: AccountServices) {
   const saved = storage.folder('sheets', z.object({ sheet, seconds: z.int() }));
   const savedOnScreen = storage.slot('testOnScreen', z.string().nullable());
   const state = createStore<SheetsState>(() => ({ sheets: {}, seconds: {}, onScreen: null }));
 
   const get = (id: string) => state.getState().sheets[id];
   const secondsOf = (id: string) => state.getState().seconds[id] ?? 0;
+
+  const serverNow = ({ clockAheadMs }: AnswerSheet) => new Date(now().getTime() - clockAheadMs);
 
   function put(next: AnswerSheet) {
     const { id } = next.attempt;
@@ -51,6 +55,14 @@ export function createSheets({ storage }: AccountServices) {
     get,
     secondsOf,
     change,
+    serverNow,
+    all: () => Object.values(state.getState().sheets),
+
+    /** Null for a test with no time limit. */
+    secondsLeft(timed: AnswerSheet): number | null {
+      const { endsAt } = timed.attempt;
+      return endsAt === null ? null : Math.max(0, Math.ceil((Date.parse(endsAt) - serverNow(timed).getTime()) / 1000));
+    },
 
     async load() {
       const [all, onScreen] = await Promise.all([saved.readAll(), savedOnScreen.read()]);
@@ -68,7 +80,8 @@ export function createSheets({ storage }: AccountServices) {
         0,
         attempt.questions.findIndex(({ chosenIndex }) => chosenIndex === null),
       );
-      if (!get(attempt.id)) await put({ attempt, index, revisit: [], handedIn: false });
+      const clockAheadMs = attempt.serverTime ? now().getTime() - Date.parse(attempt.serverTime) : 0;
+      if (!get(attempt.id)) await put({ attempt, index, revisit: [], handedIn: false, clockAheadMs });
     },
 
     changeQuestion: (id: string, questionId: string, patch: Partial<SheetQuestion>) =>
@@ -98,7 +111,7 @@ export function createSheets({ storage }: AccountServices) {
       void savedOnScreen.write(onScreen);
     },
 
-    discard(id: string) {
+    remove(id: string) {
       state.setState(({ sheets }) => ({
         sheets: Object.fromEntries(Object.entries(sheets).filter(([key]) => key !== id)),
       }));

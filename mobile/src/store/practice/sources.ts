@@ -1,4 +1,5 @@
 import { practiceApi } from '@cma/core/api/practice.ts';
+import { topicsApi } from '@cma/core/api/topics.ts';
 import type { AccountServices } from '../accountServices.ts';
 import { createRemote } from '../remote.ts';
 import type { Study } from '../study.ts';
@@ -8,6 +9,8 @@ export function createSources(services: AccountServices, study: Study) {
   const { api } = services;
   return {
     ...createRemote(services, 'sources', practiceApi.sources.reply, () => api(practiceApi.sources, {})),
+
+    testsOn: (topicId: string) => api(topicsApi.tests, { params: { topicId } }),
 
     async chooseTopic(id: string, topicId: string) {
       const { chapter } = await api(practiceApi.chooseTopic, { params: { id }, body: { topicId } });

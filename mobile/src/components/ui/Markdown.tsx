@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
-import Markdown, { type ASTNode, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
-import { CELL_WIDTH, markdownStyles, styles } from '../../styles/assistant/Answer.styles.ts';
+import MarkdownDisplay, { type ASTNode, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 import { layout } from '../../styles/layout.ts';
+import { CELL_WIDTH, markdownLooks, styles } from '../../styles/ui/Markdown.styles.ts';
 import { answerParser } from '../../utils/answerParser.ts';
 
 /** A line of working that starts with + keeps its sign. */
@@ -18,15 +18,15 @@ function Cell(props: { children: ReactNode }) {
 const cell: RenderFunction = (node, children) => <Cell key={node.key}>{children}</Cell>;
 
 const rules: RenderRules = {
-  textgroup: (node, children) => (
-    <Text key={node.key} selectable style={styles.text}>
+  textgroup: (node, children, _parents, look) => (
+    <Text key={node.key} selectable style={look.textgroup}>
       {children}
     </Text>
   ),
   // The library's own rule loses the numbers of a list that lies inside a bulleted one.
-  list_item: (node, children, [list]) => (
+  list_item: (node, children, [list], look) => (
     <View key={node.key} style={styles.item}>
-      <Text style={styles.text}>{markerOf(node, list)}</Text>
+      <Text style={look.textgroup}>{markerOf(node, list)}</Text>
       <View style={[layout.fill, layout.tight]}>{children}</View>
     </View>
   ),
@@ -39,10 +39,15 @@ const rules: RenderRules = {
   td: cell,
 };
 
-export const FormattedAnswer = memo(function FormattedAnswer({ text }: { text: string }) {
+export interface MarkdownProps {
+  text: string;
+  look: keyof typeof markdownLooks;
+}
+
+export const Markdown = memo(function Markdown({ text, look }: MarkdownProps) {
   return (
-    <Markdown markdownit={answerParser} rules={rules} style={markdownStyles} mergeStyle={false}>
+    <MarkdownDisplay markdownit={answerParser} rules={rules} style={markdownLooks[look]} mergeStyle={false}>
       {text}
-    </Markdown>
+    </MarkdownDisplay>
   );
 });
