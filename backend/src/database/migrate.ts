@@ -7,6 +7,7 @@ import * as leaderboard from './migrations/005-leaderboard.ts';
 import * as signIn from './migrations/006-sign-in.ts';
 import * as bank from './migrations/007-bank.ts';
 import * as mocksAndReview from './migrations/008-mocks-and-review.ts';
+import * as spansOfWork from './migrations/009-spans-of-work.ts';
 import type { Db } from './tables.ts';
 
 /** Listed here rather than read from the folder, so that a bundler finds them. A released one is never edited. */
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-sign-in': signIn,
   '007-bank': bank,
   '008-mocks-and-review': mocksAndReview,
+  '009-spans-of-work': spansOfWork,
 };
 
 export async function migrate(db: Db): Promise<void> {

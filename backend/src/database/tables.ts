@@ -1,5 +1,5 @@
 import type { Level, OrderMode } from '@cma/core/api/fields.ts';
-import type { Chapter } from '@cma/core/api/records.ts';
+import type { Chapter, User } from '@cma/core/api/records.ts';
 import type { Day } from '@cma/core/calendar/day.ts';
 import type { FREE_PER_DAY } from '@cma/core/limits.ts';
 import type { Kysely } from 'kysely';
@@ -49,6 +49,13 @@ export interface Tables extends PlanTables, PracticeTables, AssistantTables, Lea
     level: Level;
     examDate: Day;
     dailyMinutes: number;
+    /** Seven figures with commas between, Monday first. Null means `dailyMinutes` every day. */
+    weekMinutes: string | null;
+    subjectsPerDay: User['subjectsPerDay'];
+    /** Goes up when a new exam follows one that was reached, which starts the rounds of revision afresh. */
+    sitting: number;
+    /** The secret from which their tasks' ids are made. */
+    taskKey: string;
     orderMode: OrderMode;
     reminderTime: string | null;
     showOnBoard: Flag;
@@ -86,9 +93,8 @@ export interface Tables extends PlanTables, PracticeTables, AssistantTables, Lea
     chosenTopicId: string | null;
     practiceCorrect: number;
     practiceTotal: number;
-    /** The counted minutes of its ticked tasks. With `doneByHandAt` they decide `status` and `completedAt`. */
+    /** The minutes of its study that done tasks cover. With `doneByHandAt` they decide `status` and `completedAt`. */
     studiedMinutes: number;
-    practisedMinutes: number;
     doneByHandAt: Instant | null;
   };
   freeUses: { studentId: string; kind: keyof typeof FREE_PER_DAY; day: Day; used: number };

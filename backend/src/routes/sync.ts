@@ -1,5 +1,7 @@
 import { syncApi } from '@cma/core/api/sync.ts';
-import { readSnapshot } from '../services/sync.ts';
+import { catchUpAndRead, changesSince } from '../services/sync.ts';
 import { studentRoute } from './route.ts';
 
-export const syncRoutes = [studentRoute(syncApi.read, readSnapshot)];
+export const syncRoutes = [
+  studentRoute(syncApi.read, async (scope, { query }) => changesSince(query.since ?? '', await catchUpAndRead(scope))),
+];

@@ -1,14 +1,23 @@
 import type { Level } from '@cma/core/api/fields.ts';
 import type { Chapter } from '@cma/core/api/records.ts';
-import { difficultyOf, statusOf } from '@cma/core/plan/chapter.ts';
-import { findChapter, findChapters, updateChapter, type ChapterRow } from '../database/repositories/chapters.ts';
-import { tallyTicks } from '../database/repositories/tasks.ts';
+import { laterOf } from '@cma/core/calendar/day.ts';
+import { toHours } from '@cma/core/calendar/hours.ts';
+import { difficultyOf, statusOf, studyOf } from '@cma/core/plan/chapter.ts';
+import { coverOf } from '@cma/core/plan/work.ts';
+import { tallyChapters } from '../database/repositories/answers.ts';
+import {
+  findChapter,
+  findChapters,
+  setAccuracy,
+  updateChapter,
+  type ChapterRow,
+} from '../database/repositories/chapters.ts';
+import { listDoneWork } from '../database/repositories/doneTasks.ts';
 import { bank } from './bank.ts';
 import { toPercent } from './catalog/weight.ts';
 import { topicIdFor } from './practice/topics.ts';
 import { notFound, refusal } from './refusal.ts';
 import type { StudentScope } from './student.ts';
-import { toHours } from './time.ts';
 
 export const toChapter = (chapter: ChapterRow, level: Level): Chapter => ({
   id: chapter.id,
@@ -43,16 +52,24 @@ export async function chooseTopic(scope: StudentScope, chapterId: string, chosen
 
 /** Works out from their ticks how far these chapters have come. Deleted ones are passed over. */
 export async function refreshChapters({ db, student }: StudentScope, ids: string[]): Promise<void> {
-  const tallies = await tallyTicks(db, student.id, ids);
+  const studied = (await listDoneWork(db, student.id, ids)).filter(
+    ({ type, countedMinutes }) => type === 'study' && countedMinutes > 0,
+  );
+  const covered = coverOf(studied);
   for (const chapter of await findChapters(db, student.id, ids)) {
-    const tallyOf = (kind: string) => tallies.find(({ chapterId, type }) => chapterId === chapter.id && type === kind);
-    const studiedMinutes = tallyOf('study')?.minutes ?? 0;
+    const studiedMinutes = covered.minutesIn(studyOf(chapter));
     const status = statusOf({ ...chapter, studiedMinutes });
-    await updateChapter(db, chapter.id, {
-      studiedMinutes,
-      practisedMinutes: tallyOf('practice')?.minutes ?? 0,
-      status,
-      completedAt: status === 'done' ? (chapter.doneByHandAt ?? tallyOf('study')?.lastAt ?? null) : null,
-    });
+    const ticks = studied.filter(({ chapterId }) => chapterId === chapter.id).map(({ doneAt }) => doneAt);
+    const completedAt = status === 'done' ? (chapter.doneByHandAt ?? ticks.reduce(laterOf)) : null;
+    await updateChapter(db, chapter.id, { studiedMinutes, status, completedAt });
+  }
+}
+
+/** Works out these chapters' accuracy from the stored answers. */
+export async function refreshAccuracy({ db, student }: StudentScope, ids: string[]): Promise<void> {
+  const tallies = await tallyChapters(db, student.id, ids);
+  for (const id of ids) {
+    const tally = tallies.find(({ chapterId }) => chapterId === id) ?? { correct: 0, total: 0 };
+    await setAccuracy(db, student.id, id, tally);
   }
 }

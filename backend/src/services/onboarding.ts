@@ -1,21 +1,31 @@
+import { randomUUID } from 'node:crypto';
 import type { accountApi } from '@cma/core/api/account.ts';
 import type { ValidRequestOf } from '@cma/core/api/endpoint.ts';
 import { examDateProblem } from '@cma/core/api/fields.ts';
 import type { User } from '@cma/core/api/records.ts';
+import { toMinutes } from '@cma/core/calendar/hours.ts';
 import type { Context } from '../context.ts';
 import { insertStudent } from '../database/repositories/students.ts';
+import { refreshBoardEntry } from './leaderboard.ts';
 import { seekAdvice } from './plan/advice.ts';
 import { catchUp } from './plan/replan.ts';
-import { refreshBoardEntry } from './leaderboard.ts';
 import { refusal } from './refusal.ts';
-import { toUser, withStudent } from './student.ts';
+import { toStoredWeek, toUser, withStudent } from './student.ts';
 import { addSubjects } from './subjects.ts';
-import { dayIn, toMinutes } from './time.ts';
+import { dayIn } from './time.ts';
 
 type Answers = ValidRequestOf<typeof accountApi.onboard>['body'];
 
 function saveAnswers(context: Context, accountId: string, answers: Answers): Promise<User> {
-  const { catalogSubjectIds, subjects, dailyHours, ...profile } = answers;
+  const {
+    catalogSubjectIds,
+    doneChapterIds,
+    subjects,
+    dailyHours,
+    weekHours,
+    subjectsPerDay = 1,
+    ...profile
+  } = answers;
   const now = context.clock().toISOString();
   const today = dayIn(profile.tz, now);
 
@@ -25,6 +35,10 @@ function saveAnswers(context: Context, accountId: string, answers: Answers): Pro
       ...profile,
       id: accountId,
       dailyMinutes: toMinutes(dailyHours),
+      weekMinutes: toStoredWeek(weekHours),
+      subjectsPerDay,
+      sitting: 1,
+      taskKey: randomUUID(),
       reminderTime: null,
       showOnBoard: 1,
       latestDay: today,
@@ -36,7 +50,7 @@ function saveAnswers(context: Context, accountId: string, answers: Answers): Pro
     const problem = examDateProblem(profile.examDate, today);
     if (problem) throw refusal('invalid_input', problem, 'examDate');
     const scope = { ...context, db, student, now, today };
-    await addSubjects(scope, { catalogSubjectIds, subjects }, [student.level]);
+    await addSubjects(scope, { catalogSubjectIds, doneChapterIds, subjects }, [student.level]);
     await refreshBoardEntry(scope);
     return toUser(student);
   });

@@ -1,8 +1,8 @@
 import { addDays, type Day } from '@cma/core/calendar/day.ts';
 import { scoreDays } from '@cma/core/progress/points.ts';
 import { practicePointsByDay } from '../database/repositories/attempts.ts';
-import { listScoreDays, replaceScoreDays } from '../database/repositories/scoreDays.ts';
-import { listTicks } from '../database/repositories/tasks.ts';
+import { listDoneSince } from '../database/repositories/doneTasks.ts';
+import { listCutDays, listScoreDays, replaceScoreDays } from '../database/repositories/scoreDays.ts';
 import { refreshBoardEntry } from './leaderboard.ts';
 import type { StudentScope } from './student.ts';
 
@@ -11,7 +11,8 @@ export async function recomputeScores(scope: StudentScope, from: Day): Promise<v
   const { db, student } = scope;
   const stored = await listScoreDays(db, student.id, addDays(from, -1));
   const days = scoreDays({
-    ticks: await listTicks(db, student.id, from),
+    tasks: await listDoneSince(db, student.id, from),
+    cutDays: await listCutDays(db, student.id, from),
     practice: await practicePointsByDay(db, student.id, from),
     before: stored.find(({ date }) => date < from),
   });

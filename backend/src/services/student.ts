@@ -1,10 +1,11 @@
 import type { User } from '@cma/core/api/records.ts';
-import type { Day } from '@cma/core/calendar/day.ts';
+import { laterOf, type Day } from '@cma/core/calendar/day.ts';
+import { toHours, toMinutes } from '@cma/core/calendar/hours.ts';
 import type { Context } from '../context.ts';
 import { findStudent, lockStudent, updateStudent, type StudentRow } from '../database/repositories/students.ts';
 import type { Instant } from '../database/tables.ts';
 import { onboardingNeeded } from './refusal.ts';
-import { dayIn, laterOf, toHours } from './time.ts';
+import { dayIn } from './time.ts';
 
 /** The context inside one student's transaction, which is its `db`. It has no model: a transaction never waits on one. */
 export interface StudentScope extends Omit<Context, 'model'> {
@@ -34,12 +35,20 @@ export function dayAt({ student: { tz, formerTz, tzChangedAt }, now, today }: St
   return at < tzChangedAt ? dayIn(formerTz, at) : laterOf(dayIn(tz, at), dayIn(formerTz, tzChangedAt));
 }
 
+export const weekMinutesOf = ({ weekMinutes, dailyMinutes }: StudentRow): number[] =>
+  weekMinutes?.split(',').map(Number) ?? Array<number>(7).fill(dailyMinutes);
+
+export const toStoredWeek = (weekHours: number[] | null = null): string | null =>
+  weekHours?.map(toMinutes).join() ?? null;
+
 export const toUser = (student: StudentRow): User => ({
   id: student.id,
   displayName: student.displayName,
   level: student.level,
   examDate: student.examDate,
   dailyHours: toHours(student.dailyMinutes),
+  weekHours: student.weekMinutes === null ? null : weekMinutesOf(student).map(toHours),
+  subjectsPerDay: student.subjectsPerDay,
   orderMode: student.orderMode,
   reminderTime: student.reminderTime,
   showOnBoard: student.showOnBoard === 1,

@@ -1,18 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import type { subjectChoice, typedChapter } from '@cma/core/api/account.ts';
+import { firstRepeatedTitle, SUBJECT_TWICE, type subjectChoice, type typedChapter } from '@cma/core/api/account.ts';
 import type { Level } from '@cma/core/api/fields.ts';
+import { toMinutes } from '@cma/core/calendar/hours.ts';
 import { LIMITS } from '@cma/core/limits.ts';
 import type { z } from 'zod';
 import { listPapers, type CatalogPaper } from '../database/repositories/catalog.ts';
 import { insertChapters, listChapters, type ChapterRow } from '../database/repositories/chapters.ts';
-import { insertSubjects, listSubjects } from '../database/repositories/subjects.ts';
+import { insertSubjects, listSubjects, takeRemovedChapters } from '../database/repositories/subjects.ts';
+import type { Instant } from '../database/tables.ts';
+import { refreshAccuracy, refreshChapters } from './chapters.ts';
 import { notFound, refusal } from './refusal.ts';
 import type { StudentScope } from './student.ts';
-import { toMinutes } from './time.ts';
 
 type NewChapter = Pick<
   ChapterRow,
-  'title' | 'estMinutes' | 'difficulty' | 'catalogPaper' | 'catalogTitle' | 'catalogTopicId' | 'weight'
+  | 'id'
+  | 'doneByHandAt'
+  | 'title'
+  | 'estMinutes'
+  | 'difficulty'
+  | 'catalogPaper'
+  | 'catalogTitle'
+  | 'catalogTopicId'
+  | 'weight'
 >;
 
 const UNTOUCHED = {
@@ -22,11 +32,14 @@ const UNTOUCHED = {
   practiceCorrect: 0,
   practiceTotal: 0,
   studiedMinutes: 0,
-  practisedMinutes: 0,
-  doneByHandAt: null,
 } as const;
 
-const fromTyped = ({ title, estHours, difficulty }: z.output<typeof typedChapter>): NewChapter => ({
+const fromTyped = (
+  { title, estHours, difficulty }: z.output<typeof typedChapter>,
+  doneByHandAt: Instant | null = null,
+): NewChapter => ({
+  id: randomUUID(),
+  doneByHandAt,
   title,
   estMinutes: toMinutes(estHours),
   difficulty: difficulty ?? null,
@@ -36,19 +49,40 @@ const fromTyped = ({ title, estHours, difficulty }: z.output<typeof typedChapter
   weight: null,
 });
 
-const fromPaper = ({ id, paper, title, chapters }: CatalogPaper) => ({
-  title,
-  sourceCatalogId: id,
-  chapters: chapters.map((chapter): NewChapter => ({
-    title: chapter.title,
-    estMinutes: chapter.defaultMinutes,
-    difficulty: chapter.difficulty,
-    catalogPaper: paper,
-    catalogTitle: chapter.title,
-    catalogTopicId: chapter.topicId,
-    weight: chapter.weight,
-  })),
-});
+/** A paper that the student once removed gets its old ids and hours back. */
+async function fromPaper(
+  { db, student, now }: StudentScope,
+  { id, paper, title, chapters }: CatalogPaper,
+  doneIds: string[],
+) {
+  const removed = await takeRemovedChapters(db, student.id, paper);
+  const formerId = removed[0]?.subjectId;
+  function copyOf(chapter: CatalogPaper['chapters'][number]): NewChapter {
+    const place = removed.findIndex(
+      (old) =>
+        old.catalogTitle === chapter.title || (chapter.topicId !== null && old.catalogTopicId === chapter.topicId),
+    );
+    const [old] = place < 0 ? [] : removed.splice(place, 1);
+    return {
+      id: old?.id ?? randomUUID(),
+      doneByHandAt: old?.doneByHandAt ?? (doneIds.includes(chapter.id) ? now : null),
+      title: chapter.title,
+      estMinutes: old?.estMinutes ?? chapter.defaultMinutes,
+      difficulty: chapter.difficulty,
+      catalogPaper: paper,
+      catalogTitle: chapter.title,
+      catalogTopicId: chapter.topicId,
+      weight: chapter.weight,
+    };
+  }
+  return {
+    id: formerId ?? randomUUID(),
+    title,
+    sourceCatalogId: id,
+    chapters: chapters.map(copyOf),
+    isBack: formerId !== undefined,
+  };
+}
 
 /** The chosen papers in the catalogue's order, each once. */
 async function papersToAdd({ db }: StudentScope, levels: readonly Level[], ids: string[], heldIds: (string | null)[]) {
@@ -76,37 +110,45 @@ export async function addSubjects(
   choice: z.output<typeof subjectChoice>,
   levels: readonly Level[],
 ): Promise<void> {
-  const { db, student } = scope;
+  const { db, student, now } = scope;
   const held = await listSubjects(db, student.id);
   const heldIds = held.map(({ sourceCatalogId }) => sourceCatalogId);
-  const added = [
-    ...(await papersToAdd(scope, levels, choice.catalogSubjectIds, heldIds)).map(fromPaper),
-    ...choice.subjects.map(({ title, chapters }) => ({
-      title,
-      sourceCatalogId: null,
-      chapters: chapters.map(fromTyped),
-    })),
-  ].map((subject) => ({ ...subject, id: randomUUID(), studentId: student.id }));
+  const added = [];
+  for (const paper of await papersToAdd(scope, levels, choice.catalogSubjectIds, heldIds)) {
+    added.push(await fromPaper(scope, paper, choice.doneChapterIds));
+  }
+  for (const { title, chapters } of choice.subjects) {
+    const typed = chapters.map((chapter) => fromTyped(chapter, chapter.done ? now : null));
+    added.push({ id: randomUUID(), title, sourceCatalogId: null, chapters: typed, isBack: false });
+  }
 
   const first = (held.at(-1)?.position ?? -1) + 1;
-  const subjectRows = added.map(({ chapters: _, ...subject }, index) => ({ ...subject, position: first + index }));
-  const chapterRows = added.flatMap(({ id: subjectId, studentId, chapters }) =>
-    chapters.map((chapter, position) => ({
-      ...chapter,
-      ...UNTOUCHED,
-      id: randomUUID(),
-      studentId,
-      subjectId,
-      position,
-    })),
+  const studentId = student.id;
+  const subjectRows = added.map(({ id, title, sourceCatalogId }, index) => ({
+    id,
+    studentId,
+    title,
+    sourceCatalogId,
+    position: first + index,
+  }));
+  const chapterRows = added.flatMap(({ id: subjectId, chapters }) =>
+    chapters.map((chapter, position) => ({ ...chapter, ...UNTOUCHED, studentId, subjectId, position })),
   );
 
   const refuse = (message: string) => refusal('invalid_input', message, 'subjects');
+  const twin = added[firstRepeatedTitle([...held, ...added], held.length) - held.length];
+  if (twin) throw refuse(`${SUBJECT_TWICE}: ${twin.title}`);
   if (added.length === 0) throw refuse('Choose at least one subject');
   if (held.length + added.length > LIMITS.subjects) throw refuse(`You can have at most ${LIMITS.subjects} subjects`);
   checkChapterCount((await listChapters(db, student.id)).length + chapterRows.length, 'subjects');
   await insertSubjects(db, subjectRows);
   await insertChapters(db, chapterRows);
+  const begunIds = added.flatMap(({ chapters, isBack }) =>
+    chapters.filter(({ doneByHandAt }) => isBack || doneByHandAt).map(({ id }) => id),
+  );
+  if (begunIds.length === 0) return;
+  await refreshChapters(scope, begunIds);
+  await refreshAccuracy(scope, begunIds);
 }
 
 export async function ownSubject({ db, student }: StudentScope, id: string) {

@@ -1,6 +1,7 @@
 import type { ValidRequestOf } from '@cma/core/api/endpoint.ts';
 import type { syllabusApi } from '@cma/core/api/syllabus.ts';
 import type { Snapshot } from '@cma/core/api/sync.ts';
+import { toMinutes } from '@cma/core/calendar/hours.ts';
 import { statusOf } from '@cma/core/plan/chapter.ts';
 import type { Context } from '../context.ts';
 import { deleteChapter, updateChapter } from '../database/repositories/chapters.ts';
@@ -13,15 +14,14 @@ import { replan } from './plan/replan.ts';
 import { refusal } from './refusal.ts';
 import type { StudentScope } from './student.ts';
 import { ownSubject } from './subjects.ts';
-import { readSnapshot } from './sync.ts';
-import { toMinutes } from './time.ts';
+import { catchUpAndRead } from './sync.ts';
 
 type ChapterEdit = ValidRequestOf<typeof syllabusApi.editChapter>['body'];
 
 /** Call it after a change to the student's subjects or chapters. */
 export async function replanAndSync(scope: StudentScope): Promise<Snapshot> {
   await replan(scope, 'manual');
-  return readSnapshot(scope);
+  return catchUpAndRead(scope);
 }
 
 /** Runs `add` and replans, unless the student has made the addition with this id already. */
@@ -32,7 +32,7 @@ export function addOnce(context: Context, studentId: string, id: string, add: (s
     await replan(scope, 'manual');
     return true;
   }
-  return changeWithAdvice(context, studentId, change, readSnapshot);
+  return changeWithAdvice(context, studentId, change, catchUpAndRead);
 }
 
 export async function removeSubject(scope: StudentScope, id: string): Promise<void> {

@@ -14,10 +14,6 @@ export const heldBetween = (at: string, earliest: Instant, latest: Instant): Ins
 /** A device's time as it is stored. Years that are not of four digits would not compare as text. */
 export const toInstant = (at: string): Instant => heldBetween(at, '1970-01-02T00:00:00Z', '9999-01-01T00:00:00Z');
 
-/** Of two days, or of two instants. */
-export const earlierOf = (one: string, other: string): string => (one < other ? one : other);
-export const laterOf = (one: string, other: string): string => (one > other ? one : other);
-
 /** Not always midnight: some zones skip it when their clocks change. */
 export const startOfDay = (tz: string, day: Day): Instant =>
   new Date(Temporal.PlainDate.from(day).toZonedDateTime(tz).epochMilliseconds).toISOString();
@@ -31,8 +27,3 @@ export function dayIn(tz: string, instant: Instant): Day {
     throw refusal('invalid_input', 'Give a time zone such as Asia/Kolkata', 'tz');
   }
 }
-
-export const toMinutes = (hours: number): number => Math.round(hours * 60);
-
-/** To two places, which `toMinutes` turns back into the same minutes. */
-export const toHours = (minutes: number): number => Math.round((minutes * 100) / 60) / 100;

@@ -1,15 +1,16 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
-import { addDays, daysBetween } from '@cma/core/calendar/day.ts';
+import { addDays, daysBetween, laterOf } from '@cma/core/calendar/day.ts';
 import type { Context } from '../context.ts';
 import { deleteEndedTokens, deleteFreeUsesBefore } from '../database/repositories/expired.ts';
 import { deleteEndedCounts } from '../database/repositories/rateCounts.ts';
 import { deleteExpiredCodes } from '../database/repositories/signIn.ts';
 import { listActiveStudents } from '../database/repositories/students.ts';
 import { deleteSupersededTasks } from '../database/repositories/tasks.ts';
-import { catchUp, SUPERSEDED_DAYS } from './plan/replan.ts';
+import { catchUp } from './plan/replan.ts';
+import { SUPERSEDED_KEPT } from './plan/taskRows.ts';
 import { isRefusal } from './refusal.ts';
 import { withStudent } from './student.ts';
-import { DAY_MS, dayIn, later, laterOf } from './time.ts';
+import { DAY_MS, dayIn, later } from './time.ts';
 
 /** A student who has been away longer is caught up when they return. */
 const ACTIVE_DAYS = 14;
@@ -48,6 +49,6 @@ export async function pruneExpired({ db, clock, shutdown }: Context): Promise<vo
   await deleteEndedCounts(db, now);
   await deleteExpiredCodes(db, now);
   await deleteFreeUsesBefore(db, addDays(dayIn('UTC', now), -FREE_USES_KEPT_DAYS));
-  const before = later(now, -SUPERSEDED_DAYS * DAY_MS);
+  const before = later(now, -SUPERSEDED_KEPT.days * DAY_MS);
   while (!shutdown.aborted && (await deleteSupersededTasks(db, before, TASKS_AT_ONCE)) > 0) await letRequestsRun();
 }

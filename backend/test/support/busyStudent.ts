@@ -41,9 +41,13 @@ export async function aBusyStudent(server: TestServer, word = 'Asha', email?: st
 }
 export type BusyStudent = Awaited<ReturnType<typeof aBusyStudent>>;
 
-/** A busy student with a row in every table: they have also signed in through a provider, and asked for a code. */
+/** A busy student with a row in every table: they have also removed a paper, flown east, signed in through a provider, and asked for a code. */
 export async function aStudentInEveryTable(server: TestServer, word = 'Asha') {
   const student = await aBusyStudent(server, word, `${word.toLowerCase()}@example.com`);
+  const { subjects } = await student.need('POST', '/subjects', { id: randomUUID(), catalogSubjectIds: ['paper-1'] });
+  await student.need('DELETE', `/subjects/${subjects.find(({ paper }) => paper === '1').id}`);
+  await student.need('PATCH', '/me', { tz: 'Pacific/Kiritimati' });
+  await student.sync();
   const [mail, provider] = [await startMailServer(), await startProvider()];
   Object.assign(provider.claims, { sub: word, email: student.email });
   const env = { ...mail.env, ...provider.env, PUBLIC_URL: 'https://study.example', RATE_LIMITS: 'on' };

@@ -26,8 +26,8 @@ export async function aPlanner(profile: object = {}, given?: TestServer) {
   const now = () => server.clock.now().toISOString();
 
   /** Gives the outcomes. */
-  async function tick(tasks, { done = true, at = now() } = {}) {
-    const completions = [tasks].flat().map(({ id }) => ({ taskId: id, done, at }));
+  async function tick(tasks, { done = true, at = now(), minutes } = {}) {
+    const completions = [tasks].flat().map(({ id }) => ({ taskId: id, done, at, minutes }));
     return (await student.need('POST', '/tasks/completions', { completions })).outcomes.map(({ outcome }) => outcome);
   }
   return {

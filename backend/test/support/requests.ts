@@ -1,5 +1,6 @@
 // A valid request for every route, for the tests that sweep them all. routes.test.ts fails when one is missing.
 import { randomUUID } from 'node:crypto';
+import { asPlanned } from '@cma/core/api/plan.ts';
 import { ALL_ROUTES } from '../../src/routes/allRoutes.ts';
 import { bank } from '../../src/services/bank.ts';
 import type { BusyStudent } from './busyStudent.ts';
@@ -17,12 +18,18 @@ function requestsOf(student: BusyStudent, paperId: string, repeat: boolean) {
   const { id: chapterId, subjectId } = chapter;
   const id = (used: string) => (repeat ? used : randomUUID());
   const typed = { title: `${word} chapter`, estHours: 2, difficulty: 4 };
-  const subjects = { catalogSubjectIds: [paperId], subjects: [{ title: `${word} subject`, chapters: [typed] }] };
+  const subjects = {
+    catalogSubjectIds: [paperId],
+    doneChapterIds: [`${paperId}-1`],
+    subjects: [{ title: `${word} subject ${randomUUID()}`, chapters: [{ ...typed, done: false }] }],
+  };
   const profile = {
     displayName: `${word} B`,
     level: 'intermediate',
     examDate: '2027-05-01',
     dailyHours: 3,
+    weekHours: [2, 2, 2, 2, 0, 8, 8],
+    subjectsPerDay: 2,
     orderMode: 'hardest',
     tz: 'Asia/Kolkata',
   };
@@ -34,14 +41,20 @@ function requestsOf(student: BusyStudent, paperId: string, repeat: boolean) {
     'POST /auth/social/finish': { body: { query: `?code=${word}&state=web.${word}`, secret: `web.${word}` } },
     'POST /onboarding': { body: { ...profile, ...subjects } },
     'PATCH /me': { body: { ...profile, reminderTime: '19:30', showOnBoard: false } },
+    'GET /sync': { query: { since: 'old' } },
+    'POST /tasks/:id/ahead': { params: { id: task.id } },
     'GET /catalog': { query: { level: 'final' } },
     'GET /leaderboard': { query: { scope: 'level' } },
     'POST /billing/purchase': { body: { planId: 'monthly' } },
 
     'POST /tasks/completions': {
-      body: { completions: [{ taskId: task.id, done: false, at: '2027-03-10T12:00:01Z' }] },
+      body: {
+        completions: [{ taskId: task.id, task: asPlanned(task), minutes: 30, done: false, at: '2027-03-10T12:00:01Z' }],
+      },
     },
-    'POST /sessions': { body: { id: id(student.session), taskId: task.id, startedAt: NOON, minutes: 30 } },
+    'POST /sessions': {
+      body: { id: id(student.session), taskId: task.id, task: asPlanned(task), startedAt: NOON, minutes: 30 },
+    },
     'POST /subjects': { body: { id: id(student.addition), ...subjects } },
     'DELETE /subjects/:id': { params: { id: subjectId } },
     'PUT /subjects/order': { body: { subjectIds: [subjectId] } },

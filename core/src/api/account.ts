@@ -13,20 +13,35 @@ export const typedChapter = z.object({
 export const typedSubject = z.object({
   title: field.title,
   chapters: z
-    .array(typedChapter)
+    .array(typedChapter.extend({ /** Studied already. */ done: z.boolean().optional() }))
     .min(1, 'Add at least one chapter')
     .max(LIMITS.chapters, `You can have at most ${LIMITS.chapters} chapters`),
 });
 
 const TOO_MANY_SUBJECTS = `You can have at most ${LIMITS.subjects} subjects`;
 
+export const SUBJECT_TWICE = 'You already have a subject of this name';
+const catalogId = field.storableText('Give an id from the catalogue').max(64);
+
+/** The place of the first subject, from `from` on, that has an earlier one's title but for case. −1 when none has. */
+export function firstRepeatedTitle(subjects: readonly { title: string }[], from = 0): number {
+  const titles = subjects.map(({ title }) => title.toLowerCase());
+  return titles.findIndex((title, index) => index >= from && titles.indexOf(title) < index);
+}
+
 /** Subjects to add: papers of the catalogue, typed ones, or both. */
 export const subjectChoice = z.object({
-  catalogSubjectIds: z
-    .array(field.storableText('Give a subject id').max(64))
+  catalogSubjectIds: z.array(catalogId).max(LIMITS.subjects, TOO_MANY_SUBJECTS).default([]),
+  /** The catalogue's ids of those papers' chapters that are studied already. */
+  doneChapterIds: z.array(catalogId).max(LIMITS.chapters).default([]),
+  subjects: z
+    .array(typedSubject)
     .max(LIMITS.subjects, TOO_MANY_SUBJECTS)
+    .superRefine((subjects, context) => {
+      const twin = firstRepeatedTitle(subjects.slice(0, LIMITS.subjects));
+      if (twin >= 0) context.addIssue({ code: 'custom', path: [twin, 'title'], message: SUBJECT_TWICE });
+    })
     .default([]),
-  subjects: z.array(typedSubject).max(LIMITS.subjects, TOO_MANY_SUBJECTS).default([]),
 });
 
 export const profile = z.object({
@@ -34,6 +49,8 @@ export const profile = z.object({
   level: field.level,
   examDate: field.day,
   dailyHours: field.dailyHours,
+  weekHours: field.weekHours.optional(),
+  subjectsPerDay: field.subjectsPerDay.optional(),
   orderMode: field.orderMode,
   tz: field.timeZone,
 });

@@ -52,10 +52,19 @@ function hours({ min, max }: { min: number; max: number }) {
 }
 
 export const chapterHours = hours(LIMITS.chapterHours);
-export const dailyHours = hours(LIMITS.dailyHours).refine(
-  (value) => Number.isInteger(value / LIMITS.dailyHours.step),
-  'Enter whole or half hours',
-);
+const inHalves = (range: { min: number; max: number }) =>
+  hours(range).refine((value) => Number.isInteger(value / LIMITS.dailyHours.step), 'Enter whole or half hours');
+export const dailyHours = inHalves(LIMITS.dailyHours);
+
+/** Monday first. Null means `dailyHours` every day. */
+export const weekHours = z
+  .array(inHalves({ ...LIMITS.dailyHours, min: 0 }), 'Give the hours for each day, Monday first')
+  .length(7, 'Give the hours for each day, Monday first')
+  .refine((week) => week.some((value) => value > 0), 'Give some hours to at least one day')
+  .nullable();
+
+export const SUBJECTS_PER_DAY = [1, 2, 3] as const;
+export const subjectsPerDay = z.literal(SUBJECTS_PER_DAY, 'Choose 1, 2 or 3 subjects a day');
 
 const DIFFICULTY_RANGE = 'Choose a difficulty from 1 to 5';
 export const difficulty = z.int(DIFFICULTY_RANGE).min(1, DIFFICULTY_RANGE).max(5, DIFFICULTY_RANGE);

@@ -1,19 +1,40 @@
 import { z } from 'zod';
-import { emptyReply, type Endpoint } from './endpoint.ts';
-import { instant } from './fields.ts';
+import type { DatedWork } from '../plan/days.ts';
+import { workOf } from '../plan/work.ts';
+import { emptyReply, idParams, type Endpoint } from './endpoint.ts';
+import { day, instant } from './fields.ts';
+import { workRecord, type Task } from './records.ts';
 import { snapshot } from './sync.ts';
 
-export const completion = z.object({ taskId: z.uuid(), done: z.boolean(), at: instant });
+const MINUTES_IN_A_DAY = 1440;
+const minutes = z.int().min(1).max(MINUTES_IN_A_DAY);
+
+/** A task as it was planned. With it the server can tell one of its own that it has since replaced and forgotten. */
+const taskAsPlanned = workRecord.extend({ date: day });
+
+export const asPlanned = ({ chapterId, date, leftMinutes, ...task }: Task): DatedWork => ({
+  ...workOf({ ...task, chapterId: chapterId ?? '', minutes: task.minutes + leftMinutes }),
+  date,
+});
+
+const completion = z.object({
+  taskId: z.uuid(),
+  done: z.boolean(),
+  at: instant,
+  /** The part that was done, unless it is the whole. The rest goes back into the plan. */
+  minutes: minutes.optional(),
+  task: taskAsPlanned.optional(),
+});
 export type Completion = z.infer<typeof completion>;
 
 const MAX_COMPLETIONS = 500;
-const MINUTES_IN_A_DAY = 1440;
 
 export const timedSession = z.object({
   id: z.uuid(),
   taskId: z.uuid().nullable(),
+  task: taskAsPlanned.optional(),
   startedAt: instant,
-  minutes: z.int().min(1).max(MINUTES_IN_A_DAY),
+  minutes,
 });
 
 export const planApi = {
@@ -40,6 +61,14 @@ export const planApi = {
     status: 201,
     body: timedSession,
     reply: emptyReply,
+  },
+  studyAhead: {
+    method: 'POST',
+    path: '/tasks/:id/ahead',
+    summary: 'Move the next task into today. Naming any other changes nothing, so a repeat moves no second one',
+    access: 'student',
+    params: idParams,
+    reply: snapshot,
   },
   regenerate: {
     method: 'POST',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, instant, level, orderMode } from './fields.ts';
+import { day, instant, level, orderMode, subjectsPerDay } from './fields.ts';
 
 export const userRecord = z.object({
   id: z.string(),
@@ -7,6 +7,9 @@ export const userRecord = z.object({
   level,
   examDate: day,
   dailyHours: z.number(),
+  /** Monday first. Null means `dailyHours` every day. */
+  weekHours: z.array(z.number()).nullable().default(null),
+  subjectsPerDay: subjectsPerDay.default(1),
   orderMode,
   /** `HH:MM`, or null when reminders are off. */
   reminderTime: z.string().nullable(),
@@ -21,6 +24,8 @@ export const subjectRecord = z.object({
   title: z.string(),
   position: z.int(),
   sourceCatalogId: z.string().nullable(),
+  /** The paper's number, such as 5 or 20A. Null for a typed subject. */
+  paper: z.string().nullable().default(null),
 });
 export type Subject = z.infer<typeof subjectRecord>;
 
@@ -59,22 +64,35 @@ export const planRecord = z.object({
   reason: z.enum(['initial', 'missed_day', 'settings', 'manual']),
   breakEveryMin: z.int(),
   breakMin: z.int(),
-  /** Minutes that do not fit before the week of revision, and are planned after the exam. */
+  /** Minutes that do not fit, and are planned after the exam. */
   shortfallMinutes: z.int(),
   /** With a shortfall, the fewest daily hours that would fit. Null when there is none, or when no hours would. */
   hoursToFit: z.number().nullable(),
+  /** The same, as hours added to each day that has some. */
+  extraHoursToFit: z.number().nullable().default(null),
 });
 export type Plan = z.infer<typeof planRecord>;
 
-export const taskRecord = z.object({
+/** A span of a chapter's study, of its practice, or of one round of its revision. */
+export const workRecord = z.object({
+  chapterId: z.string(),
+  type: z.enum(['study', 'revise', 'practice']),
+  round: z.string().nullable().default(null),
+  fromMinute: z.int().default(0),
+  minutes: z.int(),
+});
+
+export const taskRecord = workRecord.extend({
   id: z.string(),
   planId: z.string(),
   /** Null once the chapter is deleted. A done task outlives it, with its points and hours. */
   chapterId: z.string().nullable(),
   chapterTitle: z.string(),
   date: day,
-  type: z.enum(['study', 'revise', 'practice']),
-  minutes: z.int(),
+  /** For a task done in part, whose `minutes` are that part, the minutes that went back into the plan. */
+  leftMinutes: z.int().default(0),
+  /** `offer` is the task of a day with nothing planned, and `ahead` one that the student brought forward. Neither can be missed. */
+  origin: z.enum(['plan', 'offer', 'ahead']).default('plan'),
   status: z.enum(['pending', 'done', 'missed', 'superseded']),
   doneAt: instant.nullable(),
   /** The student's day that the completion counted for. */
@@ -85,6 +103,8 @@ export type Task = z.infer<typeof taskRecord>;
 export const sessionRecord = z.object({
   id: z.string(),
   taskId: z.string().nullable(),
+  /** Its task's, which a replan may have replaced since. */
+  work: workRecord.nullable().default(null),
   startedAt: instant,
   minutes: z.int(),
 });

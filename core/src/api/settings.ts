@@ -7,7 +7,7 @@ export const settingsApi = {
   change: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change any settings. A new name, exam date, daily hours or order replans',
+    summary: 'Change any settings. A new name, exam date, hours, subjects a day or order replans',
     access: 'student',
     body: profile
       .extend({

@@ -1,6 +1,7 @@
 import type { Chapter } from '../api/records.ts';
+import type { Cover, Work } from './work.ts';
 
-const PRACTICE_MINUTES = 20;
+export const PRACTICE_MINUTES = 20;
 const MIDDLE_DIFFICULTY = 3;
 
 /** What planning needs to know of a chapter. */
@@ -12,21 +13,32 @@ export interface PlanChapter {
   difficulty: number | null;
   practiceCorrect: number;
   practiceTotal: number;
-  /** The counted minutes of its ticked study tasks. */
+  /** The minutes of its line of study that done tasks cover. */
   studiedMinutes: number;
-  /** The same for its practice tasks. */
-  practisedMinutes: number;
   doneByHandAt: string | null;
 }
 
 type Progress = Pick<PlanChapter, 'estMinutes' | 'studiedMinutes' | 'doneByHandAt'>;
 
+export const studyOf = ({ id, estMinutes }: Pick<PlanChapter, 'id' | 'estMinutes'>): Work => ({
+  chapterId: id,
+  type: 'study',
+  round: null,
+  fromMinute: 0,
+  minutes: estMinutes,
+});
+
 export const studyLeft = ({ estMinutes, studiedMinutes, doneByHandAt }: Progress): number =>
   doneByHandAt === null ? Math.max(0, estMinutes - studiedMinutes) : 0;
 
 /** A chapter that its ticks have finished still owes its practice. One marked complete by hand owes nothing. */
-export const practiceLeft = ({ practisedMinutes, doneByHandAt }: PlanChapter): number =>
-  doneByHandAt === null && practisedMinutes === 0 ? PRACTICE_MINUTES : 0;
+export const workOwed = (chapter: PlanChapter, done: Cover): Work[] =>
+  chapter.doneByHandAt === null
+    ? [
+        ...done.gapsIn(studyOf(chapter)),
+        ...done.gapsIn({ ...studyOf(chapter), type: 'practice', minutes: PRACTICE_MINUTES }),
+      ]
+    : [];
 
 export function statusOf(chapter: Progress): Chapter['status'] {
   if (studyLeft(chapter) === 0) return 'done';

@@ -1,5 +1,6 @@
 import { fsrs, Rating, type FSRSState } from 'ts-fsrs';
 import { addDays, daysBetween, type Day } from '../calendar/day.ts';
+import { REVISION_DAYS } from '../plan/revision.ts';
 
 /** One answer to an item. A blank is not right. */
 export interface Recall {
@@ -7,7 +8,6 @@ export interface Recall {
   right: boolean;
 }
 
-const LAST_WEEK_DAYS = 7;
 const scheduler = fsrs({ enable_short_term: false });
 
 /**
@@ -33,6 +33,6 @@ export function scheduleOf(recalls: Recall[]): { answeredOn: Day; dueOn: Day } |
  */
 export function lastCall(today: Day, examDate: Day): Day | null {
   const daysLeft = daysBetween(today, examDate);
-  if (daysLeft < 0 || daysLeft > LAST_WEEK_DAYS) return null;
-  return addDays(examDate, daysLeft <= 1 ? -1 : -LAST_WEEK_DAYS);
+  if (daysLeft < 0 || daysLeft > REVISION_DAYS) return null;
+  return addDays(examDate, daysLeft <= 1 ? -1 : -REVISION_DAYS);
 }

@@ -1,6 +1,7 @@
 import type { Chapter } from '../api/records.ts';
 import type { Snapshot } from '../api/sync.ts';
-import { addDays, daysBetween, type Day } from '../calendar/day.ts';
+import { addDays, daysBetween, earlierOf, weekdayOf, type Day } from '../calendar/day.ts';
+import { toMinutes } from '../calendar/hours.ts';
 import { percentOf, standingOf } from '../practice/scoring.ts';
 
 type StudyDays = Snapshot['studyDays'];
@@ -19,10 +20,15 @@ export interface SyllabusShare {
 /** Done chapters' hours over all their hours. A chapter that is part done counts for nothing. */
 export function syllabusShare(chapters: Chapter[]): SyllabusShare {
   // Whole minutes add up exactly, where hours such as 0.7 do not.
-  const minutesOf = (list: Chapter[]) => list.reduce((sum, { estHours }) => sum + Math.round(estHours * 60), 0);
+  const minutesOf = (list: Chapter[]) => list.reduce((sum, { estHours }) => sum + toMinutes(estHours), 0);
   const doneMinutes = minutesOf(chapters.filter(({ status }) => status === 'done'));
   const totalMinutes = minutesOf(chapters);
-  return { percent: percentOf(doneMinutes, totalMinutes), doneMinutes, totalMinutes };
+  // Rounding must not say 100 while a chapter is left.
+  return {
+    percent: Math.min(percentOf(doneMinutes, totalMinutes), doneMinutes < totalMinutes ? 99 : 100),
+    doneMinutes,
+    totalMinutes,
+  };
 }
 
 const minutesBetween = (studyDays: StudyDays, first: Day, last: Day): number =>
@@ -31,14 +37,28 @@ const minutesBetween = (studyDays: StudyDays, first: Day, last: Day): number =>
 export type Forecast =
   { kind: 'finished' | 'noData' | 'distant' } | { kind: 'dated'; date: Day; minutesPerDay: number };
 
-/** Today + remaining ÷ speed, rounded up, where speed is the daily mean of the 14 days that end today. */
-export function forecastFinish(studyDays: StudyDays, remainingMinutes: number, today: Day): Forecast {
+/** Today + remaining ÷ speed, rounded up, where speed is the daily mean of the `overDays` that end today. */
+function forecastOver(overDays: number, studyDays: StudyDays, remainingMinutes: number, today: Day): Forecast {
   if (remainingMinutes === 0) return { kind: 'finished' };
-  const studied = minutesBetween(studyDays, addDays(today, 1 - SPEED_DAYS), today);
+  const studied = minutesBetween(studyDays, addDays(today, 1 - overDays), today);
   if (studied === 0) return { kind: 'noData' };
-  const days = Math.ceil((remainingMinutes * SPEED_DAYS) / studied);
+  const days = Math.ceil((remainingMinutes * overDays) / studied);
   if (days > FORECAST_YEARS * 365.25) return { kind: 'distant' };
-  return { kind: 'dated', date: addDays(today, days), minutesPerDay: Math.max(1, Math.round(studied / SPEED_DAYS)) };
+  return { kind: 'dated', date: addDays(today, days), minutesPerDay: Math.max(1, Math.round(studied / overDays)) };
+}
+
+/** `fortnight` is over the last 14 days. So is `forecast`, except that it leaves out days before a new student began. */
+export function forecastFinish(
+  { studyDays, remainingMinutes, joinedOn }: Pick<Snapshot, 'studyDays' | 'remainingMinutes' | 'joinedOn'>,
+  today: Day,
+) {
+  const overDays = Math.min(SPEED_DAYS, daysBetween(earlierOf(joinedOn, studyDays[0]?.date ?? today), today) + 1);
+  return {
+    overDays,
+    isNew: overDays < SPEED_DAYS,
+    forecast: forecastOver(overDays, studyDays, remainingMinutes, today),
+    fortnight: forecastOver(SPEED_DAYS, studyDays, remainingMinutes, today),
+  };
 }
 
 export interface StudyWeek {
@@ -46,11 +66,9 @@ export interface StudyWeek {
   minutes: number;
 }
 
-const A_MONDAY = '2001-01-01';
-
 /** The last 12 weeks, this one last. Weeks before the first with any study are left off, down to 4. */
 export function studyWeeks(studyDays: StudyDays, today: Day): StudyWeek[] {
-  const thisMonday = addDays(today, -(daysBetween(A_MONDAY, today) % 7));
+  const thisMonday = addDays(today, -weekdayOf(today));
   const weeks = Array.from({ length: WEEKS_SHOWN.max }, (_, index) => {
     const monday = addDays(thisMonday, 7 * (index + 1 - WEEKS_SHOWN.max));
     return { monday, minutes: minutesBetween(studyDays, monday, addDays(monday, 6)) };

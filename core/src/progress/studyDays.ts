@@ -1,37 +1,35 @@
+import type { Task } from '../api/records.ts';
 import type { Snapshot } from '../api/sync.ts';
 import type { Day } from '../calendar/day.ts';
-import type { Tick } from './points.ts';
+import { groupBy } from '../groupBy.ts';
+import { minutesOf } from '../plan/work.ts';
+import { withoutOverlap, type Stretch } from '../timer/sessions.ts';
 
-interface Planned {
-  date: Day;
-  type: string;
-  chapterId: string;
+type Timed = Stretch & { day: Day };
+
+interface Records {
+  sessions: readonly Timed[];
+  /** `targetId` is a chapter test's chapter. */
+  tests: readonly (Timed & { targetId: string })[];
+  tasks: readonly { chapterId: string; type: Task['type']; doneOn: Day; untimedMinutes: number }[];
 }
 
-/** The same for a task and its replacement, so that timing one and ticking the other counts once. */
-export const workKey = ({ date, type, chapterId }: Planned): string => `${date} ${type} ${chapterId}`;
-
-/** Minutes studied by day: timer sessions, plus the minutes of ticked tasks that no session covers. */
-export function studyDays(
-  sessions: readonly { day: Day; minutes: number; workKey: string | null }[],
-  ticks: readonly (Tick & Planned)[],
-): Snapshot['studyDays'] {
-  const byDay = new Map<Day, number>();
-  const timed = new Map<string, number>();
-  const add = (totals: Map<string, number>, key: string, minutes: number) =>
-    totals.set(key, (totals.get(key) ?? 0) + minutes);
-
-  for (const session of sessions) {
-    add(byDay, session.day, session.minutes);
-    if (session.workKey !== null) add(timed, session.workKey, session.minutes);
-  }
-  for (const tick of ticks) {
-    const covered = Math.min(tick.countedMinutes, timed.get(workKey(tick)) ?? 0);
-    add(timed, workKey(tick), -covered);
-    add(byDay, tick.doneOn, tick.countedMinutes - covered);
-  }
-  return [...byDay]
-    .map(([date, minutes]) => ({ date, minutes }))
+/** Minutes studied by day: time with the timer on or a test open, plus the untimed minutes of done tasks. */
+export function studyDays({ sessions, tests, tasks }: Records): Snapshot['studyDays'] {
+  const testsOn = groupBy(tests, ({ day, targetId }) => `${day} ${targetId}`);
+  const untimed = [
+    ...groupBy(tasks, ({ doneOn, chapterId, type }) => (type === 'study' ? doneOn : `${doneOn} ${chapterId}`)),
+  ].flatMap(([key, same]) => {
+    // A test is how a chapter's practice is done, and part of its revision, so its time stands for theirs.
+    let tested = minutesOf(testsOn.get(key) ?? []);
+    return same.map(({ doneOn, untimedMinutes }) => {
+      const minutes = Math.max(0, untimedMinutes - tested);
+      tested -= untimedMinutes - minutes;
+      return { day: doneOn, minutes };
+    });
+  });
+  return [...groupBy([...withoutOverlap([...sessions, ...tests]), ...untimed], ({ day }) => day)]
+    .map(([date, spent]) => ({ date, minutes: minutesOf(spent) }))
     .filter(({ minutes }) => minutes > 0)
     .sort((one, other) => (one.date < other.date ? -1 : 1));
 }

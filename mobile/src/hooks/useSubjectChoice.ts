@@ -1,9 +1,13 @@
 import type { subjectChoice } from '@cma/core/api/account.ts';
 import type { CatalogSubject } from '@cma/core/api/catalog.ts';
 import type { Level } from '@cma/core/api/fields.ts';
+import { LIMITS } from '@cma/core/limits.ts';
+import { readChapterList } from '@cma/core/plan/chapterList.ts';
 import { useCallback, useState } from 'react';
 import { useController, useFieldArray, useFormContext } from 'react-hook-form';
 import type { z } from 'zod';
+import { i18n } from '../locales/i18n.ts';
+import { toast } from '../store/toast.ts';
 import { useAccount } from './useAccount.ts';
 import { useFetched } from './useFetched.ts';
 
@@ -71,8 +75,23 @@ export function useTypedSubjects() {
 }
 
 export function useTypedChapters(subject: number) {
-  const { control, getValues } = useChoiceForm();
-  const { fields, append, remove } = useFieldArray({ control, name: `subjects.${subject}.chapters` });
+  const { control, getValues, setValue } = useChoiceForm();
+  const { fields, append, insert, remove } = useFieldArray({ control, name: `subjects.${subject}.chapters` });
+
+  /** A pasted list becomes a chapter for each line. A line with no hours takes those of the row. */
+  function takeList(index: number, text: string) {
+    const row = `subjects.${subject}.chapters.${index}` as const;
+    const { estHours: usual } = getValues(row);
+    const [first = BLANK_CHAPTER, ...rest] = readChapterList(text).map(({ title, estHours = usual }) => ({
+      title,
+      estHours,
+    }));
+    if (fields.length + rest.length > LIMITS.chapters)
+      return toast.show(i18n.t('onboarding:subjects.tooMany', { most: LIMITS.chapters }));
+    setValue(`${row}.title`, first.title);
+    setValue(`${row}.estHours`, first.estHours);
+    if (rest.length > 0) insert(index + 1, rest, { shouldFocus: false });
+  }
   const removal = useRemoval(remove, (index) => getValues(`subjects.${subject}.chapters.${index}.title`) !== '');
-  return { control, fields, add: () => append(BLANK_CHAPTER), removal };
+  return { control, fields, takeList, add: () => append(BLANK_CHAPTER), removal };
 }

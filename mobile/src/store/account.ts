@@ -1,7 +1,9 @@
+import { upgradeStorage } from '../services/storage/upgrade.ts';
 import type { AccountServices } from './accountServices.ts';
 import { createAssistant } from './assistant.ts';
 import { createLeaderboard } from './leaderboard.ts';
 import { createNotes } from './notes.ts';
+import { createOnboardingDraft } from './onboardingDraft.ts';
 import { createOutbox } from './outbox.ts';
 import { createAnswering } from './practice/answering.ts';
 import { createGeneration } from './practice/generation.ts';
@@ -23,7 +25,9 @@ import { createTimer } from './timer.ts';
  * arrives late for one account has no way to reach the next.
  */
 export async function openAccount(services: AccountServices) {
+  await upgradeStorage(services.storage);
   const outbox = createOutbox(services);
+  const onboardingDraft = createOnboardingDraft(services);
   const study = createStudy(services, outbox);
   const subscription = createSubscription(services, study);
   const sources = createSources(services, study);
@@ -48,13 +52,14 @@ export async function openAccount(services: AccountServices) {
   const settings = createSettings(services, parts);
 
   await Promise.all(
-    [outbox, study, sources, history, overview, readiness, sheets, timer, assistant, leaderboard].map((store) =>
-      store.load(),
+    [outbox, onboardingDraft, study, sources, history, overview, readiness, sheets, timer, assistant, leaderboard].map(
+      (store) => store.load(),
     ),
   );
   await Promise.all([generation.load(), answering.closeOverdue()]);
   return {
     outbox,
+    onboardingDraft,
     study,
     subscription,
     sources,

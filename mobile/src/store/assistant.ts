@@ -1,28 +1,18 @@
 import { assistantApi, type ThreadMessage } from '@cma/core/api/assistant.ts';
-import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { errorText } from '../locales/i18n.ts';
 import { MODEL_WAIT_MS } from '../services/api/client.ts';
 import { failedWith, isRefusal } from '../services/api/failure.ts';
-import type { AccountParts, AccountServices } from './accountServices.ts';
+import type { Stored } from '../services/storage/storedValues.ts';
+import type { AccountParts } from './accountParts.ts';
+import type { AccountServices } from './accountServices.ts';
 import { keepLatest } from './keepLatest.ts';
-import { createRemote } from './remote.ts';
+import { createRemote, type Remote } from './remote.ts';
 import { toast } from './toast.ts';
 
-const draft = assistantApi.send.body
-  .pick({ mode: true, subjectId: true, questionId: true })
-  .extend({ text: z.string() });
-export type Draft = z.infer<typeof draft>;
-
-/** A message that has no answer yet. `error` is null while one is awaited. */
-const outgoing = draft.extend({ id: z.string(), threadId: z.string(), error: z.string().nullable() });
-export type Outgoing = z.infer<typeof outgoing>;
-
-/** What exists only on this device. Drafts are by thread. */
-const unsent = z.object({ drafts: z.record(z.string(), draft), outgoing: z.array(outgoing) });
-type Unsent = z.infer<typeof unsent>;
-
-const messageList = assistantApi.read.reply.shape.messages;
+type Unsent = Stored<'unsentChat'>;
+export type Draft = Unsent['drafts'][string];
+export type Outgoing = Unsent['outgoing'][number];
 
 const unlessMissing = (error: unknown) => {
   if (!failedWith(error, 'not_found')) throw error;
@@ -31,15 +21,15 @@ const unlessMissing = (error: unknown) => {
 /** The device names each thread, so one that the server has not heard of is simply empty. */
 export function createAssistant(services: AccountServices, { subscription }: AccountParts) {
   const { api, storage, newId } = services;
-  const saved = storage.slot('unsentChat', unsent);
+  const saved = storage.slot('unsentChat');
   const state = createStore<Unsent>(() => ({ drafts: {}, outgoing: [] }));
-  const threads = createRemote(services, 'threads', assistantApi.threads.reply, () => api(assistantApi.threads, {}));
+  const threads = createRemote(storage.slot('threads'), () => api(assistantApi.threads, {}));
   const noteSeen = keepLatest(storage, 'thread', 'threadOrder');
-  const copies = new Map<string, ReturnType<typeof createRemote<typeof messageList>>>();
+  const copies = new Map<string, Remote<ThreadMessage[]>>();
 
   function messagesOf(id: string) {
     const read = async () => (await api(assistantApi.read, { params: { id } }).catch(unlessMissing))?.messages ?? [];
-    const copy = copies.get(id) ?? createRemote(services, `thread/${id}`, messageList, read);
+    const copy = copies.get(id) ?? createRemote(storage.folder('thread').item(id), read);
     copies.set(id, copy);
     return copy;
   }
@@ -167,7 +157,7 @@ export function createAssistant(services: AccountServices, { subscription }: Acc
       }));
       await threads.update((list) => ({ ...list, threads: list.threads.filter((thread) => thread.id !== id) }));
       await messagesOf(id).update(() => []);
-      await storage.slot(`thread/${id}`, messageList).remove();
+      await storage.folder('thread').item(id).remove();
     },
   };
 }

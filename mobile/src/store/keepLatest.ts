@@ -1,13 +1,16 @@
-import { z } from 'zod';
 import type { AccountStorage } from '../services/storage/accountStorage.ts';
 
 /** Device storage is small, and a full store could not take a tick. So only the copies seen last are kept. */
 export const KEPT_ON_DEVICE = { results: 100, thread: 50, notes: 120 };
 
 /** Gives the way to note that a copy in the folder was seen, which drops the oldest beyond the folder's limit. */
-export function keepLatest(storage: AccountStorage, folder: keyof typeof KEPT_ON_DEVICE, orderName: string) {
-  const copies = storage.folder(folder, z.unknown());
-  const savedOrder = storage.slot(orderName, z.array(z.string()));
+export function keepLatest(
+  storage: AccountStorage,
+  folder: keyof typeof KEPT_ON_DEVICE,
+  orderName: 'resultOrder' | 'threadOrder' | 'notesOrder',
+) {
+  const copies = storage.folder(folder);
+  const savedOrder = storage.slot(orderName);
   return async (seenId: string) => {
     const order = [seenId, ...((await savedOrder.read()) ?? []).filter((id) => id !== seenId)];
     await Promise.all(order.splice(KEPT_ON_DEVICE[folder]).map((id) => copies.item(id).remove()));

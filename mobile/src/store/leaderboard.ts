@@ -1,15 +1,12 @@
-import { instant } from '@cma/core/api/fields.ts';
-import { board, leaderboardApi, type BoardScope } from '@cma/core/api/leaderboard.ts';
+import { leaderboardApi, type BoardScope } from '@cma/core/api/leaderboard.ts';
 import type { AccountServices } from './accountServices.ts';
 import type { Outbox } from './outbox.ts';
 import { createRemote } from './remote.ts';
 
-const storedBoard = board.extend({ fetchedAt: instant });
-
 /** The last copy of each board, with the time at which it was fetched. */
 export function createLeaderboard(services: AccountServices, { outbox }: { outbox: Outbox }) {
   const remoteFor = (scope: BoardScope) =>
-    createRemote(services, `leaderboard-${scope}`, storedBoard, async () => {
+    createRemote(services.storage.slot(`leaderboard-${scope}`), async () => {
       // Ticks that wait on the device count towards the student's own row.
       await outbox.flush();
       const fetched = await services.api(leaderboardApi.read, { query: { scope } });

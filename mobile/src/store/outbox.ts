@@ -2,20 +2,11 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { errorText, t } from '../locales/i18n.ts';
 import { failedWith, isRefusal } from '../services/api/failure.ts';
+import type { Stored } from '../services/storage/storedValues.ts';
 import { coalesced } from '../utils/coalesced.ts';
 import type { AccountServices } from './accountServices.ts';
 
-const storedEntry = z.object({
-  id: z.string(),
-  kind: z.string(),
-  /** What it changes. A newer entry of the same kind and subject takes its place. */
-  subject: z.string(),
-  order: z.number(),
-  payload: z.unknown(),
-  /** Why it can never be sent. It stays until the student has seen this. */
-  refusal: z.string().nullable(),
-});
-type Entry = z.infer<typeof storedEntry>;
+type Entry = Stored<'outbox'>;
 
 /** Thrown by a channel's `send` when the server took the call but not the change. The student is shown the message. */
 export class Undeliverable extends Error {}
@@ -31,7 +22,7 @@ function refusalIn(error: unknown): string | null {
  * order, and is removed only on the server's word. So it may be sent twice, and every kind must be safe to repeat.
  */
 export function createOutbox({ storage, newId, now }: AccountServices) {
-  const saved = storage.folder('outbox', storedEntry);
+  const saved = storage.folder('outbox');
   const senders = new Map<string, (entry: Entry) => Promise<void>>();
   const state = createStore<{ entries: Entry[]; stalled: boolean }>(() => ({ entries: [], stalled: false }));
   const entries = () => state.getState().entries;

@@ -1,8 +1,7 @@
-import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { errorText } from '../locales/i18n.ts';
+import type { Slot } from '../services/storage/accountStorage.ts';
 import { coalesced } from '../utils/coalesced.ts';
-import type { AccountServices } from './accountServices.ts';
 
 interface RemoteState<Data> {
   data: Data | null;
@@ -16,19 +15,19 @@ interface RemoteState<Data> {
  * An older copy never replaces a newer one: calls that give a whole copy run one at a time, each after `prepare`,
  * and a copy that was on its way while `update` ran is fetched again.
  */
-export function createRemote<Schema extends z.ZodType>(
-  { storage }: AccountServices,
-  name: string,
-  schema: Schema,
-  fetchData: () => Promise<z.output<Schema>>,
+export function createRemote<Data>(
+  saved: Slot<Data>,
+  fetchData: () => Promise<NoInfer<Data>>,
   prepare?: () => Promise<void>,
 ) {
-  type Data = z.output<Schema>;
-  const saved = storage.slot(name, schema);
   const state = createStore<RemoteState<Data>>(() => ({ data: null, error: null, refreshing: false }));
   let lastCall: Promise<unknown> = Promise.resolve();
   let updates = 0;
 
+  const save = coalesced(async () => {
+    const { data } = state.getState();
+    if (data !== null) await saved.write(data);
+  });
   const showError = (error: unknown) => state.setState({ error: errorText(error) });
 
   async function take(request: () => Promise<Data>): Promise<void> {
@@ -36,7 +35,7 @@ export function createRemote<Schema extends z.ZodType>(
     const data = await request();
     if (updates !== updatesBefore) return take(fetchData).catch(showError);
     state.setState({ data, error: null });
-    await saved.write(data);
+    await save();
   }
 
   /** Runs a request whose reply is the whole of the data. Rejects when the request does. */
@@ -65,7 +64,9 @@ export function createRemote<Schema extends z.ZodType>(
       if (current === null) return;
       const data = change(current);
       state.setState({ data });
-      await saved.write(data);
+      await save();
     },
   };
 }
+
+export type Remote<Data> = ReturnType<typeof createRemote<Data>>;

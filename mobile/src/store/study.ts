@@ -3,27 +3,31 @@ import { catalogApi } from '@cma/core/api/catalog.ts';
 import type { RequestOf } from '@cma/core/api/endpoint.ts';
 import type { Level } from '@cma/core/api/fields.ts';
 import { settingsApi } from '@cma/core/api/settings.ts';
-import { snapshot, syncApi, type Snapshot } from '@cma/core/api/sync.ts';
+import { syncApi, type Snapshot } from '@cma/core/api/sync.ts';
+import { applyChanges, NAME_LENGTH, withPatch, type Part } from '@cma/core/sync/parts.ts';
 import { z } from 'zod';
 import { failedWith } from '../services/api/failure.ts';
+import { storedStudy, type HeldStudy } from '../services/storage/storedStudy.ts';
 import type { AccountServices } from './accountServices.ts';
 import type { Outbox } from './outbox.ts';
 import { createRemote } from './remote.ts';
 
-/** `snapshot` is null for an account that has yet to go through onboarding. */
-const storedStudy = z.object({ snapshot: snapshot.nullable() });
-
 export function createStudy(services: AccountServices, outbox: Outbox) {
-  const { api } = services;
-  async function read() {
+  const { api, storage, newId } = services;
+
+  async function readChanges(): Promise<Snapshot> {
+    const held = current();
+    return applyChanges(held, await api(syncApi.read, { query: { since: held?.revision } }));
+  }
+  async function read(): Promise<HeldStudy> {
     try {
-      return { snapshot: await api(syncApi.read, {}) };
+      return { snapshot: await readChanges() };
     } catch (error) {
       if (failedWith(error, 'onboarding_needed')) return { snapshot: null };
       throw error;
     }
   }
-  const remote = createRemote(services, 'study', storedStudy, read, outbox.flush);
+  const remote = createRemote(storedStudy(storage), read, outbox.flush);
 
   /**
    * Sends the queue, runs a request whose reply is a whole snapshot, and keeps that snapshot. Rejects when the request
@@ -34,8 +38,10 @@ export function createStudy(services: AccountServices, outbox: Outbox) {
   const current = (): Snapshot | null => remote.state.getState().data?.snapshot ?? null;
 
   /** Applies a change that the server has confirmed. */
-  const update = (patch: (before: Snapshot) => Partial<Snapshot>) =>
-    remote.update((data) => ({ snapshot: data.snapshot && { ...data.snapshot, ...patch(data.snapshot) } }));
+  const update = (patch: (before: Snapshot) => Part) =>
+    remote.update(({ snapshot }) => ({
+      snapshot: snapshot && withPatch(snapshot, patch(snapshot), () => newId().slice(-NAME_LENGTH)),
+    }));
 
   let zoneSent: string | undefined;
   // Queued, so that each tick reaches the server under the zone in which it was made.
@@ -68,7 +74,7 @@ export function createStudy(services: AccountServices, outbox: Outbox) {
       await api(accountApi.onboard, request).catch((error: unknown) => {
         if (!failedWith(error, 'already_onboarded')) throw error;
       });
-      await change(() => api(syncApi.read, {}));
+      await change(readChanges);
     },
   };
 }

@@ -1,8 +1,9 @@
 import type { RequestOf } from '@cma/core/api/endpoint.ts';
 import { planApi } from '@cma/core/api/plan.ts';
-import type { Snapshot } from '@cma/core/api/sync.ts';
 import { syllabusApi } from '@cma/core/api/syllabus.ts';
-import type { AccountParts, AccountServices } from './accountServices.ts';
+import type { Snapshot } from '@cma/core/api/sync.ts';
+import type { AccountParts } from './accountParts.ts';
+import type { AccountServices } from './accountServices.ts';
 
 type BodyOf<Call extends 'addSubjects' | 'addChapter' | 'editChapter'> = Omit<
   RequestOf<(typeof syllabusApi)[Call]>['body'],
@@ -24,6 +25,8 @@ export function createSyllabus({ api, newId }: AccountServices, { study }: Accou
 
   return {
     regenerate: () => study.change(() => api(planApi.regenerate, {})),
+
+    studyAhead: (id: string) => study.change(() => api(planApi.studyAhead, { params: { id } })),
 
     addSubjects: (choice: BodyOf<'addSubjects'>) =>
       addOnce(choice, (id) => api(syllabusApi.addSubjects, { body: { ...choice, id } })),

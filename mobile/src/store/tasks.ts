@@ -1,10 +1,11 @@
-import { planApi } from '@cma/core/api/plan.ts';
+import { asPlanned, planApi } from '@cma/core/api/plan.ts';
 import type { Task } from '@cma/core/api/records.ts';
 import { createStore } from 'zustand/vanilla';
 import { t } from '../locales/i18n.ts';
-import { formatDay, studentDay, localDay } from '../utils/dates.ts';
+import { formatDay, localDay, studentDay } from '../utils/dates.ts';
 import { tick, withTick, type Progress } from '../utils/ticks.ts';
-import type { AccountParts, AccountServices } from './accountServices.ts';
+import type { AccountParts } from './accountParts.ts';
+import type { AccountServices } from './accountServices.ts';
 import { Undeliverable } from './outbox.ts';
 
 const NOTHING: Progress = { tasks: [], scoreDays: [] };
@@ -18,8 +19,9 @@ export function createTasks({ api, now }: AccountServices, { outbox, study }: Ac
   let lastTickAt = 0;
 
   const queueTick = outbox.channel('tick', tick, async (sent) => {
-    const { task, done, at } = sent;
-    const { outcomes } = await api(planApi.complete, { body: { completions: [{ taskId: task.id, done, at }] } });
+    const { task, done, at, minutes } = sent;
+    const completions = [{ taskId: task.id, task: asPlanned(task), done, at, minutes }];
+    const { outcomes } = await api(planApi.complete, { body: { completions } });
     const outcome = outcomes[0]?.outcome ?? 'unknown';
     if (outcome === 'future' || outcome === 'unknown') {
       void study.sync();
@@ -46,15 +48,16 @@ export function createTasks({ api, now }: AccountServices, { outbox, study }: Ac
     current,
     subscribe: (listener: () => void): (() => void) => state.subscribe(listener),
 
-    /** Ticks or unticks, at once on screen. Resolves when the change is stored on the device. */
-    async setDone(task: Task, done: boolean) {
+    /** Ticks all of a task or its first `minutes`, or unticks it, at once on screen. Resolves when that is stored on the device. */
+    async setDone(task: Task, done: boolean, minutes?: number) {
       const shown = current().find(({ id }) => id === task.id);
-      if (shown && (shown.status === 'done') === done) return;
+      const wanted = done ? (minutes ?? asPlanned(task).minutes) : 0;
+      if (shown && (shown.status === 'done' ? shown.minutes : 0) === wanted) return;
       // The latest write wins, so this one must be later than all that it answers, whatever the device's clock says.
       const at = Math.max(now().getTime(), lastTickAt + 1, shown?.doneAt ? Date.parse(shown.doneAt) + 1 : 0);
       lastTickAt = at;
       const on = studentDay(localDay(now()), study.current()?.today);
-      await queueTick(task.id, { task: shown ?? task, done, at: new Date(at).toISOString(), on });
+      await queueTick(task.id, { task: shown ?? task, done, minutes, at: new Date(at).toISOString(), on });
     },
   };
 }

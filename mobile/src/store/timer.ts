@@ -1,11 +1,12 @@
-import { planApi, timedSession } from '@cma/core/api/plan.ts';
-import { taskRecord, type Plan, type Task } from '@cma/core/api/records.ts';
+import { asPlanned, planApi, timedSession } from '@cma/core/api/plan.ts';
+import type { Plan, Task } from '@cma/core/api/records.ts';
 import type { Snapshot } from '@cma/core/api/sync.ts';
+import { workOf } from '@cma/core/plan/work.ts';
+import { timedBy, withoutOverlap } from '@cma/core/timer/sessions.ts';
 import {
   beginBreak,
   closeBlock,
   focusSoFar,
-  focusTimer,
   isBlockOver,
   pauseTimer,
   runTimer,
@@ -13,23 +14,21 @@ import {
 } from '@cma/core/timer/timer.ts';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { AccountParts, AccountServices } from './accountServices.ts';
+import type { Stored } from '../services/storage/storedValues.ts';
+import { isSameWork } from '../utils/ticks.ts';
+import type { AccountParts } from './accountParts.ts';
+import type { AccountServices } from './accountServices.ts';
 
-/**
- * It keeps its own copy of the task, so that a replan cannot stop it. `sessionId` is chosen before the block that it
- * will log, so a block that is logged again after a crash is stored once.
- */
-const activeTimer = z.object({ task: taskRecord, timer: focusTimer, sessionId: z.uuid() });
-type ActiveTimer = z.infer<typeof activeTimer>;
+type ActiveTimer = NonNullable<Stored<'timer'>>;
 
 type Sessions = Snapshot['sessions'];
 
-const withSession = (sessions: Sessions, added: Sessions[number]): Sessions =>
-  sessions.some(({ id }) => id === added.id) ? sessions : [...sessions, added];
+const withSession = (sessions: Sessions, { task, ...added }: z.output<typeof timedSession>): Sessions =>
+  sessions.some(({ id }) => id === added.id) ? sessions : [...sessions, { ...added, work: task ? workOf(task) : null }];
 
 /** The one Focus Timer, and the sessions that it logs. */
 export function createTimer({ api, storage, newId, now }: AccountServices, { outbox, study }: AccountParts) {
-  const saved = storage.slot('timer', activeTimer.nullable());
+  const saved = storage.slot('timer');
   const state = createStore<{ active: ActiveTimer | null }>(() => ({ active: null }));
 
   const queueSession = outbox.channel('session', timedSession, async (session) => {
@@ -38,12 +37,21 @@ export function createTimer({ api, storage, newId, now }: AccountServices, { out
     void study.sync();
   });
 
-  /** Minutes logged on a task, sent or not. */
-  const loggedMinutes = (taskId: string): number =>
-    outbox
-      .unsent('session', timedSession)
-      .reduce(withSession, study.current()?.sessions ?? [])
-      .reduce((sum, session) => (session.taskId === taskId ? sum + session.minutes : sum), 0);
+  /** The minutes logged on a task's work, sent or not, under whichever task they were timed. */
+  function loggedMinutes(task: Task): number {
+    const sessions = outbox.unsent('session', timedSession).reduce(withSession, study.current()?.sessions ?? []);
+    const own = sessions
+      .map((session) => (session.taskId === task.id ? { ...session, work: asPlanned(task) } : session))
+      .filter(({ work }) => work?.chapterId === asPlanned(task).chapterId);
+    return timedBy(withoutOverlap(own)).minutesIn(asPlanned(task));
+  }
+
+  /** The same, with the block that is under way. */
+  function timedMinutes(task: Task): number {
+    const { active } = state.getState();
+    const running = active && isSameWork(active.task, task) ? focusSoFar(active.timer, now().getTime()) : null;
+    return Math.min(asPlanned(task).minutes, loggedMinutes(task) + (running?.minutes ?? 0));
+  }
 
   /** Shows `next` at once, and stores it only after `logged` is stored, so that a crash between them loses nothing. */
   async function put(next: ActiveTimer | null, logged?: Promise<void>) {
@@ -56,7 +64,7 @@ export function createTimer({ api, storage, newId, now }: AccountServices, { out
     const focus = focusSoFar(timer, now().getTime());
     if (!focus) return;
     const startedAt = new Date(focus.startedAt).toISOString();
-    await queueSession(id, { id, taskId: task.id, startedAt, minutes: focus.minutes });
+    await queueSession(id, { id, taskId: task.id, task: asPlanned(task), startedAt, minutes: focus.minutes });
   }
 
   /** Logs a block that has run its length. */
@@ -79,14 +87,16 @@ export function createTimer({ api, storage, newId, now }: AccountServices, { out
   }
 
   /** What is not yet timed of a task, or all of it for another go. */
-  function minutesToTime({ id, minutes }: Task): number {
-    const left = minutes - loggedMinutes(id);
+  function minutesToTime(task: Task): number {
+    const { minutes } = asPlanned(task);
+    const left = minutes - loggedMinutes(task);
     return left > 0 ? left : minutes;
   }
 
   return {
     state,
     loggedMinutes,
+    timedMinutes,
     minutesToTime,
     settle,
     stop,

@@ -15,6 +15,7 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  indented: { paddingLeft: space.lg },
   tight: { gap: space.xs },
   stack: { gap: space.cards },
   sections: { gap: space.lg },

@@ -13,6 +13,7 @@ export const studentDay = (onDevice: Day, onServer: Day = onDevice): Day => (onD
 export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 
 const DAY_FORMATS = {
+  month: { month: 'short', year: 'numeric' },
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
   full: { day: 'numeric', month: 'long', year: 'numeric' },

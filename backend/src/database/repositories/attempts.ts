@@ -81,3 +81,14 @@ export const practicePointsByDay = (db: Db, studentId: string, from: Day) =>
     .where('finishedAt', 'is not', null)
     .groupBy('day')
     .execute();
+
+/** The time spent in the tests that were finished on `from` or later. */
+export const listTestTimes = (db: Db, studentId: string, from: Day) =>
+  db
+    .selectFrom('attempts')
+    .select(['targetId', 'finishedAt', 'finishedOn', 'studySeconds'])
+    .where('studentId', '=', studentId)
+    .where('finishedOn', '>=', from)
+    .where('studySeconds', '>', 0)
+    .$narrowType<{ finishedAt: Instant; finishedOn: Day }>()
+    .execute();

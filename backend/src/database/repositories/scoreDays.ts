@@ -17,3 +17,21 @@ export async function replaceScoreDays(db: Db, studentId: string, from: Day, day
   const rows = days.map((day) => ({ ...day, studentId }));
   await inBatches(rows, (batch) => db.insertInto('scoreDays').values(batch).execute());
 }
+
+export const insertCutDays = (db: Db, studentId: string, dates: Day[]) =>
+  inBatches(dates, (batch) =>
+    db
+      .insertInto('cutDays')
+      .values(batch.map((date) => ({ studentId, date })))
+      .execute(),
+  );
+
+export async function listCutDays(db: Db, studentId: string, from: Day): Promise<Day[]> {
+  const rows = await db
+    .selectFrom('cutDays')
+    .select('date')
+    .where('studentId', '=', studentId)
+    .where('date', '>=', from)
+    .execute();
+  return rows.map(({ date }) => date);
+}

@@ -1,5 +1,7 @@
 import type { Plan, Task } from '@cma/core/api/records.ts';
 import type { Day } from '@cma/core/calendar/day.ts';
+import type { DatedWork } from '@cma/core/plan/days.ts';
+import type { Fit } from '@cma/core/plan/schedule.ts';
 import type { Generated } from 'kysely';
 import type { Flag, Instant } from '../tables.ts';
 
@@ -8,40 +10,54 @@ export interface PlanTables {
   customOrders: { studentId: string; ids: string };
   /** The ids of the calls that added subjects or chapters, so that a repeat adds nothing, even after a deletion. */
   additions: { studentId: string; id: string };
-  /** The current plan only. Each replan gives it a new id. */
-  plans: Omit<Plan, 'hoursToFit'> & { studentId: string; dailyMinutesToFit: number | null };
-  tasks: {
+  /** What a paper's chapters held when it was removed. They get their ids back if it returns, and with those their ticks and tests. */
+  removedChapters: {
     id: string;
     studentId: string;
-    /** Neither is a foreign key: a task can still be ticked when its plan or its chapter has gone. */
+    subjectId: string;
+    catalogPaper: string;
+    catalogTitle: string | null;
+    catalogTopicId: string | null;
+    estMinutes: number;
+    doneByHandAt: Instant | null;
+  };
+  /** Days that a change of zone cut short. */
+  cutDays: { studentId: string; date: Day };
+  /** The current plan only. `checkedOn` is the last day on which the days before it were closed. */
+  plans: Omit<Plan, 'hoursToFit' | 'extraHoursToFit'> & Fit & { studentId: string; checkedOn: Day };
+  tasks: DatedWork & {
+    id: string;
+    studentId: string;
+    /** Neither this nor `chapterId` is a foreign key: a task can still be ticked when its plan or its chapter has gone. */
     planId: string;
-    chapterId: string;
     chapterTitle: string;
-    date: Day;
+    /** Among the tasks of its date. */
     position: number;
-    type: Task['type'];
-    minutes: number;
-    /** The student's daily minutes as they stood on `date`. */
-    dayMinutes: number;
-    /** Offered on a day with nothing planned. Leaving it undone is not a missed day. */
-    offered: Flag;
+    origin: Task['origin'];
     status: Task['status'];
     /** What the server made of the task while it was pending. A tick overrides it, and an untick brings it back. */
     mark: 'missed' | 'superseded' | null;
     markedAt: Instant | null;
-    /** The student's standing tick or untick: its time as held, and as their device gave it. */
-    writtenAt: Instant | null;
+    /** The student's standing tick: its minutes (null for an untick), its time and day as held, and their device's time. */
+    tickedMinutes: number | null;
+    tickedAt: Instant | null;
+    tickedOn: Day | null;
     claimedAt: Instant | null;
+    /** These five are worked out by `countWork`. */
     doneAt: Instant | null;
     doneOn: Day | null;
-    /** The minutes that score and shorten the plan. See `countDay`. */
+    doneMinutes: Generated<number>;
     countedMinutes: Generated<number>;
+    untimedMinutes: Generated<number>;
+    /** Ticked under release 0.1.0, whose points stand. */
+    asCounted: Generated<Flag>;
   };
   studySessions: {
     studentId: string;
     id: string;
     taskId: string | null;
-    workKey: string | null;
+    /** Logged under release 0.1.0, whose hours stand. */
+    asCounted: Generated<Flag>;
     startedAt: Instant;
     day: Day;
     minutes: number;

@@ -41,6 +41,8 @@ export interface PracticeTables {
     correct: number | null;
     points: number | null;
     seconds: number | null;
+    /** The part of that time in which the student was at it. It counts as hours studied. */
+    studySeconds: number;
   };
   questions: {
     id: string;

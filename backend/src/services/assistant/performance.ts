@@ -1,8 +1,8 @@
 import type { Chapter } from '@cma/core/api/records.ts';
 import type { Snapshot } from '@cma/core/api/sync.ts';
+import { toHours } from '@cma/core/calendar/hours.ts';
 import { percentOf } from '@cma/core/practice/scoring.ts';
 import { chaptersStanding, forecastFinish, studyWeeks, syllabusShare } from '@cma/core/progress/reports.ts';
-import { toHours } from '../time.ts';
 
 const CHAPTERS_A_LIST = 6;
 const WEEKS = 4;
@@ -21,11 +21,11 @@ export function performanceOf(snapshot: Snapshot, subjectId: string | null) {
       accuracyPercent: percentOf(practice.correct, practice.total),
       questionsAnswered: practice.total,
     }));
-  const forecast = forecastFinish(studyDays, remainingMinutes, today);
+  const { forecast } = forecastFinish(snapshot, today);
   return {
     today,
     examDate: user.examDate,
-    plannedHoursADay: user.dailyHours,
+    plannedHoursAWeek: user.weekHours?.reduce((sum, hours) => sum + hours) ?? 7 * user.dailyHours,
     hoursStudied: studyWeeks(studyDays, today)
       .slice(-WEEKS)
       .map(({ monday, minutes }) => ({ weekFrom: monday, hours: toHours(minutes) })),

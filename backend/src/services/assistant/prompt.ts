@@ -5,7 +5,7 @@ import { listSubjects } from '../../database/repositories/subjects.ts';
 import type { ModelMessage, ModelRequest } from '../ai/model.ts';
 import { echoAnswer } from '../ai/standIn/echo.ts';
 import type { StudentScope } from '../student.ts';
-import { readSnapshot } from '../sync.ts';
+import { catchUpAndRead } from '../sync.ts';
 import { performanceOf } from './performance.ts';
 import { ownThread } from './threads.ts';
 
@@ -64,7 +64,7 @@ export async function promptFor(scope: StudentScope, exchange: ExchangeRow): Pro
     level: student.level,
     subject: (await listSubjects(db, student.id)).find(({ id }) => id === subjectId)?.title,
     practiceQuestion: question && describeQuestion(question),
-    performance: wantsTips ? performanceOf(await readSnapshot(scope), subjectId) : undefined,
+    performance: wantsTips ? performanceOf(await catchUpAndRead(scope), subjectId) : undefined,
   };
   const system = [
     INSTRUCTIONS,

@@ -1,87 +1,129 @@
 import { randomUUID } from 'node:crypto';
 import type { Plan } from '@cma/core/api/records.ts';
-import { addDays, type Day } from '@cma/core/calendar/day.ts';
+import { addDays } from '@cma/core/calendar/day.ts';
 import { DEFAULT_BREAKS } from '@cma/core/plan/breaks.ts';
-import { minutesOf, type Work } from '@cma/core/plan/packing.ts';
-import { offeredRevision, revisionStart } from '@cma/core/plan/revision.ts';
+import { workOwed } from '@cma/core/plan/chapter.ts';
+import { listedOnce } from '@cma/core/plan/missed.ts';
 import { schedule } from '@cma/core/plan/schedule.ts';
+import { coverOf } from '@cma/core/plan/work.ts';
 import type { ChapterRow } from '../../database/repositories/chapters.ts';
-import { findPlan, putPlan } from '../../database/repositories/plans.ts';
-import {
-  closeOverdueTasks,
-  hasTaskOn,
-  insertTasks,
-  listDoneTasks,
-  supersedeNeedlessTasks,
-  supersedePendingTasks,
-  type NewTask,
-} from '../../database/repositories/tasks.ts';
+import { listDoneWork } from '../../database/repositories/doneTasks.ts';
+import { findPlan, putPlan, type PlanRow } from '../../database/repositories/plans.ts';
+import { listPendingTasks, listTasks, putTasks, type PendingTask } from '../../database/repositories/tasks.ts';
 import { refusal } from '../refusal.ts';
-import type { StudentScope } from '../student.ts';
-import { earlierOf } from '../time.ts';
+import { dayAt, weekMinutesOf, type StudentScope } from '../student.ts';
+import { closeEndedDays } from './endedDays.ts';
 import { readSyllabus } from './order.ts';
-
-/** How long a superseded task is kept for a phone that is offline with an old plan. */
-export const SUPERSEDED_DAYS = 60;
+import { differenceOf, supersede, SUPERSEDED_KEPT, taskWriter } from './taskRows.ts';
 
 const examHasPassed = ({ student, today }: StudentScope) => today > student.examDate;
 
-function taskWriter({ student }: StudentScope, planId: string, chapters: ChapterRow[]) {
-  const titles = new Map(chapters.map(({ id, title }) => [id, title]));
-  return (work: Work & { date: Day }, position: number): NewTask => ({
-    ...work,
-    id: randomUUID(),
-    studentId: student.id,
-    planId,
-    chapterTitle: titles.get(work.chapterId) ?? '',
-    position,
-    dayMinutes: student.dailyMinutes,
-    offered: 0,
-    status: 'pending',
-  });
+type DoneWork = Awaited<ReturnType<typeof listDoneWork>>;
+
+/** What today holds that a replan leaves alone. */
+function todayAsItStands(
+  { today }: StudentScope,
+  chapters: ChapterRow[],
+  done: DoneWork,
+  pending: PendingTask[],
+  { keepUnticked, holdToday }: { keepUnticked: boolean; holdToday: boolean },
+) {
+  const doneToday = done.filter(({ date, countedMinutes }) => date === today && countedMinutes > 0);
+  const partDone = doneToday.filter(({ minutes, wholeMinutes }) => minutes < wholeMinutes);
+  const covered = coverOf(done);
+  function isOwed(task: PendingTask) {
+    const chapter = chapters.find(({ id }) => id === task.chapterId);
+    if (!chapter) return false;
+    if (task.type === 'revise') return covered.minutesIn(task) === 0;
+    const followsPart = partDone.some(({ chapterId }) => chapterId === task.chapterId);
+    return !followsPart && coverOf(workOwed(chapter, covered)).minutesIn(task) === task.minutes;
+  }
+  // Stopping part-way or studying ahead is the student's own say on today.
+  const todayClosed = partDone.length > 0 || holdToday;
+  const kept = pending.filter(
+    (task) =>
+      task.date === today &&
+      (todayClosed || task.origin === 'ahead' || (keepUnticked && task.tickedAt !== null)) &&
+      isOwed(task),
+  );
+  const begunToday = [...doneToday.map((task) => ({ ...task, minutes: task.countedMinutes })), ...kept].filter(
+    ({ origin }) => origin !== 'ahead',
+  );
+  return {
+    kept,
+    begunToday,
+    todayClosed,
+    nextPosition: Math.max(-1, ...begunToday.map(({ position }) => position)) + 1,
+  };
 }
 
-/** Marks the pending tasks of earlier days missed, and tells whether there were any. */
-export const markMissed = ({ db, student, today, now }: StudentScope): Promise<boolean> =>
-  closeOverdueTasks(db, student.id, today, now);
+/** Late ticks can show that no day was missed after all, and the app should then not say that one was. */
+async function reasonAfterTicks(
+  scope: StudentScope,
+  { reason, generatedOn }: PlanRow,
+  justMissed: boolean,
+): Promise<Plan['reason'] | null> {
+  if (!justMissed && !(reason === 'missed_day' && generatedOn === scope.today)) return null;
+  const closed = listedOnce(
+    await listTasks(scope.db, scope.student.id, addDays(scope.today, -SUPERSEDED_KEPT.days), 'done', 'missed'),
+  );
+  const stillMissed = closed.some(
+    ({ status, markedAt }) => status === 'missed' && markedAt && dayAt(scope, markedAt) === scope.today,
+  );
+  return stillMissed ? 'missed_day' : 'manual';
+}
 
-/** Replaces the pending tasks from today on. Once the exam has passed it only drops those that are no longer needed. */
-export async function replan(scope: StudentScope, reason: Plan['reason']): Promise<void> {
+/**
+ * Plans from today on, and writes only the tasks that change. With no `asked` reason it follows from ticks or timing:
+ * a row that was just unticked then stays. Once the exam has passed nothing is planned.
+ */
+export async function replan(scope: StudentScope, asked?: Plan['reason'], { holdToday = false } = {}): Promise<void> {
   const { db, student, today, now } = scope;
-  await markMissed(scope);
-  if (examHasPassed(scope)) return void (await supersedeNeedlessTasks(db, student.id, now));
+  const before = await findPlan(db, student.id);
+  const { missed } = await closeEndedDays(scope, before);
+  const pending = await listPendingTasks(db, student.id);
+  if (examHasPassed(scope)) return supersede(scope, pending);
 
-  const { examDate, dailyMinutes } = student;
   const { chapters } = await readSyllabus(scope);
-  const done = await listDoneTasks(db, student.id, earlierOf(today, revisionStart(examDate)));
-  const doneToday = done.filter(({ date }) => date === today);
-  const revised = done.filter(({ type }) => type === 'revise');
-  const { tasks, ...fit } = schedule({
-    today,
-    examDate,
-    dailyMinutes,
-    chapters,
-    doneToday: minutesOf(doneToday),
-    revised,
+  const done = await listDoneWork(db, student.id);
+  const { kept, nextPosition, ...day } = todayAsItStands(scope, chapters, done, pending, {
+    keepUnticked: !asked,
+    holdToday,
   });
+  const { tasks, ...fit } = schedule({
+    ...student,
+    ...day,
+    today,
+    weekMinutes: weekMinutesOf(student),
+    chapters,
+    settled: [...done, ...kept],
+  });
+  const offerStands = (task: PendingTask) =>
+    task.origin === 'offer' && tasks[0]?.date !== today && chapters.some(({ id }) => id === task.chapterId);
+  const movable = pending.filter((task) => !kept.includes(task) && !offerStands(task));
+  const { placed, gone } = differenceOf(movable, tasks, (date) => (date === today ? nextPosition : 0));
 
-  const id = randomUUID();
+  const isSame = placed.length + gone.length === 0;
+  const reason = asked ?? (before ? await reasonAfterTicks(scope, before, missed) : 'initial');
+  if (before && isSame && !reason) return void (await putPlan(db, { ...before, ...fit, checkedOn: today }));
+  const id = before && isSame ? before.id : randomUUID();
   await putPlan(db, {
     ...fit,
     id,
     studentId: student.id,
     generatedAt: now,
     generatedOn: today,
-    reason,
+    checkedOn: today,
+    reason: reason ?? 'manual',
     breakEveryMin: student.advisedBreakEveryMin ?? DEFAULT_BREAKS.breakEveryMin,
     breakMin: student.advisedBreakMin ?? DEFAULT_BREAKS.breakMin,
   });
-  // A later task would be pruned before its date came, so it could never be ticked.
-  await supersedePendingTasks(db, student.id, now, addDays(today, SUPERSEDED_DAYS));
   const toTask = taskWriter(scope, id, chapters);
-  const first = Math.max(-1, ...doneToday.map(({ position }) => position)) + 1;
-  const rows = tasks.map((task, index) => toTask(task, first + index));
-  await insertTasks(db, rows);
+  await putTasks(
+    db,
+    placed.map(({ work, row, position }) => ({ ...toTask(work, position), ...(row && { id: row.id }) })),
+  );
+  await supersede(scope, gone);
 }
 
 export async function regenerate(scope: StudentScope): Promise<void> {
@@ -91,16 +133,7 @@ export async function regenerate(scope: StudentScope): Promise<void> {
 
 /** The missed-day check, and the first plan of a student who has none. A second call changes nothing. */
 export async function catchUp(scope: StudentScope): Promise<void> {
-  if (!(await findPlan(scope.db, scope.student.id))) await replan(scope, 'initial');
-  else if (await markMissed(scope)) await replan(scope, 'missed_day');
-}
-
-/** Gives a day with nothing planned one short task, so that being ahead never costs a streak. */
-export async function offerRevision(scope: StudentScope, planId: string, chapters: ChapterRow[]): Promise<void> {
-  const { db, student, today } = scope;
-  if (today >= student.examDate || (await hasTaskOn(db, student.id, today))) return;
-  const work = offeredRevision(chapters);
-  if (!work) return;
-  const toTask = taskWriter(scope, planId, chapters);
-  await insertTasks(db, [{ ...toTask({ ...work, date: today }, 0), offered: 1 }]);
+  const plan = await findPlan(scope.db, scope.student.id);
+  const { missed, stale } = await closeEndedDays(scope, plan);
+  if (!plan || stale) await replan(scope, missed ? 'missed_day' : undefined);
 }

@@ -1,22 +1,29 @@
-import type { timedSession } from '@cma/core/api/plan.ts';
-import { workKey } from '@cma/core/progress/studyDays.ts';
-import type { z } from 'zod';
+import type { ValidRequestOf } from '@cma/core/api/endpoint.ts';
+import { planApi } from '@cma/core/api/plan.ts';
+import { earlierOf } from '@cma/core/calendar/day.ts';
 import { insertSession } from '../../database/repositories/studySessions.ts';
-import { findTasks } from '../../database/repositories/tasks.ts';
 import { dayAt, type StudentScope } from '../student.ts';
-import { earlierOf, toInstant } from '../time.ts';
+import { toInstant } from '../time.ts';
+import { recount } from './recount.ts';
+import { replan } from './replan.ts';
+import { recallTasks } from './taskRows.ts';
 
-/** A session adds to the hours studied. Only a tick scores or shortens the plan. */
-export async function logSession(scope: StudentScope, session: z.output<typeof timedSession>): Promise<void> {
+/** A session adds to the hours studied. It scores only once its task is ticked, or its day has ended. */
+export async function logSession(
+  scope: StudentScope,
+  session: ValidRequestOf<typeof planApi.logSession>['body'],
+): Promise<void> {
   const { db, student, now } = scope;
-  const [task] = await findTasks(db, student.id, session.taskId === null ? [] : [session.taskId]);
+  const { id, taskId, minutes } = session;
+  const [task] = await recallTasks(scope, taskId === null ? [] : [{ ...session, taskId }]);
   const startedAt = earlierOf(toInstant(session.startedAt), now);
   await insertSession(db, {
-    ...session,
+    id,
+    minutes,
     studentId: student.id,
     taskId: task?.id ?? null,
-    workKey: task ? workKey(task) : null,
     startedAt,
     day: dayAt(scope, startedAt),
   });
+  if (task && (await recount(scope, [task.chapterId]))) await replan(scope);
 }

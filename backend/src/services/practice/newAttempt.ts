@@ -46,6 +46,7 @@ export async function saveAttempt(scope: StudentScope, { questions, topicId, end
     correct: null,
     points: null,
     seconds: null,
+    studySeconds: 0,
   };
   if (!(await insertAttempt(db, attempt))) throw notFound('test');
   await insertQuestions(

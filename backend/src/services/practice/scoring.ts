@@ -1,30 +1,23 @@
+import { earlierOf, laterOf } from '@cma/core/calendar/day.ts';
 import { isRight, practicePoints } from '@cma/core/practice/scoring.ts';
-import { tallyChapters } from '../../database/repositories/answers.ts';
 import { listOverdueMocks, updateAttempt, type AttemptRow } from '../../database/repositories/attempts.ts';
-import { setAccuracy } from '../../database/repositories/chapters.ts';
 import { listQuestions, type StoredQuestion } from '../../database/repositories/questions.ts';
 import { flag, type Instant } from '../../database/tables.ts';
-import { tickPracticeTask } from '../plan/completions.ts';
+import { refreshAccuracy } from '../chapters.ts';
+import { tickPracticeTask } from '../plan/ticks.ts';
 import { recomputeScores } from '../scores.ts';
 import { dayAt, type StudentScope } from '../student.ts';
-import { DAY_MS, earlierOf, heldBetween } from '../time.ts';
+import { DAY_MS, heldBetween } from '../time.ts';
 import { reschedule } from './review.ts';
 
 /** Brings up to date all that rests on these questions' answers: their chapters' accuracy and their review. */
 export async function recomputeFrom(scope: StudentScope, questions: StoredQuestion[]): Promise<void> {
-  const { db, student } = scope;
-  const chapterIds = [...new Set(questions.map(({ chapterId }) => chapterId))];
-  const tallies = await tallyChapters(db, student.id, chapterIds);
-  for (const id of chapterIds) {
-    await setAccuracy(
-      db,
-      student.id,
-      id,
-      tallies.find(({ chapterId }) => chapterId === id) ?? { correct: 0, total: 0 },
-    );
-  }
+  await refreshAccuracy(scope, [...new Set(questions.map(({ chapterId }) => chapterId))]);
   await reschedule(scope, questions);
 }
+
+/** A test left open on a desk is not study. */
+const MOST_SECONDS_A_QUESTION = 600;
 
 interface Ending {
   at: Instant;
@@ -39,14 +32,23 @@ export async function scoreAttempt(scope: StudentScope, attempt: AttemptRow, end
   const questions = await listQuestions(db, attempt.id);
   const correct = questions.filter(isRight).length;
   const finishedAt = heldBetween(ending.at, attempt.startedAt, earlierOf(now, attempt.endsAt ?? now));
-  const elapsed = Math.round(Math.min(Date.parse(finishedAt) - Date.parse(attempt.startedAt), DAY_MS) / 1000);
+  const secondsTo = (end: Instant) =>
+    Math.round(Math.min(Date.parse(end) - Date.parse(attempt.startedAt), DAY_MS) / 1000);
+  const elapsed = secondsTo(finishedAt);
+  const lastAnswerAt = questions.flatMap(({ chosenAt }) => chosenAt ?? []).reduce(laterOf, attempt.startedAt);
+  const seconds = attempt.kind === 'mock' ? elapsed : (ending.seconds ?? elapsed);
   const finished = await updateAttempt(db, attempt.id, {
     finishedAt,
     finishedOn: dayAt(scope, finishedAt),
     provisional: flag(ending.provisional ?? false),
     correct,
     points: attempt.firstOfDay ? practicePoints(correct, attempt.questionCount) : 0,
-    seconds: attempt.kind === 'mock' ? elapsed : (ending.seconds ?? elapsed),
+    seconds,
+    studySeconds: Math.min(
+      seconds,
+      ending.seconds ?? secondsTo(lastAnswerAt),
+      attempt.questionCount * MOST_SECONDS_A_QUESTION,
+    ),
   });
   await recomputeFrom(scope, questions);
   if (attempt.kind === 'chapter') await tickPracticeTask(scope, attempt, finishedAt);

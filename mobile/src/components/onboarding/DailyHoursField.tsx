@@ -2,11 +2,9 @@ import { LIMITS } from '@cma/core/limits.ts';
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { layout } from '../../styles/layout.ts';
 import { color, size } from '../../styles/tokens.ts';
 import { FieldFrame } from '../ui/FieldFrame.tsx';
-import { IconButton } from '../ui/IconButton.tsx';
-import { Txt } from '../ui/Txt.tsx';
+import { Stepper } from '../ui/Stepper.tsx';
 
 const { min, max, step } = LIMITS.dailyHours;
 
@@ -15,27 +13,11 @@ export function DailyHoursField({ value, onChange }: { value: number; onChange: 
   const { t } = useTranslation(['onboarding', 'common']);
   return (
     <FieldFrame label={t('schedule.dailyHours')}>
-      <View style={layout.row}>
-        <IconButton
-          ringed
-          repeats
-          icon="remove"
-          label={t('schedule.fewerHours')}
-          disabled={value <= min}
-          onPress={() => onChange(value - step)}
-        />
-        <Txt kind="figure" aria-live="polite" style={[layout.fill, layout.centeredText]}>
-          {t('common:hours', { count: value })}
-        </Txt>
-        <IconButton
-          ringed
-          repeats
-          icon="add"
-          label={t('schedule.moreHours')}
-          disabled={value >= max}
-          onPress={() => onChange(value + step)}
-        />
-      </View>
+      <Stepper
+        text={t('common:hours', { count: value })}
+        less={{ label: t('schedule.fewerHours'), onPress: value > min ? () => onChange(value - step) : undefined }}
+        more={{ label: t('schedule.moreHours'), onPress: value < max ? () => onChange(value + step) : undefined }}
+      />
       <View aria-hidden>
         <Slider
           minimumValue={min}

@@ -17,10 +17,12 @@ interface Props {
   onBack?: () => void;
   action: ButtonProps;
   error?: string | null;
+  /** Pinned above the action. */
+  verdict?: ReactNode;
   children: ReactNode;
 }
 
-export function Step({ step, title, onBack, action, error, children }: Props) {
+export function Step({ step, title, onBack, action, error, verdict, children }: Props) {
   const { t } = useTranslation(['onboarding', 'common']);
   const label = t('step', { step, steps: STEPS });
   const header = (
@@ -36,7 +38,7 @@ export function Step({ step, title, onBack, action, error, children }: Props) {
   );
   const footer = (
     <>
-      {error ? <Notice tone="bad" text={error} /> : null}
+      {error ? <Notice tone="bad" text={error} /> : verdict}
       <Button {...action} />
     </>
   );

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { layout } from '../../styles/layout.ts';
 import { styles } from '../../styles/plan/Plan.styles.ts';
 import { color } from '../../styles/tokens.ts';
+import { formatHours } from '../../utils/duration.ts';
 import { Icon } from '../ui/Icon.tsx';
 import { LinkRow } from '../ui/LinkRow.tsx';
 import { Tappable } from '../ui/Tappable.tsx';
@@ -17,10 +18,10 @@ interface Props {
 }
 
 export function ChapterRow({ chapter, marking, disabled, onToggle, onEdit }: Props) {
-  const { t } = useTranslation(['plan', 'common']);
+  const { t } = useTranslation('plan');
   const { title, estHours, difficulty, status } = chapter;
   const done = status === 'done';
-  const detail = t('chapters.detail', { hours: t('common:hours', { count: estHours }), difficulty });
+  const detail = t('chapters.detail', { hours: formatHours(estHours), difficulty });
   return (
     <View testID="chapter" style={[layout.tightRow, layout.hairline]}>
       <Tappable

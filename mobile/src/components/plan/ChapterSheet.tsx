@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function ChapterSheet({ subjectId, chapter, onClose }: Props) {
-  const { t } = useTranslation(['plan', 'common']);
+  const { t } = useTranslation(['plan', 'common', 'onboarding']);
   const { control, edited, busy, error, removal, question, ask, save, close } = useChapterForm(
     subjectId,
     chapter,
@@ -51,7 +51,13 @@ export function ChapterSheet({ subjectId, chapter, onClose }: Props) {
 
   return (
     <Sheet title={t(chapter ? 'chapters.edit' : 'chapters.add')} onClose={close} edited={edited}>
-      <FormField control={control} name="title" label={t('chapters.titleLabel')} />
+      <FormField
+        control={control}
+        name="title"
+        label={t('chapters.titleLabel')}
+        multiline={!chapter}
+        hint={chapter ? undefined : t('onboarding:subjects.pasteHint')}
+      />
       <FormField
         control={control}
         name="estHours"

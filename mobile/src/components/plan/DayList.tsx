@@ -1,8 +1,9 @@
 import type { Task } from '@cma/core/api/records.ts';
+import { addDays, daysBetween, type Day } from '@cma/core/calendar/day.ts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
-import { usePlannedDays, type PlannedDay } from '../../hooks/plan/usePlanHome.ts';
+import { FlatList, ScrollView, View } from 'react-native';
+import { usePlannedDays, type PlannedDay } from '../../hooks/plan/usePlannedDays.ts';
 import { useAppNavigation } from '../../navigation/useAppNavigation.ts';
 import { layout } from '../../styles/layout.ts';
 import { styles } from '../../styles/plan/Plan.styles.ts';
@@ -14,13 +15,14 @@ import { Button } from '../ui/Button.tsx';
 import { EmptyState } from '../ui/EmptyState.tsx';
 import { Heading } from '../ui/Heading.tsx';
 import { Icon } from '../ui/Icon.tsx';
+import { Pills } from '../ui/Pills.tsx';
 import { RowText } from '../ui/RowText.tsx';
 import { Txt } from '../ui/Txt.tsx';
 
 export function DayList({ top }: { top: ReactElement }) {
   const { t } = useTranslation(['plan', 'common']);
   const navigation = useAppNavigation();
-  const { days, today, examDate, examPassed, subjectOf } = usePlannedDays();
+  const { days, months, month, setMonth, today, examDate, examPassed, subjectOf } = usePlannedDays();
 
   function taskRow(task: Task) {
     const subject = subjectOf(task);
@@ -30,6 +32,22 @@ export function DayList({ top }: { top: ReactElement }) {
         <View style={[styles.dot, { backgroundColor: subject ? subjectColor(subject.position) : color.track }]} />
         <RowText title={task.chapterTitle} detail={subject ? `${detail} · ${subject.title}` : detail} />
         {task.status === 'done' && <Badge tone="good" icon="checkmark" label={t('days.done')} />}
+      </View>
+    );
+  }
+
+  function freeRow(first: Day, end: Day) {
+    const span = {
+      count: daysBetween(first, end),
+      first: formatDay(first, 'short'),
+      last: formatDay(addDays(end, -1), 'short'),
+    };
+    return (
+      <View style={[layout.row, styles.day]}>
+        <Icon name="sunny-outline" size={18} tone="secondary" />
+        <Txt kind="detail" tone="secondary" style={layout.fill}>
+          {t('days.free', { ...span, day: formatDay(first, 'weekday') })}
+        </Txt>
       </View>
     );
   }
@@ -78,9 +96,28 @@ export function DayList({ top }: { top: ReactElement }) {
     <FlatList
       data={days}
       keyExtractor={({ date }) => date}
-      renderItem={({ item, index }) => dayRow(item, index === days.length - 1)}
+      renderItem={({ item, index }) => (
+        <>
+          {item.freeFrom && freeRow(item.freeFrom, item.date)}
+          {dayRow(item, index === days.length - 1)}
+        </>
+      )}
       contentContainerStyle={layout.page}
-      ListHeaderComponent={top}
+      ListHeaderComponent={
+        <>
+          {top}
+          {months.length > 1 && (
+            <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+              <Pills
+                label={t('days.month')}
+                choices={months.map((value) => ({ value, label: formatDay(value, 'month') }))}
+                value={month}
+                onChange={setMonth}
+              />
+            </ScrollView>
+          )}
+        </>
+      }
       ListEmptyComponent={empty}
     />
   );

@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '@cma/core/calendar/day.ts';
-import { FORECAST_YEARS, type Forecast } from '@cma/core/progress/reports.ts';
+import { FORECAST_YEARS, forecastFinish, type Forecast } from '@cma/core/progress/reports.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout.ts';
@@ -24,28 +24,30 @@ function Margin({ daysToSpare }: { daysToSpare: number }) {
   );
 }
 
-interface Props {
-  forecast: Forecast;
+interface Props extends ReturnType<typeof forecastFinish> {
   examDate: Day;
   remainingMinutes: number;
 }
 
-export function FinishForecast({ forecast, examDate, remainingMinutes }: Props) {
+export function FinishForecast({ forecast, fortnight, isNew, overDays, examDate, remainingMinutes }: Props) {
   const { t } = useTranslation('reports');
   const left = formatMinutes(remainingMinutes);
-  const [finish, basis] =
+  const nameOf = (one: Forecast) =>
+    one.kind === 'dated' ? formatDay(one.date, 'full') : t(`forecast.${one.kind}`, { years: FORECAST_YEARS });
+  const basis =
     forecast.kind === 'dated'
-      ? [
-          formatDay(forecast.date, 'full'),
-          t('forecast.datedText', { left, pace: formatMinutes(forecast.minutesPerDay) }),
-        ]
-      : [t(`forecast.${forecast.kind}`, { years: FORECAST_YEARS }), t(`forecast.${forecast.kind}Text`, { left })];
+      ? t(isNew ? 'forecast.newText' : 'forecast.datedText', {
+          left,
+          count: overDays,
+          pace: formatMinutes(forecast.minutesPerDay),
+        })
+      : t(`forecast.${forecast.kind}Text`, { left });
 
   return (
     <Card>
       <PairedFigures
         figures={[
-          { label: t('forecast.title'), value: finish },
+          { label: t('forecast.title'), value: nameOf(forecast) },
           { label: t('forecast.exam'), value: formatDay(examDate, 'full') },
         ]}
       />
@@ -53,6 +55,11 @@ export function FinishForecast({ forecast, examDate, remainingMinutes }: Props) 
       <Txt kind="caption" tone="secondary">
         {basis}
       </Txt>
+      {isNew && forecast.kind === 'dated' && (
+        <Txt kind="caption" tone="secondary">
+          {t('forecast.fortnight', { date: nameOf(fortnight) })}
+        </Txt>
+      )}
     </Card>
   );
 }

@@ -16,12 +16,17 @@ import { ChartPanel } from './ChartPanel.tsx';
 const BARS_PER_CHART = 8;
 const HEIGHT = { bar: 24, axes: 54 };
 
-/** Papers' names are too long for an axis, so the bars are numbered and a list under them gives the names in full. */
+/** A, B … Z, AA, AB. */
+const lettered = (index: number): string =>
+  (index < 26 ? '' : lettered(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+/** Names are too long for an axis, so a bar has its paper's number or a letter, and a list under them gives the names. */
 export function SubjectShares({ subjects }: { subjects: (Subject & SyllabusShare)[] }) {
   const { t } = useTranslation('reports');
-  const bars = subjects.map((subject, index) => ({
+  const typed = subjects.filter(({ paper }) => paper === null);
+  const bars = subjects.map((subject) => ({
     ...subject,
-    label: String(index + 1),
+    label: subject.paper ?? lettered(typed.indexOf(subject)),
     fill: subjectColor(subject.position),
   }));
   const groups = Array.from({ length: Math.ceil(bars.length / BARS_PER_CHART) }, (_, index) =>

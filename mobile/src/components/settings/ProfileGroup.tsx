@@ -2,16 +2,19 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SettingsControl } from '../../hooks/settings/useSettings.ts';
+import { useHoursFields } from '../../hooks/useHoursFields.ts';
 import { layout } from '../../styles/layout.ts';
-import { DailyHoursField } from '../onboarding/DailyHoursField.tsx';
 import { ExamDateField } from '../onboarding/ExamDateField.tsx';
+import { HoursFields } from '../onboarding/HoursFields.tsx';
 import { LevelTiles } from '../onboarding/LevelTiles.tsx';
+import { SubjectsPerDayField } from '../onboarding/SubjectsPerDayField.tsx';
 import { FormField } from '../ui/FormField.tsx';
 import { Txt } from '../ui/Txt.tsx';
 import { Group } from './Group.tsx';
 
 export function ProfileGroup({ control }: { control: SettingsControl }) {
   const { t } = useTranslation(['settings', 'onboarding']);
+  const hoursFields = useHoursFields();
   return (
     <Group heading={t('study')}>
       <View style={layout.sections}>
@@ -28,10 +31,11 @@ export function ProfileGroup({ control }: { control: SettingsControl }) {
             <ExamDateField value={value} onChange={onChange} error={error?.message} />
           )}
         />
+        <HoursFields {...hoursFields} />
         <Controller
           control={control}
-          name="dailyHours"
-          render={({ field }) => <DailyHoursField value={Number(field.value)} onChange={field.onChange} />}
+          name="subjectsPerDay"
+          render={({ field }) => <SubjectsPerDayField value={field.value ?? 1} onChange={field.onChange} />}
         />
       </View>
       <Txt kind="caption" tone="secondary">

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { usePaperPicker } from '../../hooks/useSubjectChoice.ts';
 import { layout } from '../../styles/layout.ts';
 import { styles } from '../../styles/subjects/Subjects.styles.ts';
+import { formatHours } from '../../utils/duration.ts';
 import { Card } from '../ui/Card.tsx';
 import { CheckRow } from '../ui/CheckRow.tsx';
 import { Heading } from '../ui/Heading.tsx';
@@ -39,7 +40,7 @@ export function PaperPicker({ level, heldIds = [] }: { level: Level; heldIds?: (
         detail={t('subjects.paper', {
           paper: paper.paper,
           chapters: t('common:chapters', { count: paper.chapters.length }),
-          hours: t('common:hours', { count: paper.chapters.reduce((sum, { defaultHours }) => sum + defaultHours, 0) }),
+          hours: formatHours(paper.chapters.reduce((sum, { defaultHours }) => sum + defaultHours, 0)),
         })}
         checked={allTicked([paper])}
         onPress={() => toggle([paper])}

@@ -6,11 +6,12 @@ import { styles } from '../../styles/subjects/Subjects.styles.ts';
 import { Button } from '../ui/Button.tsx';
 import { Card } from '../ui/Card.tsx';
 import { FormField } from '../ui/FormField.tsx';
+import { Txt } from '../ui/Txt.tsx';
 import { RemoveTypedDialog } from './RemoveTypedDialog.tsx';
 
 export function TypedSubjectCard({ index, onRemove }: { index: number; onRemove: () => void }) {
   const { t } = useTranslation('onboarding');
-  const { control, fields, add, removal } = useTypedChapters(index);
+  const { control, fields, takeList, add, removal } = useTypedChapters(index);
   const subject = { number: index + 1 };
   return (
     <Card style={styles.typed}>
@@ -29,6 +30,9 @@ export function TypedSubjectCard({ index, onRemove }: { index: number; onRemove:
                 name={`subjects.${index}.chapters.${at}.title`}
                 label={t('subjects.chapterTitle', { number: at + 1 })}
                 placeholder={t('subjects.chapterPlaceholder')}
+                multiline
+                numberOfLines={1}
+                onChangeText={(text) => /[\n\r\t]/.test(text) && takeList(at, text)}
               />
             </View>
             <View style={styles.hours}>
@@ -50,6 +54,9 @@ export function TypedSubjectCard({ index, onRemove }: { index: number; onRemove:
           )}
         </View>
       ))}
+      <Txt kind="caption" tone="secondary">
+        {t('subjects.pasteHint')}
+      </Txt>
       <View style={layout.spread}>
         <Button kind="text" icon="add" label={t('subjects.addChapter')} onPress={add} />
         <Button kind="text" icon="trash-outline" label={t('subjects.removeSubject', subject)} onPress={onRemove} />

@@ -1,13 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FocusTimerView } from '../../hooks/today/useFocusTimer.ts';
 import { layout } from '../../styles/layout.ts';
 import { styles } from '../../styles/today/Today.styles.ts';
 import { Button, type ButtonProps } from '../ui/Button.tsx';
+import { PartDoneDialog } from './PartDoneDialog.tsx';
 
 export function TimerActions({ view, onLeave }: { view: FocusTimerView; onLeave: () => void }) {
   const { t } = useTranslation('today');
   const { task, reading } = view;
+  const [stating, setStating] = useState(false);
   const thenLeave = (action: () => unknown) => () => {
     action();
     onLeave();
@@ -15,7 +18,7 @@ export function TimerActions({ view, onLeave }: { view: FocusTimerView; onLeave:
   const markDone = { label: t('timer.markDone'), onPress: thenLeave(view.markDone) };
   const stop = { label: t('timer.stop'), onPress: thenLeave(view.stop) };
   const resume = { label: t('timer.resume'), onPress: view.resume };
-  const finishing = task.status === 'done' ? [] : [markDone];
+  const finishing = task.status === 'done' && task.leftMinutes === 0 ? [] : [markDone];
 
   /** The main action comes first. */
   const actions: Record<NonNullable<typeof reading>['phase'] | 'ready', ButtonProps[]> = {
@@ -43,6 +46,21 @@ export function TimerActions({ view, onLeave }: { view: FocusTimerView; onLeave:
           </View>
         ))}
       </View>
+      {finishing.length > 0 && reading?.phase !== 'finished' && (
+        <Button kind="outline" label={t('part.action')} onPress={() => setStating(true)} />
+      )}
+      {stating && (
+        <PartDoneDialog
+          whole={view.wholeMinutes}
+          timed={Math.max(view.timedMinutes(), task.status === 'done' ? task.minutes : 0)}
+          onCancel={() => setStating(false)}
+          onConfirm={(minutes) => {
+            setStating(false);
+            view.markDone(minutes);
+            onLeave();
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -7,10 +7,14 @@ import { formatSeconds } from '../../utils/dates.ts';
 import { Ring } from '../ui/Ring.tsx';
 import { Txt } from '../ui/Txt.tsx';
 
-export function TimerFace({ view: { task, reading, secondsLeft, breaks } }: { view: FocusTimerView }) {
+export function TimerFace({
+  view: { wholeMinutes: taskMinutes, reading, secondsLeft, breaks },
+}: {
+  view: FocusTimerView;
+}) {
   const { t } = useTranslation('today');
   const [seconds, wholeMinutes] =
-    reading?.phase === 'onBreak' ? [reading.breakSecondsLeft, reading.breakMin] : [secondsLeft, task.minutes];
+    reading?.phase === 'onBreak' ? [reading.breakSecondsLeft, reading.breakMin] : [secondsLeft, taskMinutes];
 
   function hint() {
     if (!reading) return t('timer.hint.ready', { every: breaks.breakEveryMin, minutes: breaks.breakMin });

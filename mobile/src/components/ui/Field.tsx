@@ -13,7 +13,12 @@ export function Field({ label, hint, error, ...input }: FieldProps & { ref?: Ref
         aria-label={label}
         placeholderTextColor={ink.faint}
         {...input}
-        style={[styles.box, styles.text, input.multiline && styles.tall, !!error && styles.faulty]}
+        style={[
+          styles.box,
+          styles.text,
+          input.multiline && input.numberOfLines !== 1 && styles.tall,
+          !!error && styles.faulty,
+        ]}
       />
     </FieldFrame>
   );

@@ -9,22 +9,21 @@ export interface FieldText {
   error?: string;
 }
 
-/** A label above a control, with its error or hint below. */
+/** A label above a control, and its hint below. An error goes under the label, where no footer or keyboard can hide it. */
 export function FieldFrame({ label, hint, error, children }: FieldText & { children: ReactNode }) {
   return (
     <View style={styles.frame}>
       <Txt kind="strong">{label}</Txt>
-      {children}
       {error ? (
         <Txt kind="caption" tone="bad" role="alert">
           {error}
         </Txt>
-      ) : (
-        hint && (
-          <Txt kind="caption" tone="secondary">
-            {hint}
-          </Txt>
-        )
+      ) : null}
+      {children}
+      {hint && (
+        <Txt kind="caption" tone="secondary">
+          {hint}
+        </Txt>
       )}
     </View>
   );

@@ -17,7 +17,10 @@ export function FormField<Values extends FieldValues, Output>({ control, name, .
       {...rest}
       ref={ref}
       value={String(value ?? '')}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        rest.onChangeText?.(text);
+      }}
       onBlur={onBlur}
       error={fieldState.error?.message}
     />

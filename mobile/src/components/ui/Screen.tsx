@@ -35,7 +35,16 @@ export function Screen({ header, footer, list = false, scrollRef, children }: Pr
             {children}
           </ScrollView>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.footerFrame}
+            contentContainerStyle={styles.footer}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,12 +1,14 @@
 import { accountApi } from '@cma/core/api/account.ts';
 import { examDateProblem } from '@cma/core/api/fields.ts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, useFormContext, useWatch, type FieldPath } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm, useFormContext, useFormState, useWatch, type FieldPath } from 'react-hook-form';
 import { z } from 'zod';
 import { deviceZone, localDay } from '../../utils/dates.ts';
 import { useAccount } from '../useAccount.ts';
 import { useAction } from '../useAction.ts';
+
+const SUGGESTED_SUBJECTS = 2;
 
 const answers = accountApi.onboard.body.extend({
   // The server judges the zone. A phone's engine can refuse its own, and no field would show why.
@@ -16,23 +18,35 @@ const answers = accountApi.onboard.body.extend({
     if (problem) context.addIssue(problem);
   }),
 });
-type Answers = z.input<typeof answers>;
+export type Answers = z.input<typeof answers>;
 
-/** One form under all three steps, so that going back loses nothing. */
-export const useOnboardingForm = () =>
-  useForm({
+/** One form under all three steps, kept on the device, so that neither going back nor a restart loses any of it. */
+export function useOnboardingForm() {
+  const { onboardingDraft } = useAccount();
+  const form = useForm({
     resolver: zodResolver(answers),
     mode: 'onTouched',
     defaultValues: {
       displayName: '',
       catalogSubjectIds: [],
+      doneChapterIds: [],
       subjects: [],
       examDate: '',
       dailyHours: 3,
+      weekHours: null,
+      subjectsPerDay: SUGGESTED_SUBJECTS,
       orderMode: 'syllabus',
+      ...onboardingDraft.atLaunch(),
       tz: deviceZone(),
     },
   });
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => void onboardingDraft.keep(values) }),
+    [subscribe, onboardingDraft],
+  );
+  return form;
+}
 
 function useStep() {
   const form = useFormContext<Answers, unknown, z.output<typeof answers>>();
@@ -70,6 +84,21 @@ export function useSubjectsStep(onDone: () => void) {
 
 export function useScheduleStep() {
   const { form } = useStep();
-  const { run, busy, error } = useAction(useAccount().study.onboard);
-  return { control: form.control, busy, error, build: () => void form.handleSubmit((body) => run({ body }))() };
+  const { study, onboardingDraft } = useAccount();
+  const { catalogSubjectIds = [], subjects = [] } = form.getValues();
+  const hasSeveral = catalogSubjectIds.length + subjects.length > 1;
+  const { run, busy, error } = useAction(async (body: z.output<typeof answers>) => {
+    await study.onboard({ body: hasSeveral ? body : { ...body, subjectsPerDay: 1 } });
+    await onboardingDraft.drop();
+  });
+  // The date may be scrolled out of sight.
+  const { errors, isSubmitted } = useFormState({ control: form.control, name: 'examDate' });
+  return {
+    control: form.control,
+    hasSeveral,
+    busy,
+    error,
+    dateAtFault: isSubmitted && errors.examDate !== undefined,
+    build: () => void form.handleSubmit((body) => run(body))(),
+  };
 }

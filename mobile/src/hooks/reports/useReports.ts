@@ -9,7 +9,8 @@ import { useToday } from '../useToday.ts';
 /** Every figure comes from the copy on the device, so the reports need no connection. */
 export function useReports() {
   const { t } = useTranslation('reports');
-  const { user, subjects, chapters, studyDays, remainingMinutes } = useSnapshot();
+  const snapshot = useSnapshot();
+  const { user, subjects, chapters, studyDays, remainingMinutes } = snapshot;
   const today = useToday();
   const ask = useAskAssistant();
 
@@ -27,7 +28,7 @@ export function useReports() {
   );
   return {
     ...syllabus,
-    finish: { forecast: forecastFinish(studyDays, remainingMinutes, today), examDate: user.examDate, remainingMinutes },
+    finish: { ...forecastFinish(snapshot, today), examDate: user.examDate, remainingMinutes },
     weeks: studyWeeks(studyDays, today),
     online: useOnline(),
     askForTips: () => ask({ mode: 'tips', text: t('tips.message'), sendNow: true }),

@@ -14,16 +14,18 @@ import { useOnline } from '../useOnline.ts';
 import { useToday } from '../useToday.ts';
 
 const fields = profile
-  .pick({ displayName: true, level: true, examDate: true, dailyHours: true })
+  .pick({ displayName: true, level: true, examDate: true, dailyHours: true, weekHours: true, subjectsPerDay: true })
   .extend({ reminderTime: z.string().min(1, i18n.t('settings:reminder.timeMissing')).nullable() });
 type Fields = z.output<typeof fields>;
+
+const PLANNING = ['examDate', 'dailyHours', 'weekHours', 'subjectsPerDay'];
 
 export function useSettings() {
   const { t } = useTranslation('settings');
   const { settings } = useAccount();
   const today = useToday();
-  const { displayName, level, examDate, dailyHours, reminderTime } = useSnapshot().user;
-  const saved = { displayName, level, examDate, dailyHours, reminderTime };
+  const { displayName, level, examDate, dailyHours, weekHours, subjectsPerDay, reminderTime } = useSnapshot().user;
+  const saved = { displayName, level, examDate, dailyHours, weekHours, subjectsPerDay, reminderTime };
 
   // A date that has come close or passed is no fault until the student changes it.
   const checked = fields.extend({
@@ -32,12 +34,13 @@ export function useSettings() {
       if (problem) context.addIssue(problem);
     }),
   });
-  const { control, formState, getValues, handleSubmit, reset, resetField } = useForm({
+  const form = useForm({
     resolver: zodResolver(checked),
     mode: 'onTouched',
     values: saved,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
+  const { control, formState, getValues, handleSubmit, reset, resetField } = form;
   const edited = Object.keys(changedFields(useWatch({ control }), saved)).length > 0;
 
   const { run, busy, error } = useAction(async (values: Fields) => {
@@ -46,11 +49,12 @@ export function useSettings() {
     await settings.change(changes);
     const typedSince = changedFields(getValues(), typed);
     reset({ ...values, ...typedSince }, { keepDefaultValues: true, keepDirtyValues: false, keepErrors: false });
-    toast.show(t(changes.examDate || changes.dailyHours ? 'replanned' : 'saved'));
+    toast.show(t(PLANNING.some((name) => name in changes) ? 'replanned' : 'saved'));
   });
 
   const faulty = formState.isSubmitted && Object.keys(formState.errors).length > 0;
   return {
+    form,
     control,
     edited,
     busy,

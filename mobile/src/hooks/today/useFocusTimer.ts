@@ -1,8 +1,10 @@
+import { asPlanned } from '@cma/core/api/plan.ts';
 import type { TimerPhase } from '@cma/core/timer/timer.ts';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { device } from '../../store/device.ts';
+import { isSameWork } from '../../utils/ticks.ts';
 import { useAccount, useSnapshot } from '../useAccount.ts';
 import { useTasks } from '../useTasks.ts';
 import { useActiveTimer } from './useActiveTimer.ts';
@@ -29,8 +31,8 @@ export function useFocusTimer(taskId: string) {
   const { timer } = useAccount();
   const { plan } = useSnapshot();
   const active = useActiveTimer();
-  const reading = active?.task.id === taskId ? active : null;
   const listed = useTasks().find(({ id }) => id === taskId);
+  const reading = active && (active.task.id === taskId || (listed && isSameWork(active.task, listed))) ? active : null;
   // A replan may take the task out of the plan while it is on screen. It can still be timed and ticked.
   const [opened] = useState(listed ?? reading?.task);
   const task = listed ?? opened;
@@ -50,7 +52,9 @@ export function useFocusTimer(taskId: string) {
     resume: timer.resume,
     takeBreak: timer.takeBreak,
     stop: timer.stop,
-    markDone: () => setDone(task, true),
+    markDone: (minutes?: number) => setDone(task, true, minutes),
+    wholeMinutes: asPlanned(task).minutes,
+    timedMinutes: () => timer.timedMinutes(task),
   };
 }
 

@@ -1,3 +1,4 @@
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccountActions } from '../../components/account/AccountActions.tsx';
 import { DiscardDialog } from '../../components/plan/DiscardDialog.tsx';
@@ -14,7 +15,7 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const { control, edited, busy, error, online, guard, save, dropTime } = useSettings();
+  const { form, control, edited, busy, error, online, guard, save, dropTime } = useSettings();
   const footer =
     edited || busy ? (
       <SaveBar label={t('save')} busy={busy} error={error} onPress={save} />
@@ -23,7 +24,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     );
   return (
     <Screen header={<Header title={t('settings')} onBack={navigation.goBack} />} footer={footer}>
-      <ProfileGroup control={control} />
+      <FormProvider {...form}>
+        <ProfileGroup control={control} />
+      </FormProvider>
       <ReminderGroup control={control} online={online} onSwitch={dropTime} />
       <VisibilityGroup online={online} />
       <SubscriptionGroup online={online} />

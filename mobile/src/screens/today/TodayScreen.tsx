@@ -8,6 +8,7 @@ import { NoTasks } from '../../components/today/NoTasks.tsx';
 import { RunningTimer } from '../../components/today/RunningTimer.tsx';
 import { ShortfallNotice } from '../../components/today/ShortfallNotice.tsx';
 import { MissedTasks, PlannedTasks } from '../../components/today/TaskLists.tsx';
+import { IconButton } from '../../components/ui/IconButton.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { useTodayScreen } from '../../hooks/today/useTodayScreen.ts';
@@ -18,7 +19,13 @@ export function TodayScreen() {
   const view = useTodayScreen();
   const { situation } = view;
   return (
-    <Screen header={<TabHeader tab="Today" />}>
+    <Screen
+      header={
+        <TabHeader tab="Today">
+          <IconButton icon="refresh" label={t('refresh')} disabled={view.refresh.busy} onPress={view.refresh.run} />
+        </TabHeader>
+      }
+    >
       <View style={layout.stack}>
         <SyncNotices />
         {view.replanned && <Notice icon="calendar-outline" text={t('replanned')} />}

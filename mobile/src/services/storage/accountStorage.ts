@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { FOLDERS, SLOTS, type FolderName, type SlotName } from './storedValues.ts';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStore {
@@ -8,12 +9,18 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-/** Part of every key. A change to what is stored needs a migration from this version. */
+/** A value that cannot be read is null. A write never rejects, and tells whether it was stored. */
+export interface Slot<Value> {
+  read(): Promise<Value | null>;
+  write(value: NoInfer<Value>): Promise<boolean>;
+}
+
+/** Part of every key. */
 const FORMAT = 'cma.v1';
 
 /**
  * One account's data on the device. Each value has a key of its own, so damage to one spares the rest.
- * A value that cannot be read is null. A write never rejects: a failure goes to `onWriteFailure`.
+ * A write that fails is reported to `onWriteFailure`.
  */
 export function openAccountStorage(device: KeyValueStore, accountId: string, onWriteFailure: () => void) {
   const root = `${FORMAT}/${accountId}/`;
@@ -24,8 +31,13 @@ export function openAccountStorage(device: KeyValueStore, accountId: string, onW
     return keys.filter((key) => key.startsWith(root + folder)).map((key) => key.slice((root + folder).length));
   }
 
-  function slot<Schema extends z.ZodType>(name: string, schema: Schema) {
-    const change = async (write: () => Promise<void>) => (closed ? undefined : write().catch(onWriteFailure));
+  function valueAt<Schema extends z.ZodType>(name: string, schema: Schema) {
+    async function change(write: () => Promise<void>): Promise<boolean> {
+      if (closed) return false;
+      const [{ status }] = await Promise.allSettled([write()]);
+      if (status === 'rejected') onWriteFailure();
+      return status === 'fulfilled';
+    }
     return {
       read: (): Promise<z.output<Schema> | null> =>
         device
@@ -37,18 +49,21 @@ export function openAccountStorage(device: KeyValueStore, accountId: string, onW
     };
   }
 
-  function folder<Schema extends z.ZodType>(name: string, schema: Schema) {
-    const item = (id: string) => slot(`${name}/${id}`, schema);
+  function folder<Name extends FolderName>(name: Name) {
+    const item = (id: string) => valueAt(`${name}/${id}`, FOLDERS[name]);
+    const ids = () => namesUnder(`${name}/`);
     return {
       item,
-      readAll: async () =>
-        Promise.all((await namesUnder(`${name}/`)).map(async (id) => ({ id, value: await item(id).read() }))),
+      ids,
+      readAll: async () => Promise.all((await ids()).map(async (id) => ({ id, value: await item(id).read() }))),
     };
   }
 
   return {
-    slot,
+    slot: <Name extends SlotName>(name: Name) => valueAt(name, SLOTS[name]),
     folder,
+    /** A value that only an earlier release wrote. */
+    retired: valueAt,
     async erase() {
       await Promise.all((await namesUnder('')).map((name) => device.removeItem(root + name)));
     },

@@ -4,16 +4,16 @@ import { createStore } from 'zustand/vanilla';
 import { errorText } from '../../locales/i18n.ts';
 import { MODEL_WAIT_MS } from '../../services/api/client.ts';
 import { failedWith, isRefusal } from '../../services/api/failure.ts';
+import type { Stored } from '../../services/storage/storedValues.ts';
 import type { AccountServices } from '../accountServices.ts';
 import type { Outbox } from '../outbox.ts';
 import type { Subscription } from '../subscription.ts';
 import type { Answering } from './answering.ts';
 import type { Overview } from './overview.ts';
 
-const [chapterOrder, mockOrder] = practiceApi.start.body.options;
-const order = z.union([chapterOrder, mockOrder]);
-type TestOrder = z.output<typeof order>;
-export type TestWish = Omit<z.output<typeof chapterOrder>, 'id'> | Omit<z.output<typeof mockOrder>, 'id'>;
+type TestOrder = Stored<'testOrder'>;
+type WithoutId<Order> = Order extends TestOrder ? Omit<Order, 'id'> : never;
+export type TestWish = WithoutId<TestOrder>;
 
 /** The id of its chapter, or of a mock's subject. */
 export const targetOf = (wish: TestWish): string => (wish.kind === 'mock' ? wish.subjectId : wish.chapterId);
@@ -40,7 +40,7 @@ export function createGeneration(
   { api, storage, newId }: AccountServices,
   { outbox, answering, subscription, overview }: Parts,
 ) {
-  const saved = storage.slot('testOrder', order);
+  const saved = storage.slot('testOrder');
   const state = createStore<GenerationState>(() => ({ status: 'idle' }));
   const show = (next: GenerationState) => state.setState(next, true);
 
@@ -103,7 +103,7 @@ export function createGeneration(
     await saved.remove();
   }
 
-  const queueCancel = outbox.channel('cancelTest', chapterOrder.shape.id, async (id) => {
+  const queueCancel = outbox.channel('cancelTest', z.string(), async (id) => {
     const { cancelled } = await api(practiceApi.cancel, { params: { id } });
     // Too late to stop: the test exists, so it is kept for the student to take.
     if (!cancelled) await answering.open(id);

@@ -16,7 +16,7 @@ export function createHistory(services: AccountServices) {
     if (!olderShown || !held || join < 0) return latest;
     return { attempts: [...latest.attempts, ...held.attempts.slice(join + 1)], next: held.next };
   }
-  const remote = createRemote(services, 'attempts', practiceApi.list.reply, readLatest);
+  const remote = createRemote(services.storage.slot('attempts'), readLatest);
 
   return {
     ...remote,

@@ -6,15 +6,11 @@ import { createRemote } from '../remote.ts';
 /** What the server knows of the student's tests on every device. */
 export const createOverview = (services: AccountServices, outbox: Outbox) =>
   createRemote(
-    services,
-    'practiceOverview',
-    practiceOverviewApi.overview.reply,
+    services.storage.slot('practiceOverview'),
     () => services.api(practiceOverviewApi.overview, {}),
     outbox.flush,
   );
 export type Overview = ReturnType<typeof createOverview>;
 
 export const createReadiness = (services: AccountServices) =>
-  createRemote(services, 'readiness', practiceOverviewApi.readiness.reply, () =>
-    services.api(practiceOverviewApi.readiness, {}),
-  );
+  createRemote(services.storage.slot('readiness'), () => services.api(practiceOverviewApi.readiness, {}));

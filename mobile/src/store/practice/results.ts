@@ -1,5 +1,5 @@
 import type { RequestOf } from '@cma/core/api/endpoint.ts';
-import { attemptResult, practiceApi, type AttemptResult } from '@cma/core/api/practice.ts';
+import { practiceApi, type AttemptResult } from '@cma/core/api/practice.ts';
 import { createStore } from 'zustand/vanilla';
 import type { AccountServices } from '../accountServices.ts';
 import { keepLatest } from '../keepLatest.ts';
@@ -7,7 +7,7 @@ import { keepLatest } from '../keepLatest.ts';
 export type Report = RequestOf<typeof practiceApi.report>['body'];
 
 export function createResults({ api, storage }: AccountServices) {
-  const saved = storage.folder('results', attemptResult);
+  const saved = storage.folder('results');
   const noteSeen = keepLatest(storage, 'results', 'resultOrder');
   const state = createStore<Record<string, AttemptResult>>(() => ({}));
 

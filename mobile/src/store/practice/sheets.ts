@@ -1,21 +1,10 @@
-import { openAttempt, type OpenAttempt } from '@cma/core/api/practice.ts';
-import { z } from 'zod';
+import type { OpenAttempt } from '@cma/core/api/practice.ts';
 import { createStore } from 'zustand/vanilla';
+import type { Stored } from '../../services/storage/storedValues.ts';
 import type { AccountServices } from '../accountServices.ts';
 
-const sheet = z.object({
-  attempt: openAttempt,
-  /** The question on show. */
-  index: z.int(),
-  /** The ids of the questions marked to revisit. */
-  revisit: z.array(z.string()),
-  /** The student has finished, and the score has yet to come. */
-  handedIn: z.boolean(),
-  /** How far the device's clock was ahead of the server's when a mock came. */
-  clockAheadMs: z.number().default(0),
-});
 /** An attempt as it stands on this device. */
-export type AnswerSheet = z.infer<typeof sheet>;
+export type AnswerSheet = Stored<'sheets'>['sheet'];
 export type SheetQuestion = OpenAttempt['questions'][number];
 
 interface SheetsState {
@@ -30,8 +19,8 @@ const SAVE_CLOCK_EVERY_S = 5;
 
 /** The open attempts, each stored on every change so that a closed app resumes where it was. */
 export function createSheets({ storage, now }: AccountServices) {
-  const saved = storage.folder('sheets', z.object({ sheet, seconds: z.int() }));
-  const savedOnScreen = storage.slot('testOnScreen', z.string().nullable());
+  const saved = storage.folder('sheets');
+  const savedOnScreen = storage.slot('testOnScreen');
   const state = createStore<SheetsState>(() => ({ sheets: {}, seconds: {}, onScreen: null }));
 
   const get = (id: string) => state.getState().sheets[id];

@@ -8,7 +8,7 @@ import type { Study } from '../study.ts';
 export function createSources(services: AccountServices, study: Study) {
   const { api } = services;
   return {
-    ...createRemote(services, 'sources', practiceApi.sources.reply, () => api(practiceApi.sources, {})),
+    ...createRemote(services.storage.slot('sources'), () => api(practiceApi.sources, {})),
 
     testsOn: (topicId: string) => api(topicsApi.tests, { params: { topicId } }),
 

@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
   opener: { flex: 1, paddingVertical: space.cards },
   struck: { textDecorationLine: 'line-through' },
   breakSlot: { gap: space.cards, paddingVertical: space.sm, paddingLeft: space.xs },
+  ahead: { gap: space.sm, paddingTop: space.md },
   figures: { alignItems: 'baseline', columnGap: 0 },
   grow: { flexGrow: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

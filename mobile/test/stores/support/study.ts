@@ -24,4 +24,4 @@ export const streakShown = (app, day) => streakOn(day, app.tasks.state.getState(
 export const cutOff = () => Promise.reject(new TypeError('Network request failed'));
 /** A network on which calls to `path` go through `handle`. */
 export const networkWhere = (path, handle) => (url, init) =>
-  url.endsWith(path) ? handle(() => fetch(url, init)) : fetch(url, init);
+  new URL(url).pathname.endsWith(path) ? handle(() => fetch(url, init)) : fetch(url, init);
