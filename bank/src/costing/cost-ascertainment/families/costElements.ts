@@ -31,7 +31,6 @@ export const economicOrderQuantity = defineFamily({
         [sizeAt(price), 'You divided by the purchase price instead of the carrying cost.'],
         [sizeAt(storage), 'You left interest out of the carrying cost.'],
         [sizeAt(carrying - storage), 'You left storage out of the carrying cost.'],
-        [sizeAt(carrying / 12), "You used a year's usage with a month's carrying cost. Put both on a yearly footing."],
       ],
     };
   },
@@ -56,13 +55,12 @@ export const maximumStockLevel = defineFamily({
         `Maximum level = ${figure(reorder)} + ${figure(order)} − ${least} × ${quickest} = ${units(reorder + order - lowUse)}`,
       ],
       mistakes: [
-        [reorder + order, 'You took off nothing for usage while the order is on its way.'],
-        [reorder + order + lowUse, 'You added the least usage in the lead time. It leaves the store, so take it off.'],
-        [reorder + order - least, "You took off one week's least usage. Multiply it by the shortest delivery time."],
         [
           reorder + order - normalUse,
           'You took off normal usage for the average lead time. The maximum level uses the least of both.',
         ],
+        [reorder + order, 'You took off nothing for usage while the order is on its way.'],
+        [reorder + order - least, "You took off one week's least usage. Multiply it by the shortest delivery time."],
         [
           normalUse + order - lowUse,
           'You built the reorder level from normal usage and average lead time. Use the maximum of both.',
@@ -106,7 +104,6 @@ export const premiumBonusEarnings = defineFamily({
         [bonus, 'You stopped at the bonus. Add the wages for the time taken.'],
         [allowed * rate, 'You paid for all of the time saved. The worker gets only a share of it.'],
         [allowed * rate + bonus, 'You paid time wages on the hours allowed. They are paid on the hours taken.'],
-        [wages * 1.5, 'You added half of the time wages. The bonus depends on the time saved.'],
       ],
     };
   },
@@ -146,15 +143,14 @@ export const overheadAbsorption = defineFamily({
           charged - spent,
           'You kept the strike payment in overhead. An abnormal cost goes to the costing profit and loss account.',
         ],
-        [charged - spent - abnormal, 'You added the strike payment. It is already in the total, so take it off.'],
         [budget - normal, 'You compared the budget with the overhead incurred. Overhead is absorbed on actual hours.'],
         [
           charged - budget,
           'You compared the overhead absorbed with the budget. Compare it with the overhead incurred.',
         ],
         [
-          budget - spent,
-          'You compared the budget with the total spent. Compare the overhead absorbed with the normal overhead.',
+          actualHours * (normal / plannedHours) - normal,
+          'You built the rate from the overhead incurred. The rate is set from the budget.',
         ],
       ],
     };
@@ -193,10 +189,6 @@ export const machineHourRate = defineFamily({
         [yearly / running, 'You left out power, which is a cost of each running hour.'],
         [standing / running + power, 'You left out depreciation, which is part of the cost of using the machine.'],
         [(cost / life + standing) / running + power, 'You depreciated the whole cost. Take off the scrap value first.'],
-        [
-          ((cost + scrap) / life + standing) / running + power,
-          'You added the scrap value to the cost. It is recovered, so take it off.',
-        ],
         [(yearly + power * available) / running, 'You charged power for the maintenance hours too. None is used then.'],
       ],
     };
