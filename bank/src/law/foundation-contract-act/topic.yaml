@@ -8,5 +8,15 @@ aliases:
   - Contract Law
   - Law of Contract
   - Contracts
+statute: true
 units:
-  general: General
+  formation: Essentials, offer and acceptance
+  consideration: Consideration and privity
+  void: Void and unlawful agreements
+  capacity: Capacity of parties
+  consent: Free consent
+  contingent: Contingent and quasi-contracts
+  performance: Performance of contracts
+  discharge: Discharge, breach and remedies
+  special: Indemnity, guarantee, pledge, agency
+  electronic: E-contracts and e-signatures

@@ -5,5 +5,11 @@ aliases:
   - Negotiable Instruments
   - Negotiable Instrument Act
   - NI Act
+statute: true
 units:
-  general: General
+  nature: Characteristics and kinds
+  instruments: Notes, bills and cheques
+  differences: Differences and maturity
+  negotiation: Negotiation and endorsement
+  crossing: Crossing of cheques
+  dishonour: Dishonour and Section 138

@@ -5,5 +5,12 @@ aliases:
   - Sale of Goods
   - Sales of Goods Act
   - SOGA
+statute: true
 units:
-  general: General
+  definitions: Definitions
+  contract: The contract of sale
+  terms: Conditions and warranties
+  ownership: Transfer of ownership
+  performance: Delivery and acceptance
+  unpaid-seller: Rights of an unpaid seller
+  remedies: Suits and auctions

@@ -4,4 +4,13 @@ aliases:
   - Communication
   - Business Communications
 units:
-  general: General
+  process: Meaning and process
+  effective: Effective communication
+  flow: Formal and informal channels
+  media: Verbal and non-verbal communication
+  online: Internet and social media
+  writing: Business writing
+  barriers: Barriers to communication
+  culture: Intercultural communication
+  legal: Legal aspects
+  graphics: Graphics and references
