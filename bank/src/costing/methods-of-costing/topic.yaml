@@ -3,11 +3,23 @@ level: intermediate
 aliases:
   - Costing methods
 units:
-  general: General
+  job: Job costing
+  batch: Batch costing
+  contract: Contract costing
+  process: Process costing and losses
+  equivalent: Equivalent units, inter-process profit
+  joint: Joint products and by-products
+  operating: Operating costing
 families:
-  batchPrice: {unit: general, section: general}
-  contractProfit: {unit: general, section: general}
-  costPerPassengerKm: {unit: general, section: general}
-  abnormalLossOrGain: {unit: general, section: general}
-  equivalentUnits: {unit: general, section: general}
-  jointCostShare: {unit: general, section: general}
+  worksCostOfJob: { unit: job, section: job-records }
+  batchPrice: { unit: batch, section: batch-costing }
+  economicBatchQuantity: { unit: batch, section: ebq }
+  contractProfit: { unit: contract, section: contract-profit }
+  retentionFromCash: { unit: contract, section: certification }
+  costOfGoodUnit: { unit: process, section: normal-loss }
+  abnormalLossOrGain: { unit: process, section: abnormal }
+  equivalentUnits: { unit: equivalent, section: equivalent-units }
+  jointCostShare: { unit: joint, section: joint-cost }
+  costPerPassengerKm: { unit: operating, section: transport-units }
+  absoluteTonneKm: { unit: operating, section: transport-units }
+  roomTariff: { unit: operating, section: hotels-hospitals }

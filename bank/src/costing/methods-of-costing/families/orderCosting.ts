@@ -34,14 +34,7 @@ export const batchPrice = defineFamily({
           priceOf(cost + (size - hours) * overheadRate),
           'You charged the overhead rate on each part. It is a rate for each labour hour.',
         ],
-        [
-          priceOf(cost + (size - hours) * (wageRate + overheadRate)),
-          `You allowed an hour for each part. The whole batch takes ${hours} hours.`,
-        ],
-        [
-          (cost * 100) / margin / size,
-          `You divided cost by the profit share. Divide it by the cost share, ${100 - margin}%.`,
-        ],
+        [cost / size, 'You stopped at the cost of a part. Add the profit.'],
       ],
     };
   },
@@ -70,14 +63,13 @@ export const contractProfit = defineFamily({
         `Profit taken = ${rupees(notional)} × ${thirds} ÷ 3 × ${cash}% = ${wholeRupees(taken(notional))}`,
       ],
       mistakes: [
-        [notional, 'You took the whole notional profit. Part of it is kept in reserve.'],
         [(notional * thirds) / 3, 'You did not scale the profit down for the cash received.'],
+        [notional, 'You took the whole notional profit. Part of it is kept in reserve.'],
         [
           (notional * (3 - thirds) * cash) / 300,
           'You used the fraction for the other stage. Compare work certified with the contract price.',
         ],
         [taken(notional - uncertified), 'You left uncertified work out of the value of work done.'],
-        [(notional * thirds * (100 - cash)) / 300, 'You scaled by the retention money instead of the cash received.'],
         [
           (taken(notional) * certified) / price,
           'You scaled by cash over the contract price. Use cash over work certified.',
@@ -117,7 +109,6 @@ export const costPerPassengerKm = defineFamily({
         [standing / carried, 'You left out the running costs.'],
         [(km * running) / carried, 'You left out the standing charges.'],
         [(standing * 2 + km * running) / carried, 'You counted the distance one way. A round trip covers it twice.'],
-        [(cost * 100) / (km * seats * (100 - occupancy)), 'You counted the empty seats instead of the seats filled.'],
         [(standing * trips + km * running) / carried, `You counted one round trip a day. There are ${trips}.`],
       ],
     };

@@ -30,17 +30,13 @@ export const abnormalLossOrGain = defineFamily({
         `Value = (${figure(output)} − ${figure(expected)}) × ${rupees(each)} = ${abnormal(gap * each)}`,
       ],
       mistakes: [
+        [(gap * net) / input, 'You spread the net cost over the input. Spread it over normal output.'],
         [gap * scrap, 'You valued it as scrap. Only normal loss is valued that way in the process account.'],
         [
           gap * (each - scrap),
           'You netted off its own scrap value. That is done later, in the abnormal loss or gain account.',
         ],
-        [(gap * net) / input, 'You spread the net cost over the input. Spread it over normal output.'],
         [(gap * cost) / expected, 'You did not take the scrap value of normal loss off the process cost.'],
-        [
-          (gap * (cost + normalLoss * scrap)) / expected,
-          'You added the scrap value of normal loss to the cost. It is a recovery, so take it off.',
-        ],
         [
           (output - input) * each,
           'You treated the whole loss as abnormal. Compare output with normal output, not with input.',
@@ -84,10 +80,6 @@ export const equivalentUnits = defineFamily({
         [total + opening, 'You counted the opening units twice. They are among the units completed.'],
         [completed - earlier, 'You left out the work done on the closing units.'],
         [completed - opening + begun, 'You left out the work done to finish the opening units.'],
-        [
-          completed - earlier + closing - begun,
-          'You counted the part of the closing units left to do. Count the part already done.',
-        ],
       ],
     };
   },
@@ -117,16 +109,12 @@ export const jointCostShare = defineFamily({
         `Share of X = ${rupees(jointCost)} × ${rupees(valueX)} ÷ ${rupees(valueX + valueY)} = ${wholeRupees(share)}`,
       ],
       mistakes: [
-        [shareOf(kgX, kgY), 'You shared the cost by weight. That is the physical units method.'],
         [shareOf(kgX * priceX, valueY), "You used X's final sales value. Take off its further processing cost first."],
+        [shareOf(kgX, kgY), 'You shared the cost by weight. That is the physical units method.'],
         [shareOf(priceX - furtherX, priceY), 'You compared the values of one kg. Multiply each by its output.'],
         [
           share + kgX * furtherX,
           "You added the further processing cost. That gives X's total cost, not its joint cost.",
-        ],
-        [
-          (jointCost * valueX) / (kgX * priceX + valueY),
-          'You divided by total sales value. Divide by total net realisable value.',
         ],
         [jointCost - share, "You found Y's share of the joint cost."],
       ],
