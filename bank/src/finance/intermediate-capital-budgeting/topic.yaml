@@ -4,10 +4,19 @@ aliases:
   - Investment Appraisal
   - Investment Decisions
 units:
-  general: General
+  introduction: Nature of capital budgeting
+  cash-flows: Identifying cash flows
+  cash-and-profit: Cash flow versus profit
+  non-discounted: Payback and accounting return
+  discounted: Discounted cash flow methods
+  hurdle-rate: Hurdle rates and risk
 families:
-  netPresentValue: {unit: general, section: general}
-  paybackPeriod: {unit: general, section: general}
-  accountingRateOfReturn: {unit: general, section: general}
-  internalRateOfReturn: {unit: general, section: general}
-  profitabilityIndex: {unit: general, section: general}
+  salvageAfterTax: { unit: cash-flows, section: tax-effects }
+  cashFlowAfterTax: { unit: cash-and-profit, section: cash-versus-profit }
+  paybackPeriod: { unit: non-discounted, section: payback }
+  unevenPayback: { unit: non-discounted, section: payback }
+  accountingRateOfReturn: { unit: non-discounted, section: accounting-return }
+  netPresentValue: { unit: discounted, section: npv }
+  internalRateOfReturn: { unit: discounted, section: irr }
+  profitabilityIndex: { unit: discounted, section: profitability-index }
+  npvFromIndex: { unit: discounted, section: profitability-index }

@@ -4,10 +4,19 @@ aliases:
   - Working Capital
   - Management of Working Capital
 units:
-  general: General
+  introduction: Concepts and operating cycle
+  receivables: Receivables management
+  payables: Payables management
+  inventory: Inventory management
+  cash: Cash management
+  financing: Financing working capital
 families:
-  netOperatingCycle: {unit: general, section: general}
-  workingCapitalRequirement: {unit: general, section: general}
-  baumolCashTransfer: {unit: general, section: general}
-  costOfForgoingDiscount: {unit: general, section: general}
-  longerCreditGain: {unit: general, section: general}
+  cycleFromPeriods: { unit: introduction, section: operating-cycle }
+  netOperatingCycle: { unit: introduction, section: operating-cycle }
+  workingCapitalRequirement: { unit: introduction, section: estimating }
+  costOfCarryingDebtors: { unit: receivables, section: changing-credit-terms }
+  longerCreditGain: { unit: receivables, section: changing-credit-terms }
+  costOfForgoingDiscount: { unit: payables, section: cash-discount }
+  economicOrderQuantity: { unit: inventory, section: order-quantity }
+  baumolCashTransfer: { unit: cash, section: baumol }
+  permissibleBankFinance: { unit: financing, section: tandon }

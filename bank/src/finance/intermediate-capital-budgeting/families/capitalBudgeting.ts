@@ -37,6 +37,7 @@ export const netPresentValue = defineFamily({
         `Net present value = ${rupees(inflows)} + ${rupees(scrapValue)} − ${rupees(cost)} = ${wholeRupees(npv)}`,
       ],
       mistakes: [
+        [inflows - cost, 'You left out the sale proceeds. They are a cash inflow of year 3.'],
         [
           presentValue(flows, 0) + scrap - cost,
           'You did not discount the receipts. Money received later is worth less today.',
@@ -46,8 +47,6 @@ export const netPresentValue = defineFamily({
           inflows + scrapValue - cost * discountFactor(rate, 1),
           'You discounted the outlay by a year. It is paid today, so its factor is 1.',
         ],
-        [inflows - cost, 'You left out the sale proceeds. They are a cash inflow of year 3.'],
-        [inflows - scrapValue - cost, 'You deducted the sale proceeds. They are received, so add their present value.'],
         [
           (presentValue(flows, 0) + scrap) * scrapFactor - cost,
           "You discounted every receipt with the factor for year 3. Use each year's own factor.",
@@ -77,10 +76,6 @@ export const paybackPeriod = defineFamily({
         [
           cost / afterTax(earnings, tax),
           'You taxed the earnings before depreciation, and so missed the tax that it saves.',
-        ],
-        [
-          cost / (earnings - depreciation),
-          'You divided by profit before tax. Deduct tax and add back depreciation to get cash.',
         ],
         [cost / earnings, 'You ignored tax. It is a cash payment, so it slows the payback.'],
         [
@@ -125,10 +120,6 @@ export const accountingRateOfReturn = defineFamily({
           'You divided by the original cost. The question asks for the return on average investment.',
         ],
         [
-          rate(afterTax(earnings, tax) - depreciation),
-          'You charged tax before deducting depreciation. Depreciation reduces the taxable profit.',
-        ],
-        [
           rate(profit, cost / 2 + scrap),
           'You added the scrap value to half the full cost. Halve only the part that is depreciated.',
         ],
@@ -171,7 +162,6 @@ export const internalRateOfReturn = defineFamily({
           "You divided a year's inflow by the cost. That is the return only if the inflows last for ever.",
         ],
         [low + share, 'You did not multiply the fraction by the gap between the two rates.'],
-        [low - share * gap, 'You moved down from the lower rate. The NPV is positive there, so the return is higher.'],
         [
           (low + high) / 2,
           'You took the midpoint of the rates. The answer lies nearer the rate whose NPV is nearer zero.',
@@ -202,16 +192,12 @@ export const profitabilityIndex = defineFamily({
         `Profitability index = ${rupees(value)} ÷ ${rupees(outlay)} = ${fixed(2)(value / outlay)}`,
       ],
       mistakes: [
+        [operating / outlay, 'You forgot that the working capital comes back in the last year.'],
         [value / cost, 'You left working capital out of the outlay. It has to be funded at the start.'],
         [
           (operating + workingCapital) / outlay,
           'You did not discount the working capital released. It comes back only in the last year.',
         ],
-        [
-          (inflow * years + workingCapital) / outlay,
-          'You did not discount the inflows. The index compares present values.',
-        ],
-        [operating / outlay, 'You forgot that the working capital comes back in the last year.'],
         [outlay / value, 'You divided the outlay by the inflows. The present value of inflows goes on top.'],
         [
           value / outlay - 1,

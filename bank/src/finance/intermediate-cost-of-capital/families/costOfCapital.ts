@@ -46,10 +46,6 @@ export const costOfRedeemableDebt = defineFamily({
           (interest / proceeds) * 100,
           'You used the formula for irredeemable debt. Redemption adds a cost, spread over the life.',
         ],
-        [
-          onAverage(interest - spread),
-          "You deducted the year's share of the discount and premium. Both are costs to the company, so add it.",
-        ],
       ],
     };
   },
@@ -81,16 +77,12 @@ export const costOfPreferenceShares = defineFamily({
           'You allowed a tax saving. Unlike interest, a preference dividend is not deductible.',
         ],
         [on(price), 'You ignored the issue expenses. They reduce what the company receives.'],
-        [on(price + expenses), 'You added the issue expenses to the price. Deduct them to get net proceeds.'],
         [on(100 - expenses), 'You left the premium out of net proceeds. The company receives it too.'],
-        [
-          on(100 - premium - expenses),
-          'You deducted the premium as if it were a discount. A premium on issue adds to the proceeds.',
-        ],
         [
           on(proceeds) / (1 - tax / 100),
           'You grossed the cost up for tax. The dividend is paid out of taxed profit, so it is an after-tax cost already.',
         ],
+        [dividend, 'You gave the rate of dividend. That is the cost only when net proceeds equal the face value.'],
       ],
     };
   },
@@ -127,17 +119,12 @@ export const costOfNewEquity = defineFamily({
           cost(dividend),
           'You used the dividend just paid. A new shareholder first gets the next one, so grow it by a year.',
         ],
-        [
-          cost(next, price + flotation),
-          'You added the flotation costs to the price. They reduce what the company receives.',
-        ],
         [cost(next) - growth, 'You stopped at the dividend yield. Add the growth rate.'],
         [
           cost(grown(earnings)),
           "You used next year's earnings. This model takes the dividend, since retained earnings are what produce the growth.",
         ],
-        [cost(earnings), "You used this year's earnings a share. The model takes next year's dividend."],
-        [cost(grown(next)), 'You grew the dividend for two years. The next dividend is only one year away.'],
+        [cost(next, price), 'You ignored the flotation costs. That gives the cost of existing equity.'],
       ],
     };
   },
@@ -174,7 +161,6 @@ export const costOfEquityByCapm = defineFamily({
         ],
         [beta * market, 'You multiplied the whole market return by beta. Beta scales only the risk premium.'],
         [beta * premium, "You stopped at the share's risk premium. Add the risk-free rate."],
-        [riskFree + premium / beta, 'You divided the premium by beta. Multiply, since more risk needs more return.'],
         [market, 'You left out beta. Only a share with a beta of one costs the same as the market.'],
       ],
     };
@@ -217,7 +203,6 @@ export const weightedAverageCost = defineFamily({
           blend(equityValue + reserves, debtValue),
           'You added reserves to the market value of the shares. The price already includes them.',
         ],
-        [equityCost, 'You gave the cost of equity alone. The cheaper debt finances the company too, so weight both.'],
         [blend(shares * 10 + reserves, debt), 'You used book values as weights. The question asks for market values.'],
         [
           afterTax(blend(equityValue, debtValue, debtCost), tax),

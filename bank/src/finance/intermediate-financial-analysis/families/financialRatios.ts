@@ -32,7 +32,6 @@ export const inventoryFromLiquidityRatios = defineFamily({
           notQuick,
           'You stopped at current assets less quick assets. That gap also holds the prepaid expenses, so take them off.',
         ],
-        [notQuick + prepaid, 'You added the prepaid expenses. They are part of the non-quick assets, so deduct them.'],
         [
           gap * workingCapital - prepaid,
           'You applied the ratios to working capital. They are multiples of current liabilities.',
@@ -42,13 +41,10 @@ export const inventoryFromLiquidityRatios = defineFamily({
           'You took working capital to be current assets. It is current assets less current liabilities.',
         ],
         [
-          (gap * workingCapital) / (current + 1) - prepaid,
-          'You divided working capital by the current ratio plus 1. It is a difference, so divide by the ratio less 1.',
-        ],
-        [
           liabilities,
           'You stopped at current liabilities. Go on to current assets less quick assets and prepaid expenses.',
         ],
+        [quick * liabilities, 'You gave the quick assets. Inventory is among the current assets that are not quick.'],
       ],
     };
   },
@@ -89,10 +85,6 @@ export const collectionPeriod = defineFamily({
         [inDays(opening + bills), 'You used opening receivables. Average the opening and closing balances.'],
         [inDays(closing + bills), 'You used closing receivables. Average the opening and closing balances.'],
         [inDays(average * 2), 'You added opening and closing receivables but did not halve the total.'],
-        [
-          inDays(opening + closing + bills),
-          'You counted the bills once, rightly, but did not halve the two balances of debtors.',
-        ],
       ],
     };
   },
@@ -129,10 +121,6 @@ export const returnOnEquity = defineFamily({
         [
           (earned / (funds + preference)) * 100,
           "You counted preference capital in the base. It is no part of equity shareholders' funds.",
-        ],
-        [
-          (earned / (funds + preference + debt)) * 100,
-          'You divided by all the capital employed. Use equity capital and reserves only.',
         ],
         [
           onFunds(afterTax(ebit, tax) - interest - dividend),
@@ -195,7 +183,6 @@ export const altmanScore = defineFamily({
           'You divided by total assets in X4. That ratio alone is over total liabilities.',
         ],
         [score - (3.3 * interest) / assets, 'You deducted interest in X3. It takes earnings before interest and tax.'],
-        [withX4(1 / x4), 'You turned X4 upside down. The market value of equity goes on top.'],
       ],
     };
   },

@@ -25,21 +25,17 @@ export const cashFromOperations = defineFamily({
         `Net cash from operating activities = ${rupees(generated)} − ${rupees(taxPaid)} = ${rupees(cash)}`,
       ],
       mistakes: [
+        [cash + 2 * debtorsRise, 'You added the rise in debtors. Those sales have not been collected, so deduct it.'],
         [generated, 'You stopped at cash generated from operations. The tax paid is still to be deducted.'],
         [
           cash + gain,
           'You left the gain in profit. The sale of a machine is an investing activity, so deduct the gain.',
         ],
-        [cash + 2 * debtorsRise, 'You added the rise in debtors. Those sales have not been collected, so deduct it.'],
         [
           cash - 2 * creditorsRise,
           'You deducted the rise in creditors. Paying later keeps cash in the business, so add it.',
         ],
         [cash - depreciation, 'You did not add back depreciation. It lowered profit but used no cash.'],
-        [
-          cash - 2 * depreciation,
-          'You deducted depreciation again. It is already charged and used no cash, so add it back.',
-        ],
       ],
     };
   },
@@ -71,14 +67,13 @@ export const fundsFromOperations = defineFamily({
       ],
       mistakes: [
         [
-          funds + opening,
-          'You started from the closing balance. The opening balance was earned in earlier years, so deduct it.',
-        ],
-        [
           funds + gain,
           'You left the gain in. The sale of investments is a separate source of funds, so deduct the gain.',
         ],
-        [funds + 2 * gain, 'You added the gain. It is already in the profit and is not from operations, so deduct it.'],
+        [
+          funds + opening,
+          'You started from the closing balance. The opening balance was earned in earlier years, so deduct it.',
+        ],
         [funds - reserve, 'You did not add back the transfer to reserve. It is an appropriation and uses no funds.'],
         [funds - dividend, 'You did not add back the dividend. It is shown separately, as an application of funds.'],
         [funds - depreciation, 'You did not add back depreciation. It lowers profit but uses no funds.'],

@@ -46,7 +46,6 @@ export const netOperatingCycle = defineFamily({
           held - collected + paid,
           'You swapped debtors and creditors. Add the collection period and deduct the payment period.',
         ],
-        [held - paid, 'You left out the collection period. Cash comes back only when customers pay.'],
       ],
     };
   },
@@ -94,7 +93,6 @@ export const workingCapitalRequirement = defineFamily({
           'You took materials in work in progress as half complete. They are issued in full at the start.',
         ],
         [need - monthly * conversion, 'You valued creditors at total cost. Only materials are bought on credit.'],
-        [need - inProcess, 'You left out work in progress. A month of production is always tied up in it.'],
       ],
     };
   },
@@ -121,15 +119,14 @@ export const baumolCashTransfer = defineFamily({
         ...(askAverage ? [`Average balance = ${rupees(transfer)} ÷ 2 = ${wholeRupees(answer)}`] : []),
       ],
       mistakes: [
+        [answer / Math.sqrt(12), "You used a month's payments with a year's interest. Put both on the same period."],
         askAverage
           ? [
               transfer,
               'You stopped at the size of each sale. The balance runs down to nil, so its average is half of that.',
             ]
           : [transfer / 2, 'You halved the result. That is the average cash balance, not the amount of each sale.'],
-        [answer / Math.sqrt(12), "You used a month's payments with a year's interest. Put both on the same period."],
         [answer / Math.SQRT2, 'You left out the 2 under the square root.'],
-        [answer * Math.sqrt(12), "You used a year's payments with a month's interest. Put both on the same period."],
         [answer * Math.SQRT2, 'You put the 2 outside the square root. It belongs inside.'],
         askAverage
           ? [
@@ -169,13 +166,12 @@ export const costOfForgoingDiscount = defineFamily({
           yearly(discount / 100, extra),
           'You divided the discount by the full invoice. The sum in effect borrowed is the discounted price.',
         ],
-        [yearly(once, due + early), 'You added the two periods. The extra credit is their difference.'],
         [
           yearly(once, early),
           'You used the discount period. The cost buys the days from the discount date to the due date.',
         ],
         [((1 + once) ** (360 / extra) - 1) * 100, 'You compounded the cost. The question asks for simple interest.'],
-        [yearly(once, 30), 'You multiplied by 12, as if the extra credit were one month. Use the actual extra days.'],
+        [once * 100, 'You stopped at the cost for the extra days. Scale it up to a year.'],
       ],
     };
   },
@@ -207,20 +203,16 @@ export const longerCreditGain = defineFamily({
         `Net gain = ${rupees(contribution)} − ${rupees(losses)} − ${rupees(extra)} × ${percent(required)} = ${wholeRupees(gainOn(extra))}`,
       ],
       mistakes: [
-        [gainOn(0), 'You left out the return required on the extra debtors. That money could earn elsewhere.'],
-        [gainOn(extra) + losses, 'You left out the extra bad debts.'],
         [
           gainOn((extraSales * costShare * months) / 12),
           'You funded only the new sales. Existing customers will take longer to pay too.',
         ],
+        [gainOn(0), 'You left out the return required on the extra debtors. That money could earn elsewhere.'],
+        [gainOn(extra) + losses, 'You left out the extra bad debts.'],
         [gainOn(extra / costShare), 'You valued debtors at selling price. The firm values them at variable cost.'],
         [
           gainOn(after),
           'You charged for all the new debtors. The present debtors are funded already, so charge only for the increase.',
-        ],
-        [
-          gainOn(extra) - (sales * badDebts) / 100,
-          'You applied the bad debt rate to all sales. It applies only to the extra sales.',
         ],
       ],
     };
