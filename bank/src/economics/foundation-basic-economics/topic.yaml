@@ -5,7 +5,14 @@ aliases:
   - Basics of Economics
   - Basic Economics
 units:
-  general: General
+  fundamentals: Fundamentals of economics
+  utility: Utility and wealth
+  demand: Theory of demand
+  elasticity: Elasticity of demand
+  supply: Supply and equilibrium
+  production: Theory of production
+  cost: Cost of production
+  factors: Means of production
 families:
-  priceElasticity: {unit: general, section: general}
-  marginalCost: {unit: general, section: general}
+  priceElasticity: { unit: elasticity, section: price-elasticity }
+  marginalCost: { unit: cost, section: cost-curves }

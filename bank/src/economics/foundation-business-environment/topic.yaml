@@ -4,4 +4,8 @@ aliases:
   - Business Environment
   - PESTEL and VUCAFU
 units:
-  general: General
+  environment: Nature of business environment
+  pestel: PESTEL analysis
+  economic: The economic environment
+  vucafu: Dimensions of VUCAFU
+  responses: Responding to VUCAFU

@@ -6,6 +6,12 @@ aliases:
   - Market Structure
   - Market Structures
 units:
-  general: General
+  markets: Markets and their forms
+  revenue: Revenue and profit
+  perfect: Perfect competition
+  monopolistic: Monopolistic competition
+  monopoly: Monopoly
+  oligopoly: Oligopoly and duopoly
+  discrimination: Price discrimination and pricing
 families:
-  marginalRevenue: {unit: general, section: general}
+  marginalRevenue: { unit: revenue, section: revenue }

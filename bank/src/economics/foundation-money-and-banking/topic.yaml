@@ -1,6 +1,12 @@
 title: Money and banking
 level: foundation
 units:
-  general: General
+  money: Money and its functions
+  value: Money supply and value
+  banking: Banking functions and principles
+  commercial-banks: Commercial banks, credit creation
+  central-bank: The central bank
+  credit-control: Measures of credit control
+  money-market: The money market
 families:
-  creditCreation: {unit: general, section: general}
+  creditCreation: { unit: commercial-banks, section: credit-creation }

@@ -1,7 +1,7 @@
 import { defineFamily } from '@cma/bank/family.ts';
-import { figure, fixed, measure, percent, rupees, wholeRupees } from '@cma/bank/units.ts';
+import { units } from '@cma/bank/figures/quantities.ts';
+import { figure, fixed, percent, rupees, wholeRupees } from '@cma/bank/units.ts';
 
-const units = measure('units');
 const coefficient = fixed(2);
 
 export const priceElasticity = defineFamily({
@@ -78,7 +78,6 @@ export const marginalCost = defineFamily({
           (newCost - fixedCost) / newOutput,
           'You found the average variable cost of the new output. Marginal cost looks only at the extra units.',
         ],
-        [(rise + fixedCost) / extra, 'You added fixed costs to the rise in cost. They do not change with output.'],
         [
           Math.abs(newCost / newOutput - cost / output),
           'You found the change in average cost. Marginal cost comes from the change in total cost.',

@@ -1,8 +1,6 @@
 import { defineFamily } from '@cma/bank/family.ts';
-import { figure, fixed, measure, percent, rupees, wholeRupees } from '@cma/bank/units.ts';
-
-const units = measure('units');
-const coefficient = fixed(2);
+import { units } from '@cma/bank/figures/quantities.ts';
+import { rupees } from '@cma/bank/units.ts';
 
 export const marginalRevenue = defineFamily({
   draw: (dice) => ({ quantity: dice.between(4, 11), price: dice.between(130, 300, 10), cut: dice.between(4, 10) }),
@@ -25,12 +23,8 @@ export const marginalRevenue = defineFamily({
         [newPrice, 'You took the new price, which is average revenue. Deduct what is given up on the earlier units.'],
         [cut, 'You took the change in price. Marginal revenue is the change in total revenue.'],
         [givenUp, 'You found only the revenue given up on the earlier units. Deduct it from the new price.'],
-        [newPrice + givenUp, 'You added the revenue given up on the earlier units to the new price. Deduct it.'],
-        [price - givenUp, 'You valued the extra unit at the old price. It too sells at the lower price.'],
-        [
-          newPrice - newQuantity * cut,
-          'You took the cut off the extra unit twice. Its new price already allows for the cut.',
-        ],
+        [newRevenue, 'You stopped at the new total revenue. Deduct the old total revenue.'],
+        [price, 'You valued all the units at the old price. The price must fall to sell the extra unit.'],
       ],
     };
   },

@@ -1,6 +1,4 @@
 export default {
-  // The ninth unit brings in 195, and each of the first eight brings in 5 less.
-  marginalRevenue: [[{ quantity: 8, price: 200, cut: 5 }, '₹155']],
   creditCreation: [
     // Round by round, deposits are 10,000 + 8,000 + 6,400 + …, which settles at 50,000.
     [{ deposit: 10_000, reservePercent: 20, asked: 'deposits' }, '₹50,000'],

@@ -1,8 +1,5 @@
 import { defineFamily } from '@cma/bank/family.ts';
-import { figure, fixed, measure, percent, rupees, wholeRupees } from '@cma/bank/units.ts';
-
-const units = measure('units');
-const coefficient = fixed(2);
+import { figure, percent, rupees, wholeRupees } from '@cma/bank/units.ts';
 
 export const creditCreation = defineFamily({
   draw: (dice) => ({
@@ -30,6 +27,7 @@ export const creditCreation = defineFamily({
           : []),
       ],
       mistakes: [
+        [deposit * ratio, 'You multiplied by the reserve ratio, which gives only the first reserve. Divide by it.'],
         asksLoans
           ? [deposits, 'You found the rise in deposits. The fresh cash ends up as reserves, so take it off.']
           : [loans, 'You left out the first deposit. That gives only the deposits that come from loans.'],
@@ -37,7 +35,6 @@ export const creditCreation = defineFamily({
           finish(deposit * (2 - ratio)),
           'You stopped after the first loan. Each loan is deposited and lent again, round after round.',
         ],
-        [deposit * ratio, 'You multiplied by the reserve ratio, which gives only the first reserve. Divide by it.'],
         [
           finish(deposit * reservePercent),
           'You used the reserve percentage itself as the multiplier. The multiplier is 100 divided by it.',
