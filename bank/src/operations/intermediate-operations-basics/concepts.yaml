@@ -8,16 +8,16 @@ core-task:
     Raising funds and deciding how to invest them: That is the work of financial management.
     Finding customers and promoting the brand: That is the work of marketing.
     Recruiting and rewarding employees: That is the work of human resource management.
-form-utility:
+value-added:
   unit: scope
   section: transformation
-  stem: Which utility does a factory create by turning timber into furniture?
-  answer: Form utility
-  explanation: Changing the shape or nature of a material so that it is more useful creates form utility.
+  stem: In operations, what is the value of output less the cost of bought-in inputs called?
+  answer: Value added
+  explanation: It measures the worth that the conversion process itself has created.
   wrong:
-    Place utility: That comes from moving goods to where they are wanted.
-    Time utility: That comes from storing goods until they are wanted.
-    Possession utility: That comes from passing ownership to the buyer.
+    Net profit: That is what remains after wages and all other costs are also deducted.
+    None of these: The difference is known as value added.
+    Turnover: That is the value of sales, with nothing deducted.
 transformed-resource:
   unit: scope
   section: transformation
@@ -48,16 +48,16 @@ twin-objectives:
     Market share and brand awareness: These are marketing objectives.
     Liquidity and a steady rate of dividend: These are objectives of financial management.
     Staff recruitment and industrial relations: These belong to human resource management.
-effective-not-efficient:
+objectives-conflict:
   unit: scope
   section: objectives
-  stem: A plant meets every order on time and to specification, but uses far more material than it needs. How is it best described?
-  answer: Effective but not efficient
-  explanation: It reaches its goal, so it is effective. It wastes input in doing so, so it is not efficient.
+  stem: A bank staffs extra counters so that no one waits, though they are often idle. What is it giving up?
+  answer: Resource utilisation
+  explanation: Spare capacity improves service to customers, at the price of staff and counters that are underused.
   wrong:
-    Efficient but not effective: That describes a plant that is sparing with inputs but misses its goal.
-    Both effective and efficient: Wasting material rules out efficiency.
-    Neither effective nor efficient: Meeting every order on time and to specification is effectiveness.
+    Customer service: Service improves, since no one has to wait.
+    Speed of delivery: Extra counters make the service faster.
+    Volume flexibility: Spare counters make it easier to cope with a rush.
 scope-areas:
   unit: scope
   section: scope
@@ -85,7 +85,7 @@ materials-handling:
   answer: Materials handling
   explanation: Materials handling covers movement inside the plant. It adds cost without changing the product, so it is kept short.
   wrong:
-    Physical distribution: That carries finished goods from the firm to its customers.
+    Distribution: That carries finished goods from the firm to its customers.
     Inventory control: That decides how much stock to hold and when to reorder.
     Procurement: That obtains materials from outside suppliers.
 interchangeable-parts:

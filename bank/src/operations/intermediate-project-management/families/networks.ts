@@ -34,7 +34,10 @@ export const projectDuration = defineFamily({
         `The longer path is critical, so the project takes ${days(longer + last)}.`,
       ],
       mistakes: [
-        [Math.min(upper, lower) + last, 'You took the shortest path. Every path must be completed, so take the longest.'],
+        [
+          Math.min(upper, lower) + last,
+          'You took the shortest path. Every path must be completed, so take the longest.',
+        ],
         [upper + lower + last, 'You added all the activities. The two branches run side by side.'],
         [longer, 'You stopped at event 4. Add the closing activity.'],
         [stageByStage + last, 'You took the longer activity at each stage, but those two are not on one path.'],
