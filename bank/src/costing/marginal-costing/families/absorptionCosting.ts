@@ -34,10 +34,6 @@ export const absorptionProfit = defineFamily({
           marginalProfit + change * (fixedRate + variableCost),
           'You valued the change in stock at full cost. Only the fixed overhead differs between the methods.',
         ],
-        [
-          marginalProfit + change * variableCost,
-          'You valued the change in stock at variable cost. Use the fixed overhead rate.',
-        ],
         [marginalProfit, 'You took the two profits to be equal. That holds only when stock does not change.'],
       ],
     };

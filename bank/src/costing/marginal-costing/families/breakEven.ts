@@ -22,15 +22,10 @@ export const breakEvenUnits = defineFamily({
         `Break-even output = ${rupees(fixedCost)} ÷ ${rupees(margin)} = ${units(fixedCost / margin)}`,
       ],
       mistakes: [
+        [(fixedCost + profit) / margin, "You added the profit to fixed costs. That gives last year's output."],
         [fixedCost / price, 'You divided by the selling price. Only the contribution is left to cover fixed costs.'],
         [fixedCost / variableCost, 'You divided by the variable cost instead of the contribution a unit.'],
-        [(fixedCost + profit) / margin, "You added the profit to fixed costs. That gives last year's output."],
-        [(fixedCost - profit) / margin, 'You took the profit off fixed costs. All of them have to be covered.'],
         [profit / margin, 'You divided the profit by the contribution a unit. That is the margin of safety.'],
-        [
-          (fixedCost + profit) / variableCost,
-          'You added the profit and divided by variable cost. Divide fixed costs alone by the contribution a unit.',
-        ],
       ],
     };
   },
@@ -69,10 +64,6 @@ export const salesForTargetProfit = defineFamily({
           salesFor(fixedCost + (target * 100) / tax),
           'You divided the target by the tax rate. Divide it by the share left after tax.',
         ],
-        [
-          salesFor(fixedCost + beforeTax) + beforeTax,
-          'You added the profit again at the end. It is already in the contribution needed.',
-        ],
       ],
     };
   },
@@ -105,10 +96,6 @@ export const breakEvenFromTwoYears = defineFamily({
         [fixedCost, 'You stopped at fixed costs. Divide them by the P/V ratio.'],
         [fixedCost / (1 - ratio), 'You divided fixed costs by the variable cost ratio instead of the P/V ratio.'],
         [laterProfit / ratio, "You divided this year's profit by the P/V ratio. That is the margin of safety."],
-        [
-          sales - profit,
-          "You took last year's profit off its sales. Take off the margin of safety: profit ÷ P/V ratio.",
-        ],
         [laterSales - profit / ratio, "You set last year's profit against this year's sales. Take both from one year."],
         [sales + profit / ratio, 'You added the profit to contribution. Fixed costs are contribution less profit.'],
       ],
@@ -140,10 +127,6 @@ export const profitFromMarginOfSafety = defineFamily({
         [
           breakEven * share * pv,
           'You took the margin of safety as a share of break-even sales. It is a share of actual sales.',
-        ],
-        [
-          breakEven * (1 - share) * share * pv,
-          `You multiplied break-even sales by ${100 - safety}% to find actual sales. Divide instead.`,
         ],
         [margin, 'You stopped at the margin of safety. Only the contribution on it is profit.'],
         [sales * pv, 'You found the whole contribution. Fixed costs still have to come off.'],
@@ -184,7 +167,6 @@ export const compositeBreakEven = defineFamily({
           salesAt(ratioX) + salesAt(ratioY),
           'You made each product cover all the fixed costs. They are covered only once.',
         ],
-        [salesAt((ratioX * shareX) / 100), "You counted only X's contribution. Y also helps to cover fixed costs."],
         [
           salesAt((ratioX * shareY + ratioY * shareX) / 100),
           "You weighted each P/V ratio by the other product's share of sales.",
