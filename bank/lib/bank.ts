@@ -29,7 +29,8 @@ export function openBank(root: string) {
   const subjects = once(
     () => new Map(foldersIn(root).flatMap((subject) => foldersIn(join(root, subject)).map((id) => [id, subject]))),
   );
-  const families = oncePerKey(importFamilies);
+  const loaded = new Set<Topic>();
+  const families = oncePerKey((of: Topic) => importFamilies(of).finally(() => loaded.add(of)));
 
   const readTopic = oncePerKey((id: string): Topic => {
     const subject = subjects().get(id) ?? '';
@@ -59,6 +60,7 @@ export function openBank(root: string) {
         ...labelled(name, labels),
         kind: 'family',
         load: loader(name),
+        isLoaded: () => loaded.has(owner),
       })),
     ];
   });

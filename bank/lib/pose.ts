@@ -40,7 +40,6 @@ export interface Placed {
 
 /** The questions of one test. A family that comes twice has other figures the second time. */
 export async function poseAll(placed: Placed[], random: Random) {
-  await Promise.all(placed.map(({ item }) => item.kind === 'family' && item.load()));
   const stems = new Set<string>();
   const questions = [];
   for (const { item, chapterId } of placed) {

@@ -28,6 +28,8 @@ export interface ConceptItem extends ItemLabels {
 interface FamilyItem extends ItemLabels {
   kind: 'family';
   load(): Promise<Family>;
+  /** Whether `load` would give it with no wait for its code. */
+  isLoaded(): boolean;
 }
 
 export type Item = ConceptItem | FamilyItem;

@@ -8,7 +8,6 @@ import { fitInHours } from '@cma/core/plan/schedule.ts';
 import { streakOn } from '@cma/core/progress/streak.ts';
 import { studyDays } from '@cma/core/progress/studyDays.ts';
 import { NAME_LENGTH, namedParts, namesIn, partsOf, type Part } from '@cma/core/sync/parts.ts';
-import { withoutOverlap } from '@cma/core/timer/sessions.ts';
 import { listTestTimes } from '../database/repositories/attempts.ts';
 import type { ChapterRow } from '../database/repositories/chapters.ts';
 import { listDoneSince } from '../database/repositories/doneTasks.ts';
@@ -24,8 +23,8 @@ import { readSyllabus } from './plan/order.ts';
 import { catchUp } from './plan/replan.ts';
 import { countReviewsDue } from './practice/review.ts';
 import { closeOverdueMocks } from './practice/scoring.ts';
-import { toUser, type StudentScope } from './student.ts';
-import { dayIn, later } from './time.ts';
+import { dayAt, toUser, type StudentScope } from './student.ts';
+import { later } from './time.ts';
 
 const RECENT_DAYS = 30;
 const CHARTED_DAYS = 12 * 7;
@@ -78,7 +77,7 @@ async function readProgress(scope: StudentScope) {
     }),
   );
   return {
-    sessions: withoutOverlap(sessions)
+    sessions: sessions
       .filter(({ day }) => day >= recent)
       .map(({ id, taskId, work, startedAt, minutes }) => ({ id, taskId, work, startedAt, minutes })),
     studyDays: studyDays({ sessions, tests, tasks: await listDoneSince(db, student.id, charted) }),
@@ -101,7 +100,7 @@ export async function catchUpAndRead(scope: StudentScope): Promise<Snapshot> {
   if (plan) await offerRevision(scope, plan.id, chapters);
   const state = {
     today,
-    joinedOn: earlierOf(dayIn(student.tz, student.createdAt), today),
+    joinedOn: dayAt(scope, student.createdAt),
     user: toUser(student),
     subjects,
     chapters: chapters.map((chapter) => toChapter(chapter, student.level)),

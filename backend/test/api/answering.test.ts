@@ -134,7 +134,7 @@ test("the curator's list shows reports, with nothing that could drive a terminal
   await report(0, { reason: 'wrong_key', detail: 'See page 4\r\nWorking: forged \u202Etxet' });
   const { code, output } = await runProgram('commands/questionReports.ts', server.database.env, ['--limit', '1']).ended;
   expect(code).toBe(0);
-  expect(output).toMatch(/wrong_key, from built-in topic[^]*\[key\][^]*older reports/);
+  expect(output).toMatch(/wrong_key, from built-in marginal-costing\/[^]*\[key\][^]*older reports/);
   expect(output).toContain('\n  Student: See page 4 Working: forged \uFFFDtxet\n');
   expect(output).not.toMatch(new RegExp(`unclear|${student.id}|${student.email}`));
 });

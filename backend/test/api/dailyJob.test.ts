@@ -4,6 +4,7 @@ import { putCustomOrder } from '../../src/database/repositories/syllabusEdits.ts
 import { runDailyJob } from '../../src/jobs/daily.ts';
 import { aSecondInstance, aServer, eventually } from '../support/perTest.ts';
 import { aPlanner, studyPlanned, withChapters, withStatus } from '../support/planning.ts';
+import { allRows } from '../support/tables.ts';
 
 /** Read without a sync, which would run the check itself. */
 const storedPlan = ({ server, id }) => findPlan(server.context.db, id);
@@ -25,8 +26,10 @@ test("the job goes by each student's date, and is safe twice and from two instan
   await Promise.all([server, second, server].map(({ context }) => runDailyJob(context)));
   const plan = await storedPlan(east);
   expect([plan.reason, (await storedPlan(west)).reason]).toEqual(['missed_day', 'initial']);
-  expect(await count(server, 'tasks', { status: 'superseded' })).toBe(east.first.tasks.length - 1);
+  expect(await count(server, 'tasks', { status: 'missed' })).toBe(1);
+  const rows = await allRows(server);
   await runDailyJob(second.context);
+  expect(await allRows(server)).toEqual(rows);
   expect((await east.sync()).plan.id).toBe(plan.id);
 });
 
@@ -62,14 +65,14 @@ test("one student's failure does not stop the rest", async () => {
 
 test('it ages the leaderboard, prunes superseded tasks and expired rows, and purges deleted accounts', async () => {
   const subjects = [{ title: 'Costing', chapters: [{ title: 'Marginal costing', estHours: 6 }] }];
-  const { server, first, regenerate, tick, wait, sync, openTest } = await aPlanner({
+  const { server, first, change, tick, wait, sync, openTest } = await aPlanner({
     subjects,
     examDate: '2027-12-01',
   });
   const leaver = await aPlanner({}, server);
   await leaver.need('DELETE', '/me');
   await openTest();
-  await regenerate();
+  await change({ dailyHours: 3 });
   await tick(first.tasks[0]);
   const superseded = await count(server, 'tasks', { status: 'superseded' });
 

@@ -27,7 +27,11 @@ test('D2: travelling west rewrites nothing', async () => {
   const before = await sync();
   await change({ tz: 'Europe/London' });
   expect(before).toMatchObject({ today: '2027-03-11', streak: 3 });
-  expect(await sync()).toEqual({ ...before, user: { ...before.user, tz: 'Europe/London' } });
+  expect(await sync()).toEqual({
+    ...before,
+    revision: expect.any(String),
+    user: { ...before.user, tz: 'Europe/London' },
+  });
 });
 
 test('D3: a tick at 19:00Z in Kolkata counts for the next date', async () => {
@@ -52,7 +56,7 @@ test('after a flight west, a tick counts for the day that was already reached', 
   await change({ tz: 'Europe/London' });
   server.clock.advance(3_600_000);
   await tick([first.tasks[0], ...tasksOn(await sync())], { at: later(now(), -1000) });
-  expect((await sync()).scoreDays).toEqual([{ date: '2027-03-11', points: 4 + 10 + 2, streak: 1 }]);
+  expect((await sync()).scoreDays).toEqual([{ date: '2027-03-11', points: 10 + 2, streak: 1 }]);
 });
 
 /** Each starts the day before its zone's clocks change, if they do. */

@@ -42,6 +42,8 @@ test('papers are copied in their order, and typed subjects follow as they were t
   expect(await unrated.execute()).toEqual([{ title: 'लागत लेखांकन' }]);
 });
 
+const numbered = (subjects) => subjects.map((each, index) => ({ ...each, title: `Paper ${index}` }));
+
 test('a bad answer names its field and saves nothing', async () => {
   const server = await aServer();
   const account = await signIn(server);
@@ -53,11 +55,19 @@ test('a bad answer names its field and saves nothing', async () => {
     [{ displayName: 'As\0ha' }, 'displayName', 'cannot be shown'],
     [{ dailyHours: 2.2 }, 'dailyHours', 'half hours'],
     [{ tz: 'Mars/Olympus' }, 'tz', 'time zone'],
+    [{ weekHours: [2, 2] }, 'weekHours', 'for each day'],
+    [{ weekHours: Array(7).fill(0) }, 'weekHours', 'at least one day'],
+    [{ subjectsPerDay: 4 }, 'subjectsPerDay', '1, 2 or 3'],
+    [{ subjects: [subject(1), subject(2)] }, 'subjects.1.title', 'already have a subject'],
     [{ tz: 'IST' }, 'tz', 'time zone'],
     [{ subjects: [] }, 'subjects', 'at least one subject'],
     [{ subjects: [subject(0)] }, 'subjects.0.chapters', 'at least one chapter'],
-    [{ subjects: [subject(500), subject(501)] }, 'subjects', 'at most 1000 chapters'],
-    [{ subjects: Array(50).fill(subject(1)), catalogSubjectIds: ['paper-8'] }, 'subjects', 'at most 50 subjects'],
+    [{ subjects: numbered([subject(500), subject(501)]) }, 'subjects', 'at most 1000 chapters'],
+    [
+      { subjects: numbered(Array(50).fill(subject(1))), catalogSubjectIds: ['paper-8'] },
+      'subjects',
+      'at most 50 subjects',
+    ],
     [{ catalogSubjectIds: ['paper-1'] }, 'catalogSubjectIds', 'your exam level'],
     [{ catalogSubjectIds: ['none'] }, 'catalogSubjectIds', 'your exam level'],
     [{ level: 'final', catalogSubjectIds: ['paper-20A', 'paper-20B'] }, 'catalogSubjectIds', 'one elective'],
@@ -72,7 +82,10 @@ test('a bad answer names its field and saves nothing', async () => {
 });
 
 test('the limits themselves are allowed', async () => {
-  const student = await newStudent(await aServer(), { examDate: '2027-03-17', subjects: Array(50).fill(subject(20)) });
+  const student = await newStudent(await aServer(), {
+    examDate: '2027-03-17',
+    subjects: numbered(Array(50).fill(subject(20))),
+  });
   expect(student.chapters).toHaveLength(1000);
 });
 

@@ -33,7 +33,7 @@ test('every route asks for the access that it declares', async () => {
 });
 
 /** The paths of all the fields that a JSON Schema declares, with `0` for the items of a list. Of a union, the first kind's. */
-function declaredIn({ properties = {}, items, oneOf }, above) {
+function declaredIn({ properties = {}, items, anyOf, oneOf = anyOf }, above) {
   if (oneOf) return declaredIn(oneOf[0], above);
   return Object.entries(items ? { 0: items } : properties).flatMap(([key, field]) => [
     `${above}.${key}`,

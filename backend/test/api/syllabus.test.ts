@@ -22,10 +22,7 @@ test('ticks finish a chapter, and unticking or raising its hours reopens it', as
   expect(lines(tasksOn(raised))).toEqual(['10 study Z 60', '10 study Z 30', '10 practice Z 20']);
   await untick(first.tasks[0]);
   const undone = await sync();
-  expect([undone.chapters[0].status, lines(tasksOn(undone))]).toEqual([
-    'not_started',
-    ['10 study Z 90', '10 practice Z 20'],
-  ]);
+  expect([undone.chapters[0].status, lines(tasksOn(undone))]).toEqual(['not_started', lines(tasksOn(raised))]);
 });
 
 test('a chapter marked complete leaves the plan with no points, and can be reopened', async () => {
@@ -114,7 +111,7 @@ test("another student's subject or chapter gives 404", async () => {
 
 test('the largest syllabus is planned in full, and refuses one more chapter', async () => {
   const chapters = Array.from({ length: 20 }, (_, index) => ({ title: `Part ${index}`, estHours: 15 }));
-  const subjects = Array(50).fill({ title: 'Paper', chapters });
+  const subjects = Array.from({ length: 50 }, (_, index) => ({ title: `Paper ${index}`, chapters }));
   const { first, ask, regenerate } = await aPlanner({ subjects, dailyHours: 14, examDate: '2030-03-10' });
   const after = await regenerate();
   expect([studyPlanned(after), withStatus(after, 'pending').length]).toEqual([900_000, first.tasks.length]);

@@ -90,7 +90,7 @@ function requestsOf(student: BusyStudent, paperId: string, repeat: boolean) {
     'GET /topics/:topicId/tests': { params: { topicId: chapter.topicId } },
     'POST /practice/attempts/:id/finish': {
       params: { id: open.id },
-      body: { at: NOON, seconds: 90, answers: [{ questionId, chosenIndex: 2 }] },
+      body: { at: NOON, seconds: 90, answers: [{ questionId, chosenIndex: 2, at: NOON }] },
     },
     'PUT /practice/questions/:id/report': {
       params: { id: finalQuestion },
@@ -133,7 +133,7 @@ export function send(server, { method, path }, { token, parts: { params, query =
 export const fieldsOf = (holder, above?: string): { path: string; value: unknown }[] =>
   Object.entries(holder).flatMap(([key, value]) => {
     const path = above ? `${above}.${key}` : key;
-    return [{ path, value }, ...(typeof value === 'object' ? fieldsOf(value, path) : [])];
+    return [{ path, value }, ...(value && typeof value === 'object' ? fieldsOf(value, path) : [])];
   });
 
 export function withField(request, path: string, value: unknown) {

@@ -17,25 +17,43 @@ test('completion weighs done chapters by their hours, and a started one counts f
   expect(share([2, 'done'], [1, 'not_started']).percent).toBe(67);
   expect(share([0.7, 'done'], [4.9, 'not_started']).percent).toBe(13);
   expect(share().percent).toBe(0);
+  expect(share([300, 'done'], [0.5, 'in_progress']).percent).toBe(99);
+});
+
+const finishOf = (studyDays, remainingMinutes) =>
+  forecastFinish({ studyDays, remainingMinutes, joinedOn: '2027-01-01' }, TODAY).forecast;
+
+test("in a student's first 13 days the pace is over the days since they joined", () => {
+  const inFirstDays = (joinedAgo) =>
+    forecastFinish(
+      { studyDays: [studied(1, 180), studied(0, 180)], remainingMinutes: 1800, joinedOn: addDays(TODAY, -joinedAgo) },
+      TODAY,
+    );
+  expect(inFirstDays(1)).toMatchObject({
+    isNew: true,
+    forecast: { date: addDays(TODAY, 10) },
+    fortnight: { date: addDays(TODAY, 70) },
+  });
+  expect([inFirstDays(12).isNew, inFirstDays(13).isNew]).toEqual([true, false]);
 });
 
 test('14 hours in the last 14 days and 10 left finish in 10 days', () => {
   const days = [studied(14, 600), studied(13, 420), studied(0, 420)];
-  expect(forecastFinish(days, 600, TODAY)).toEqual({ kind: 'dated', date: '2027-03-20', minutesPerDay: 60 });
-  expect(forecastFinish(days, 601, TODAY).date).toBe('2027-03-21');
+  expect(finishOf(days, 600)).toEqual({ kind: 'dated', date: '2027-03-20', minutesPerDay: 60 });
+  expect(finishOf(days, 601).date).toBe('2027-03-21');
 });
 
 test('there is no date without recent study, with nothing left, or past ten years', () => {
-  expect(forecastFinish([], 600, TODAY).kind).toBe('noData');
-  expect(forecastFinish([studied(14, 600)], 600, TODAY).kind).toBe('noData');
-  expect(forecastFinish([], 0, TODAY).kind).toBe('finished');
-  expect(forecastFinish([studied(0, 1)], 1000 * 60 * 60, TODAY).kind).toBe('distant');
+  expect(finishOf([], 600).kind).toBe('noData');
+  expect(finishOf([studied(14, 600)], 600).kind).toBe('noData');
+  expect(finishOf([], 0).kind).toBe('finished');
+  expect(finishOf([studied(0, 1)], 1000 * 60 * 60).kind).toBe('distant');
 });
 
 test('the finish is the first day on which the pace has covered what is left', () => {
   fc.assert(
     fc.property(fc.integer({ min: 200, max: 12_000 }), fc.integer({ min: 1, max: 50_000 }), (minutes, left) => {
-      const days = daysBetween(TODAY, forecastFinish([studied(3, minutes)], left, TODAY).date);
+      const days = daysBetween(TODAY, finishOf([studied(3, minutes)], left).date);
       expect(days * minutes).toBeGreaterThanOrEqual(left * 14);
       expect((days - 1) * minutes).toBeLessThan(left * 14);
     }),

@@ -1,6 +1,7 @@
 import type { RequestOf } from '@cma/core/api/endpoint.ts';
 import { settingsApi } from '@cma/core/api/settings.ts';
-import type { AccountParts, AccountServices } from './accountServices.ts';
+import type { AccountParts } from './accountParts.ts';
+import type { AccountServices } from './accountServices.ts';
 
 type SettingsChange = RequestOf<typeof settingsApi.change>['body'];
 

@@ -43,7 +43,16 @@ test('the database and the device storage of release 0.1.0 open whole, and the q
   const snapshot = await need('GET', '/sync');
   expect(snapshot.streak).toBe(2);
   expect(snapshot.sessions.map(({ minutes }) => minutes).sort()).toEqual([15, 25]);
-  expect(await need('GET', `/practice/attempts/${finished.id}`)).toEqual(app.results.state.getState()[finished.id]);
+  const asReleased = (result) => ({
+    ...result,
+    questions: result.questions.map(({ chapterId, itemId, notes, ...question }) => question),
+  });
+  expect(asReleased(await need('GET', `/practice/attempts/${finished.id}`))).toEqual(
+    asReleased(app.results.state.getState()[finished.id]),
+  );
+  await app.study.sync();
+  expect(app.study.current()).toEqual(snapshot);
+  expect([...phone.device.values.keys()].filter((key) => key.endsWith('/study'))).toEqual([]);
   expect((await need('GET', `/practice/attempts/${sheet.attempt.id}`)).questions[1].chosenIndex).toBe(2);
   expect((await need('GET', '/assistant/threads')).threads).toMatchObject([{ title: 'Asha asks why' }]);
   // Day one: a tick, 60% on a test and a streak of 1. Day two: a tick and a streak of 2.

@@ -53,13 +53,13 @@ test('a sync that set out before a tick was confirmed cannot take it back', asyn
 });
 
 test('a slow sync cannot replace the snapshot of a later change', async () => {
-  const { student, phone, app, plan } = await aStudyingPhone();
+  const { student, phone, app } = await aStudyingPhone();
   const release = await holdASync(phone, app);
   const changing = app.study.change(() => student.need('POST', '/plan/regenerate'));
   release();
   await changing;
   await eventually(() => app.study.state.getState().refreshing).toBe(false);
-  expect(app.study.current().plan.id).not.toBe(plan.id);
+  expect(app.study.current().plan.reason).toBe('manual');
 });
 
 test('a confirmed tick and its streak survive a restart that comes before the next snapshot', async () => {
@@ -161,7 +161,7 @@ test('a damaged cache is rebuilt and spares the queue', async () => {
   phone.online = false;
   await app.tasks.setDone(task, true);
   phone.device.values.set(
-    [...phone.device.values.keys()].find((key) => key.endsWith('/study')),
+    [...phone.device.values.keys()].find((key) => key.includes('/studyParts/')),
     '{"snapshot":{"tas',
   );
 

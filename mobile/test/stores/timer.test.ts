@@ -50,7 +50,7 @@ test('S3: a session whose reply is lost is sent on relaunch and on reconnecting,
   await app.timer.stop();
   await app.study.sync();
   expect(queued(app)).toHaveLength(1);
-  expect(app.timer.loggedMinutes(task.id)).toBe(25);
+  expect(app.timer.loggedMinutes(task)).toBe(25);
 
   phone.network = fetch;
   const again = await phone.launch(student);

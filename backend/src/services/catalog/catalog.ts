@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { CatalogSubject } from '@cma/core/api/catalog.ts';
 import type { Level } from '@cma/core/api/fields.ts';
+import { toHours } from '@cma/core/calendar/hours.ts';
 import { SYLLABUS_FILE } from '../../config/paths.ts';
 import type { Context } from '../../context.ts';
 import { hasCatalog, insertPapers, listPapers } from '../../database/repositories/catalog.ts';
-import { toHours } from '../time.ts';
 import { readCatalogCsv } from './csv.ts';
 import { toPercent } from './weight.ts';
 

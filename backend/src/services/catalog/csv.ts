@@ -1,10 +1,10 @@
 import * as field from '@cma/core/api/fields.ts';
+import { toHours, toMinutes } from '@cma/core/calendar/hours.ts';
 import { LIMITS } from '@cma/core/limits.ts';
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 import type { CatalogPaper } from '../../database/repositories/catalog.ts';
 import { flag } from '../../database/tables.ts';
-import { toHours, toMinutes } from '../time.ts';
 import { readSheet, type SheetRow } from './sheet.ts';
 import { toPercent, toWeight } from './weight.ts';
 

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { toHours } from '@cma/core/calendar/hours.ts';
 import type { Context } from '../../context.ts';
 import { listUnratedChapters, rateChapter } from '../../database/repositories/chapters.ts';
 import { findPlan } from '../../database/repositories/plans.ts';
 import { findStudent, updateStudent } from '../../database/repositories/students.ts';
 import { adviceRequest, readAdvice } from '../ai/advicePrompt.ts';
 import { withStudent, type StudentScope } from '../student.ts';
-import { toHours } from '../time.ts';
 import { replan } from './replan.ts';
 
 const WAIT_MS = 3000;

@@ -3,11 +3,11 @@ import { poseAll } from '@cma/bank/pose.ts';
 import type { ChapterRow } from '../../database/repositories/chapters.ts';
 import { findLastSeen } from '../../database/repositories/seenItems.ts';
 import { bank } from '../bank.ts';
-import { checkFreeUse } from '../freeLimits.ts';
 import { refusal } from '../refusal.ts';
 import type { StudentScope } from '../student.ts';
 import { saveAttempt, type ChapterOrder } from './newAttempt.ts';
 import { topicFor } from './topics.ts';
+import { requireLoaded } from './unloaded.ts';
 
 export async function startBuiltIn(scope: StudentScope, order: ChapterOrder, chapter: ChapterRow) {
   const { db, student, random } = scope;
@@ -26,7 +26,7 @@ export async function startBuiltIn(scope: StudentScope, order: ChapterOrder, cha
   if (!lengthsOf(pool).includes(questionCount)) {
     throw refusal('too_few_questions', `There are too few such questions for a test of ${questionCount}`);
   }
-  await checkFreeUse(scope, 'practice');
+  requireLoaded(pool.families);
   const lastSeen = await findLastSeen(
     db,
     student.id,

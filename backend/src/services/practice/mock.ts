@@ -10,6 +10,7 @@ import type { StudentScope } from '../student.ts';
 import { ownSubject } from '../subjects.ts';
 import { later } from '../time.ts';
 import { saveAttempt } from './newAttempt.ts';
+import { requireLoaded } from './unloaded.ts';
 
 /** With questions on less of the paper than this, a score would mislead. */
 const LEAST_SHARE_COVERED = 0.5;
@@ -28,7 +29,9 @@ export async function startMock(scope: StudentScope, id: string, subjectId: stri
   });
   if (totalShare(parts) < LEAST_SHARE_COVERED) throw tooFew();
 
-  const itemIds = new Set(parts.flatMap(({ items }) => items.map((item) => item.id)));
+  const items = parts.flatMap((part) => part.items);
+  requireLoaded(items);
+  const itemIds = new Set(items.map((item) => item.id));
   const { questions, minutes } = MOCK_PAPER[level];
   const chosen = chooseMockItems(parts, questions, await findLastSeen(db, student.id, [...itemIds]), random);
   if (!chosen) throw tooFew();

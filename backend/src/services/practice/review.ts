@@ -9,6 +9,7 @@ import { bank } from '../bank.ts';
 import { refusal } from '../refusal.ts';
 import type { StudentScope } from '../student.ts';
 import { saveAttempt } from './newAttempt.ts';
+import { requireLoaded } from './unloaded.ts';
 
 const dueRule = ({ student, today }: StudentScope): DueRule => ({
   studentId: student.id,
@@ -46,6 +47,7 @@ export async function startReview(scope: StudentScope, id: string) {
   if (dueIds.length === 0)
     throw refusal('nothing_due', 'No mistakes are due for review. Each comes back the day after you make it');
   const due = (await findQuestions(db, dueIds)).sort((a, b) => dueIds.indexOf(a.id) - dueIds.indexOf(b.id));
+  requireLoaded(due.flatMap(({ itemId }) => bank.item(itemId ?? '') ?? []));
   return saveAttempt(scope, {
     id,
     kind: 'review',

@@ -18,6 +18,7 @@ import { findHeldLease, isLive, keepLease, requireIdle, takeLease, waitWhileLive
 import { startMock } from './mock.ts';
 import { saveAttempt, type ChapterOrder, type TestOrder } from './newAttempt.ts';
 import { startReview } from './review.ts';
+import { Unloaded } from './unloaded.ts';
 
 type Attempt = OpenAttempt | AttemptResult;
 
@@ -64,6 +65,16 @@ async function nextStep(scope: StudentScope, model: Model | null, order: TestOrd
   return { next: 'generate', job: { order, run: await takeLease(scope, order.id), model, request } };
 }
 
+async function findStep(context: Context, studentId: string, order: TestOrder, joined: boolean): Promise<Step> {
+  try {
+    return await withStudent(context, studentId, (scope) => nextStep(scope, context.model, order, joined));
+  } catch (error) {
+    if (!(error instanceof Unloaded)) throw error;
+    await error.load();
+    return findStep(context, studentId, order, joined);
+  }
+}
+
 /** Calls the model outside any transaction. Null when that gave no test, or the run was no longer ours by the end. */
 async function generate(context: Context, studentId: string, { order, run, model, request }: Job) {
   const lease = keepLease(context, run);
@@ -99,7 +110,7 @@ async function generate(context: Context, studentId: string, { order, run, model
 /** Gives the attempt with this id: the saved one, the one that another call is creating, or a new one. */
 export async function startAttempt(context: Context, studentId: string, order: TestOrder): Promise<Attempt> {
   for (let joined = false; ; joined = true) {
-    const step = await withStudent(context, studentId, (scope) => nextStep(scope, context.model, order, joined));
+    const step = await findStep(context, studentId, order, joined);
     if (step.next === 'reply') return step.attempt;
     if (step.next === 'wait') {
       await waitWhileLive(context, order.id);

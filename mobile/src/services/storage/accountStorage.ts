@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-import { FOLDERS, SLOTS, type FolderName, type SlotName } from './storedValues.ts';
+import { READERS, type FolderName, type SlotName, type Stored } from './storedValues.ts';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStore {
@@ -31,7 +30,7 @@ export function openAccountStorage(device: KeyValueStore, accountId: string, onW
     return keys.filter((key) => key.startsWith(root + folder)).map((key) => key.slice((root + folder).length));
   }
 
-  function valueAt<Schema extends z.ZodType>(name: string, schema: Schema) {
+  function valueAt<Value>(name: string, schema: { parse(json: unknown): Value }) {
     async function change(write: () => Promise<void>): Promise<boolean> {
       if (closed) return false;
       const [{ status }] = await Promise.allSettled([write()]);
@@ -39,18 +38,18 @@ export function openAccountStorage(device: KeyValueStore, accountId: string, onW
       return status === 'fulfilled';
     }
     return {
-      read: (): Promise<z.output<Schema> | null> =>
+      read: (): Promise<Value | null> =>
         device
           .getItem(root + name)
           .then((text) => (text === null ? null : schema.parse(JSON.parse(text))))
           .catch(() => null),
-      write: (value: z.output<Schema>) => change(() => device.setItem(root + name, JSON.stringify(value))),
+      write: (value: Value) => change(() => device.setItem(root + name, JSON.stringify(value))),
       remove: () => change(() => device.removeItem(root + name)),
     };
   }
 
   function folder<Name extends FolderName>(name: Name) {
-    const item = (id: string) => valueAt(`${name}/${id}`, FOLDERS[name]);
+    const item = (id: string) => valueAt<Stored<Name>>(`${name}/${id}`, READERS[name]);
     const ids = () => namesUnder(`${name}/`);
     return {
       item,
@@ -60,7 +59,7 @@ export function openAccountStorage(device: KeyValueStore, accountId: string, onW
   }
 
   return {
-    slot: <Name extends SlotName>(name: Name) => valueAt(name, SLOTS[name]),
+    slot: <Name extends SlotName>(name: Name) => valueAt<Stored<Name>>(name, READERS[name]),
     folder,
     /** A value that only an earlier release wrote. */
     retired: valueAt,

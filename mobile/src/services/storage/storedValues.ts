@@ -19,7 +19,7 @@ const idsBySight = z.array(z.string());
 const typedHours = z.union([z.number(), z.string()]);
 
 /** One value each. */
-export const SLOTS = {
+const SLOTS = {
   /** Names the `studyParts`. It is null for an account that has yet to go through onboarding. */
   studyRevision: z.object({ revision: z.string().nullable() }),
   /** The onboarding form as it was left, valid or not. */
@@ -67,7 +67,7 @@ export const SLOTS = {
 };
 
 /** A value for each id. */
-export const FOLDERS = {
+const FOLDERS = {
   studyParts: statePart,
   outbox: z.object({
     id: z.string(),
@@ -101,3 +101,8 @@ export const FOLDERS = {
 export type SlotName = keyof typeof SLOTS;
 export type FolderName = keyof typeof FOLDERS;
 export type Stored<Name extends SlotName | FolderName> = z.output<(typeof SLOTS & typeof FOLDERS)[Name]>;
+
+export const READERS: { [Name in SlotName | FolderName]: { parse(json: unknown): Stored<Name> } } = {
+  ...SLOTS,
+  ...FOLDERS,
+};
