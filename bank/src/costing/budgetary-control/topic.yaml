@@ -7,10 +7,18 @@ aliases:
   - Budgetary control
   - Budget and budgetary control
 units:
-  general: General
+  forecasting: Forecasting
+  process: Purpose and process
+  approaches: Approaches to budgeting
+  budgets: Operating and cash budgets
+  control: Flexed budgets and standards
+  ratios: Control ratios
 families:
-  budgetControlRatio: {unit: general, section: general}
-  cashCollections: {unit: general, section: general}
-  flexibleBudget: {unit: general, section: general}
-  productionBudget: {unit: general, section: general}
-  purchasesBudget: {unit: general, section: general}
+  budgetControlRatio: { unit: ratios, section: ratios }
+  cashCollections: { unit: budgets, section: cash }
+  paymentsToSuppliers: { unit: budgets, section: payments }
+  flexibleBudget: { unit: control, section: flexing }
+  allowanceFromTwoLevels: { unit: control, section: flexing }
+  productionBudget: { unit: budgets, section: operating-budgets }
+  purchasesBudget: { unit: budgets, section: operating-budgets }
+  labourCostBudget: { unit: budgets, section: operating-budgets }

@@ -25,7 +25,7 @@ cross-subsidy:
   section: traditional
   stem: 'Undercosting one product causes another to be overcosted. This is called:'
   answer: Cross-subsidisation
-  explanation: Total overhead is fixed in the sharing, so what one product escapes another must bear.
+  explanation: The total to be shared is the same, so what one product escapes another must bear.
   wrong:
     Under-absorption: That is a gap between total overhead incurred and absorbed.
     Reapportionment: That moves service departments' costs to production departments.

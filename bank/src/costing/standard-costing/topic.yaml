@@ -6,13 +6,22 @@ aliases:
   - Variance analysis
   - Material and labour variances
 units:
-  general: General
+  material: Material variances
+  labour: Labour variances
+  variable-overhead: Variable overhead variances
+  fixed-overhead: Fixed overhead variances
+  sales: Sales variances
+  interpretation: Interpreting variances
 families:
-  materialMixVariance: {unit: general, section: general}
-  materialPriceVariance: {unit: general, section: general}
-  materialUsageVariance: {unit: general, section: general}
-  materialYieldVariance: {unit: general, section: general}
-  labourEfficiencyVariance: {unit: general, section: general}
-  labourRateVariance: {unit: general, section: general}
-  fixedOverheadVolumeVariance: {unit: general, section: general}
-  salesMarginVolumeVariance: {unit: general, section: general}
+  materialMixVariance: { unit: material, section: mix-yield }
+  materialPriceVariance: { unit: material, section: price-usage }
+  materialUsageVariance: { unit: material, section: price-usage }
+  materialYieldVariance: { unit: material, section: mix-yield }
+  labourEfficiencyVariance: { unit: labour, section: labour }
+  labourRateVariance: { unit: labour, section: labour }
+  variableOverheadExpenditureVariance: { unit: variable-overhead, section: variable-overhead }
+  variableOverheadEfficiencyVariance: { unit: variable-overhead, section: variable-overhead }
+  fixedOverheadVolumeVariance: { unit: fixed-overhead, section: fixed-overhead }
+  fixedOverheadCapacityVariance: { unit: fixed-overhead, section: volume-parts }
+  salesPriceVariance: { unit: sales, section: sales-value }
+  salesMarginVolumeVariance: { unit: sales, section: sales-margin }

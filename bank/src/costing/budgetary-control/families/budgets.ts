@@ -29,7 +29,6 @@ export const productionBudget = defineFamily({
         ],
         [started(sales + opening - closing), 'You swapped the stocks. Add closing stock and take off opening stock.'],
         [started(sales + closing), 'You left out opening stock, which does not have to be made again.'],
-        [started(sales + closing + opening), 'You added opening stock. It is already in hand, so take it off.'],
         [started(sales - opening), 'You left out closing stock, which has to be made too.'],
       ],
     };
@@ -59,21 +58,20 @@ export const purchasesBudget = defineFamily({
         `Purchases budget = ${figure(bought)} × ${rupees(price)} = ${wholeRupees(bought * price)}`,
       ],
       mistakes: [
+        [
+          (bought - stockRise * kgEach) * price,
+          'You based material on sales. Base it on production, which includes the rise in finished stock.',
+        ],
         [used * price, 'You stopped at the material used. Adjust it for the change in material stock.'],
         [
           (used + opening - closing) * price,
           'You swapped the material stocks. Add closing stock and take off opening stock.',
         ],
         [
-          (bought - stockRise * kgEach) * price,
-          'You based material on sales. Base it on production, which includes the rise in finished stock.',
-        ],
-        [
           (bought - 2 * stockRise * kgEach) * price,
           'You took the rise in finished stock off sales. Those units have to be made, so add them.',
         ],
         [(used + closing) * price, 'You left out the opening material, which does not have to be bought again.'],
-        [(used + closing + opening) * price, 'You added the opening material. It is already in hand, so take it off.'],
       ],
     };
   },
@@ -116,7 +114,6 @@ export const flexibleBudget = defineFamily({
           total + (moving * change) / 100,
           `You changed variable costs by ${Math.abs(change)}%. They change in the ratio of ${target} to ${level}.`,
         ],
-        [total, 'You kept the original total. A flexible budget is restated for the new level of activity.'],
       ],
     };
   },
@@ -147,12 +144,12 @@ export const cashCollections = defineFamily({
         `Receipts = ${rupees(counter)} + ${rupees(fromMay)} + ${rupees(fromApril)} = ${wholeRupees(counter + fromMay + fromApril)}`,
       ],
       mistakes: [
-        [fromMay + fromApril, "You counted only collections from debtors. June's cash sales come in too."],
-        [counter + fromMay, "You left out the second collection from April's credit sales."],
         [
           counter + (may * first + april * second) / 100,
           'You applied the collection shares to total sales. They apply to credit sales only.',
         ],
+        [fromMay + fromApril, "You counted only collections from debtors. June's cash sales come in too."],
+        [counter + fromMay, "You left out the second collection from April's credit sales."],
         [
           counter + fromMay + credit(april, 100 - first),
           "You collected all that was left of April's credit sales. The bad debts never come in.",
@@ -160,10 +157,6 @@ export const cashCollections = defineFamily({
         [
           counter + credit(june, first) + credit(may, second),
           'You collected a month too early. Credit sales first bring in cash in the next month.',
-        ],
-        [
-          counter + credit(april, first) + credit(may, second),
-          `You swapped the months. The ${first}% is from May and the ${second}% from April.`,
         ],
       ],
     };
@@ -199,14 +192,16 @@ export const budgetControlRatio = defineFamily({
         `Standard hours for actual output = ${figure(output)} × ${hoursEach} = ${hours(standard.count)}`,
         `Ratio = ${figure(top.count)} ÷ ${figure(bottom.count)} × 100 = ${percent((top.count / bottom.count) * 100)}`,
       ],
-      mistakes: Object.entries(ratios).flatMap(([name, { top: over, bottom: under }]) => {
-        const upsideDown = [
-          (under.count / over.count) * 100,
-          `You divided ${under.name} by ${over.name}. ${rule}`,
-        ] as const;
-        if (name === asked) return [upsideDown];
-        return [upsideDown, [(over.count / under.count) * 100, `You found the ${name} ratio. ${rule}`] as const];
-      }),
+      mistakes: [
+        ...Object.entries(ratios)
+          .filter(([name]) => name !== asked)
+          .map(
+            ([name, other]) =>
+              [(other.top.count / other.bottom.count) * 100, `You found the ${name} ratio. ${rule}`] as const,
+          ),
+        [(bottom.count / top.count) * 100, `You divided ${bottom.name} by ${top.name}. ${rule}`],
+        [(Math.abs(top.count - bottom.count) / bottom.count) * 100, `You found the gap from 100%. ${rule}`],
+      ],
     };
   },
 });

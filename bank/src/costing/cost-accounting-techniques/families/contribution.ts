@@ -80,7 +80,8 @@ export const unitsForTargetProfit = defineFamily({
         [fixedCost / margin, 'You covered fixed cost alone. That is the break-even point.'],
         [needed / price, 'You divided by the price instead of the contribution a unit.'],
         [needed / variableCost, 'You divided by the variable cost instead of the contribution a unit.'],
-        [(needed * price) / margin, 'You divided by the P/V ratio. That gives sales in rupees, not units.'],
+        [target / margin, 'You left out the fixed cost, which must be covered before any profit.'],
+        [(needed + fixedCost) / margin, 'You added the break-even units to a figure that already includes them.'],
       ],
     };
   },

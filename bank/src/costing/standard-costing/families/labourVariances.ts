@@ -46,10 +46,6 @@ export const labourRateVariance = defineFamily({
         [saving * worked, 'You used the hours worked. The idle hours were paid at the actual rate too.'],
         [saving * allowed, 'You used the standard hours. The rate variance is on the hours paid.'],
         [
-          -saving * output,
-          'You used the units made instead of the hours paid, and reversed the direction. Paying above standard is adverse.',
-        ],
-        [
           worked * rate - wages,
           'You set all the wages against the hours worked, which mixes in the idle time variance.',
         ],
@@ -80,10 +76,6 @@ export const labourEfficiencyVariance = defineFamily({
         [
           (allowed - worked) * actualRate,
           'You valued the hours at the actual rate. Efficiency is valued at the standard rate.',
-        ],
-        [
-          (allowed - hoursPaid - idle) * rate,
-          'You added the idle hours to the hours paid. They are part of them, so take them off.',
         ],
         [-idle * rate, 'You found the idle time variance, which is reported separately.'],
         [onRate, 'You found the rate variance, which compares rates, not hours.'],

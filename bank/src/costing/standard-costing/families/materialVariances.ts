@@ -35,10 +35,6 @@ export const materialPriceVariance = defineFamily({
       mistakes: [
         [saving * bought, 'You used the quantity bought. This firm works out the variance on the quantity used.'],
         [saving * allowed, 'You used the standard quantity. The price variance is on the actual quantity.'],
-        [
-          -saving * output,
-          'You used the units made instead of the kg used, and reversed the direction. Paying above standard is adverse.',
-        ],
         [(allowed - used) * price, 'You found the usage variance, which compares quantities, not prices.'],
         [allowed * price - used * paid, 'You found the material cost variance, which includes usage as well as price.'],
         [
@@ -68,19 +64,15 @@ export const materialUsageVariance = defineFamily({
       ],
       mistakes: [
         [
-          (allowed - used) * paid,
-          'You valued the difference at the actual price. Usage is valued at the standard price.',
-        ],
-        [
           (budget * kgEach - used) * price,
           'You took the standard quantity for budgeted output. Take it for actual output.',
         ],
+        [
+          (allowed - used) * paid,
+          'You valued the difference at the actual price. Usage is valued at the standard price.',
+        ],
         [(price - paid) * used, 'You found the price variance, which compares prices, not quantities.'],
         [allowed * price - used * paid, 'You found the material cost variance, which includes price as well as usage.'],
-        [
-          (budget - output) * kgEach * price,
-          'You compared budgeted output with actual output. Compare the kg allowed with the kg used.',
-        ],
       ],
     };
   },
@@ -131,6 +123,7 @@ export const materialMixVariance = defineFamily({
         `Mix variance = (${figure(revisedX)} − ${figure(usedX)}) × ${rupees(priceX)} + (${figure(input - revisedX)} − ${figure(usedY)}) × ${rupees(priceY)} = ${variance(mix)}`,
       ],
       mistakes: [
+        [mix + yielded, USAGE_NOTE],
         [shift * priceX, 'You counted only X. The opposite change in Y is part of the mix variance too.'],
         [-shift * priceY, 'You counted only Y. The opposite change in X is part of the mix variance too.'],
         [
@@ -138,7 +131,6 @@ export const materialMixVariance = defineFamily({
           'You added the two parts as if they ran the same way. One is favourable and the other adverse.',
         ],
         [yielded, 'You found the yield variance, which is about total input, not its proportions.'],
-        [mix + yielded, USAGE_NOTE],
       ],
     };
   },
@@ -168,10 +160,6 @@ export const materialYieldVariance = defineFamily({
         [
           (output - input) * averagePrice,
           'You treated the whole loss as a variance. Normal loss is allowed for in the standard.',
-        ],
-        [
-          ((allowed - input) * (priceX + priceY)) / 2,
-          'You took a simple average of the two prices. Weight them by the standard mix.',
         ],
         [
           ((output * (100 + loss)) / 100 - input) * averagePrice,

@@ -25,11 +25,11 @@ export const fixedOverheadVolumeVariance = defineFamily({
         `Volume variance = ${figure(output)} × ${rupees(rate)} − ${rupees(overhead)} = ${variance(output * rate - overhead)}`,
       ],
       mistakes: [
-        [overhead - spent, 'You compared the budget with what was spent. That is the expenditure variance.'],
         [
           output * rate - spent,
           'You compared the overhead absorbed with what was spent. That is the total fixed overhead variance.',
         ],
+        [overhead - spent, 'You compared the budget with what was spent. That is the expenditure variance.'],
         [
           worked * hourly - overhead,
           'You compared actual hours with budgeted hours. That is only the capacity variance.',
@@ -39,10 +39,6 @@ export const fixedOverheadVolumeVariance = defineFamily({
           'You compared standard hours with actual hours. That is only the efficiency variance.',
         ],
         [(output - budget) * hourly, 'You valued the difference in units at the hourly rate. Use the rate a unit.'],
-        [
-          ((output - budget) * spent) / output,
-          'You used the actual overhead a unit. Volume is valued at the standard rate.',
-        ],
       ],
     };
   },
@@ -73,10 +69,6 @@ export const salesMarginVolumeVariance = defineFamily({
           'You valued the units at the selling price. That is the volume variance on turnover, not on margin.',
         ],
         [change * (actualPrice - cost), 'You used the actual margin. Volume is valued at the standard margin.'],
-        [
-          -change * cost,
-          'You treated the change in units as a cost variance. Value it at the standard margin, where selling more is favourable.',
-        ],
         [(actualPrice - price) * sold, 'You found the sales price variance, which compares prices, not quantities.'],
         [
           sold * (actualPrice - cost) - budget * margin,
