@@ -5,11 +5,13 @@ aliases:
   - Accounting for Depreciation
   - Methods of Depreciation
 units:
-  general: General
+  meaning: Meaning and causes
+  methods: Methods of depreciation
+  recording: Entries, revisions and sales
 families:
-  machineHourCharge: {unit: general, section: general}
-  resultOfSale: {unit: general, section: general}
-  revisedLifeCharge: {unit: general, section: general}
-  secondYearCharge: {unit: general, section: general}
-  straightLineCharge: {unit: general, section: general}
-  writtenDownValue: {unit: general, section: general}
+  straightLineCharge: { unit: methods, section: straight-line }
+  writtenDownValue: { unit: methods, section: written-down-value }
+  secondYearCharge: { unit: methods, section: written-down-value }
+  machineHourCharge: { unit: methods, section: other-methods }
+  revisedLifeCharge: { unit: recording, section: revised-life, basis: AS 10 }
+  resultOfSale: { unit: recording, section: disposal }

@@ -24,13 +24,11 @@ export const straightLineCharge = defineFamily({
         `Annual depreciation = (${rupees(cost)} − ${rupees(scrap)}) ÷ ${life} = ${wholeRupees((cost - scrap) / life)}`,
       ],
       mistakes: [
+        [cost / life, 'You ignored the residual value. Deduct it before dividing by the life.'],
         [
           (price - scrap) / life,
           'You left out installation. It makes the machine ready for use, so it is part of cost.',
         ],
-        [(price - installation - scrap) / life, 'You deducted installation from the price. Add it to the cost.'],
-        [(cost - upkeep - scrap) / life, 'You deducted maintenance from cost. It is an expense and leaves cost alone.'],
-        [cost / life, 'You ignored the residual value. Deduct it before dividing by the life.'],
         [(cost + scrap) / life, 'You added the residual value. It is recovered at the end, so deduct it.'],
         [(cost + upkeep - scrap) / life, 'You added maintenance to cost. It is a revenue expense of the year.'],
       ],
@@ -64,16 +62,12 @@ export const writtenDownValue = defineFamily({
           'You charged the rate on original cost each year. Use the opening book value.',
         ],
         [(cost - scrap) * kept ** years, 'You started from cost less scrap value. This method starts from full cost.'],
-        [after(years + 1), `You wrote off one year too many. Stop after year ${years}.`],
         [after(years - 1), `You stopped at the start of year ${years}. Deduct that year's depreciation too.`],
-        [
-          cost - after(years - 1) * (rate / 100),
-          `You deducted only year ${years}'s depreciation from cost. Deduct every year's.`,
-        ],
         [
           (cost - scrap) * kept ** years + scrap,
           'You applied the rate to book value less scrap value. Apply it to the whole book value.',
         ],
+        [cost - after(years), 'You gave the depreciation written off, not the book value left.'],
       ],
     };
   },
@@ -103,18 +97,14 @@ export const secondYearCharge = defineFamily({
         `Second year = ${rupees(cost - first)} × ${rate}% = ${wholeRupees(chargeAfter(first))}`,
       ],
       mistakes: [
-        [fullYear, 'You applied the rate to original cost. Apply it to the balance left after the first year.'],
-        [first + chargeAfter(first), 'You added both years together. Only the second year is asked for.'],
         [chargeAfter(fullYear), `You charged a full first year. The van was used for only ${months} months of it.`],
+        [fullYear, 'You applied the rate to original cost. Apply it to the balance left after the first year.'],
+        [(chargeAfter(first) * months) / 12, `You charged ${months} months in the second year too. It is a full year.`],
         [
           chargeAfter(fullYear - first),
           `You counted the months before the purchase. The first year has ${months} months of use.`,
         ],
-        [(chargeAfter(first) * months) / 12, `You charged ${months} months in the second year too. It is a full year.`],
-        [
-          cost - first - chargeAfter(first),
-          'You gave the book value after the second year, not the depreciation for it.',
-        ],
+        [first + chargeAfter(first), 'You added both years together. Only the second year is asked for.'],
       ],
     };
   },
@@ -160,7 +150,6 @@ export const resultOfSale = defineFamily({
           proceeds - reducingBalance,
           'You used the reducing balance. Here the rate applies to original cost each year.',
         ],
-        [resultAfter(period - 1), `You counted one year too few. The machine was used for ${figure(period)} years.`],
       ],
     };
   },
@@ -186,18 +175,10 @@ export const machineHourCharge = defineFamily({
       mistakes: [
         [(cost / lifeHours) * second, 'You ignored the residual value. Deduct it before finding the rate an hour.'],
         [rate * (first + second), "You used both years' hours. That gives the accumulated depreciation."],
-        [
-          ((cost - scrap) / (lifeHours - first)) * second,
-          'You spread the whole amount over the hours left. Divide by the total hours.',
-        ],
         [rate * first, "You used the first year's hours. Use those of the second year."],
         [
           ((cost - scrap - rate * first) / lifeHours) * second,
           'You worked out a new rate on the reduced balance. The rate an hour stays the same.',
-        ],
-        [
-          rate * (second - first),
-          "You used the rise in hours. The second year's hours are all its own, so use them in full.",
         ],
       ],
     };
@@ -225,13 +206,13 @@ export const revisedLifeCharge = defineFamily({
         `New charge = (${rupees(bookValue)} − ${rupees(scrap)}) ÷ ${remaining} = ${wholeRupees((bookValue - scrap) / remaining)}`,
       ],
       mistakes: [
-        [annual, 'You kept the old charge. It changes when the estimate of life changes.'],
-        [bookValue / remaining, 'You forgot the residual value. Deduct it from the book value.'],
-        [(cost - scrap) / remaining, 'You started again from original cost. Start from the book value.'],
         [
           (cost - scrap) / (used + remaining),
           'You reworked the charge from the date of purchase. A new estimate applies only from now on.',
         ],
+        [annual, 'You kept the old charge. It changes when the estimate of life changes.'],
+        [bookValue / remaining, 'You forgot the residual value. Deduct it from the book value.'],
+        [(cost - scrap) / remaining, 'You started again from original cost. Start from the book value.'],
         [
           (bookValue - scrap) / (used + remaining),
           `You divided by the new total life. Divide by the ${remaining} years that remain.`,

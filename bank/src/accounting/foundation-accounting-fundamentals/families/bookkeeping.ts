@@ -27,15 +27,11 @@ export const profitFromCapital = defineFamily({
         totalLine('Profit', steps),
       ],
       mistakes: [
-        [profit + liabilities, 'You took total assets as closing capital. Deduct outside liabilities first.'],
-        [profit + fresh, 'You ignored the fresh capital. It raised capital without being earned, so deduct it.'],
-        [profit + 2 * fresh, 'You added the fresh capital. Deduct it, because it is not profit.'],
-        [profit - drawings, 'You ignored drawings. They reduced capital without being a loss, so add them back.'],
         [profit - 2 * drawings, 'You deducted drawings. Closing capital is already net of them, so add them back.'],
-        [
-          profit - 2 * drawings + 2 * fresh,
-          'You deducted drawings and added fresh capital. To find profit, do the reverse.',
-        ],
+        [profit - drawings, 'You ignored drawings. They reduced capital without being a loss, so add them back.'],
+        [profit + fresh, 'You ignored the fresh capital. It raised capital without being earned, so deduct it.'],
+        [profit + liabilities, 'You took total assets as closing capital. Deduct outside liabilities first.'],
+        [profit + 2 * fresh, 'You added the fresh capital. Deduct it, because it is not profit.'],
       ],
     };
   },
@@ -64,6 +60,10 @@ export const reconciledBalance = defineFamily({
       ],
       mistakes: [
         [
+          2 * balance - totalOf(steps),
+          `You reversed every adjustment, as if the starting ${noun} were that of the pass book.`,
+        ],
+        [
           offBy(-2 * unpresented),
           `You took the unpresented cheques the wrong way. The bank has not paid them, so ${moreMoney} them.`,
         ],
@@ -75,15 +75,7 @@ export const reconciledBalance = defineFamily({
           offBy(2 * charges),
           `You took the charges the wrong way. The bank has already taken them, so ${lessMoney} them.`,
         ],
-        [
-          offBy(-unpresented),
-          `You left out the unpresented cheques. Only the cash book has them, so ${moreMoney} them.`,
-        ],
-        [offBy(uncredited), `You left out the uncredited cheques. Only the cash book has them, so ${lessMoney} them.`],
-        [
-          2 * balance - totalOf(steps),
-          `You reversed every adjustment, as if the starting ${noun} were that of the pass book.`,
-        ],
+        [offBy(charges), `You left out the charges. The bank has already taken them, so ${lessMoney} them.`],
       ],
     };
   },
@@ -112,7 +104,6 @@ export const doubtfulDebtsCharge = defineFamily({
       ],
       mistakes: [
         [charge + oldProvision, 'You ignored the old provision. It was charged in earlier years, so deduct it.'],
-        [charge + 2 * oldProvision, 'You added the old provision. It is a credit balance and reduces the charge.'],
         [charge + (further * rate) / 100, 'You provided on all the debtors. Take off the further bad debts first.'],
         [charge - writtenOff, "You left out the bad debts in the trial balance. They are this year's loss too."],
         [charge - further, 'You took the further bad debts off debtors but did not charge them as a loss.'],
@@ -147,7 +138,6 @@ export const correctedProfit = defineFamily({
         [profit + 2 * overcast, 'You added the overcast amount. Sales were too high, so deduct it.'],
         [profit - furniture, 'You made no change for the furniture. It was charged as an expense, so add it back.'],
         [profit - 2 * furniture, 'You deducted the furniture. Taking it out of purchases raises profit.'],
-        [profit - overcast, 'You doubled the overcast amount. Only a posting on the wrong side is doubled.'],
       ],
     };
   },

@@ -25,4 +25,12 @@ export default {
   ],
   // Paying 20,000 leaves a net profit of 2,00,000, of which it is a tenth.
   managerCommission: [[{ rate: 10, expenses: 92_000, rent: 12_000, drawings: 30_000, gross: 300_000 }, '₹20,000']],
+  // Goods costing 1,08,000 came in, and 15,000 of them went to build up stock.
+  costOfGoodsSold: [
+    [{ opening: 20_000, purchases: 100_000, inwards: 8000, outwards: 5500, closing: 35_000 }, '₹93,000'],
+  ],
+  // The owner took out 29,000 of the 60,000 earned, and left in 31,000.
+  closingCapital: [[{ opening: 200_000, profit: 60_000, drawings: 20_000, tax: 9000 }, '₹2,31,000']],
+  // 56,000 was paid for this year, and 7,500 more is owed for it.
+  expenseForYear: [[{ paid: 60_000, before: 4000, after: 7500 }, '₹63,500']],
 };

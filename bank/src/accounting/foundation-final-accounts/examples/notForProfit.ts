@@ -9,4 +9,8 @@ export default {
   openingCapitalFund: [
     [{ equipment: 100_000, cash: 20_000, due: 8000, advance: 4000, unpaid: 5000, prepaid: 3000 }, '₹1,22,000'],
   ],
+  // 80,000 came in and 50,000 went out, so cash rose by 30,000.
+  closingCashOfClub: [
+    [{ opening: 10_000, received: 80_000, expenses: 30_000, equipment: 20_000, depreciation: 2000 }, '₹40,000'],
+  ],
 };

@@ -35,7 +35,6 @@ export const tradingProfit = defineFamily({
         ],
         [profit - closing, 'You ignored closing stock. Unsold goods are not part of the cost of goods sold.'],
         [profit + inwards, 'You left out carriage inward. It is part of the cost of the goods bought.'],
-        [profit + opening, 'You ignored opening stock. It is part of the cost of the goods sold this year.'],
         [
           profit + 2 * (opening - closing),
           'You swapped the stocks. Add opening stock to cost and deduct closing stock.',
@@ -68,7 +67,6 @@ export const stockFromMarkUp = defineFamily({
       ],
       mistakes: [
         [available - sales * (1 - markUp / 100), `You took ${markUp}% of sales as profit. The rate is on cost.`],
-        [available - (sales - costOfSales), 'You deducted the gross profit. Deduct the cost of goods sold.'],
         [costOfSales, 'You stopped at the cost of goods sold. Deduct it from the goods available.'],
         [available - sales, 'You deducted sales at selling price. Bring them down to cost first.'],
         [stock - wages, 'You left out direct expenses. They are part of the cost of the goods available.'],
@@ -104,7 +102,6 @@ export const adjustedNetProfit = defineFamily({
         [profit - accrued, 'You left out the interest. It is income once earned, even if not received.'],
         [profit - 2 * prepaid, "You added next year's amount to expenses. Deduct it from them."],
         [profit + outstanding, "You left out the outstanding salaries. They are this year's expense, though unpaid."],
-        [profit + 2 * outstanding, 'You deducted the outstanding salaries from expenses. Add them to expenses.'],
         [gross - paid, 'You counted only the cash paid. Adjust for prepaid, outstanding and accrued items.'],
       ],
     };
@@ -134,8 +131,81 @@ export const managerCommission = defineFamily({
         [(profit * rate) / (100 - rate), `You divided by ${100 - rate}. Add the rate to 100 instead.`],
         [gross * share, 'You worked on gross profit. Add the rent and deduct the indirect expenses first.'],
         [(profit - rent) * share, 'You left out the rent income. It is part of net profit.'],
-        [(profit - 2 * rent) * share, 'You deducted the rent. It is income here, so add it.'],
         [(profit - drawings) * share, 'You deducted drawings. They reduce capital, not profit.'],
+      ],
+    };
+  },
+});
+
+export const costOfGoodsSold = defineFamily({
+  draw: (dice) => ({
+    opening: dice.between(20_000, 50_000, 2000),
+    purchases: dice.between(100_000, 200_000, 10_000),
+    inwards: dice.between(4000, 10_000, 1000),
+    outwards: dice.between(4500, 9500, 1000),
+    closing: dice.between(21_000, 51_000, 2000),
+  }),
+  pose({ opening, purchases, inwards, outwards, closing }) {
+    const steps = [opening, purchases, inwards, -closing];
+    const cost = totalOf(steps);
+    return {
+      stem: `Opening stock is ${rupees(opening)}, purchases ${rupees(purchases)}, carriage inward ${rupees(inwards)}, carriage outward ${rupees(outwards)} and closing stock ${rupees(closing)}. What is the cost of goods sold?`,
+      unit: rupees,
+      calculation: sumOf(steps),
+      working: ['Carriage outward is a selling expense, and is left out.', totalLine('Cost of goods sold', steps)],
+      mistakes: [
+        [cost + outwards, 'You included carriage outward. It goes to the Profit and Loss Account.'],
+        [cost - inwards, 'You left out carriage inward. It is part of the cost of the goods.'],
+        [cost + 2 * (closing - opening), 'You swapped the opening and closing stocks.'],
+        [cost + closing, 'You did not deduct the closing stock.'],
+      ],
+    };
+  },
+});
+
+export const closingCapital = defineFamily({
+  draw: (dice) => ({
+    opening: dice.between(100_000, 300_000, 10_000),
+    profit: dice.between(50_000, 90_000, 5000),
+    drawings: dice.between(14_000, 36_000, 2000),
+    tax: dice.between(7000, 13_000, 2000),
+  }),
+  pose({ opening, profit, drawings, tax }) {
+    const steps = [opening, profit, -drawings, -tax];
+    const capital = totalOf(steps);
+    return {
+      stem: `A trader's opening capital is ${rupees(opening)}, net profit ${rupees(profit)} and cash drawings ${rupees(drawings)}. The business also paid the trader's own income tax of ${rupees(tax)}. What is the closing capital?`,
+      unit: rupees,
+      calculation: sumOf(steps),
+      working: ["The owner's income tax counts as further drawings.", totalLine('Closing capital', steps)],
+      mistakes: [
+        [capital + tax, 'You left out the income tax. It is personal, and is deducted like drawings.'],
+        [capital + 2 * drawings, 'You added the drawings. They reduce capital.'],
+        [capital + drawings, 'You left out the cash drawings.'],
+        [capital - profit, 'You left out the net profit. It belongs to the owner.'],
+      ],
+    };
+  },
+});
+
+export const expenseForYear = defineFamily({
+  draw: (dice) => ({
+    paid: dice.between(50_000, 120_000, 2000),
+    before: dice.between(3000, 10_000, 1000),
+    after: dice.between(3500, 10_500, 1000),
+  }),
+  pose({ paid, before, after }) {
+    const steps = [paid, -before, after];
+    return {
+      stem: `Salaries paid in a year are ${rupees(paid)}. Salaries outstanding were ${rupees(before)} at its start and ${rupees(after)} at its end. What is charged to the Profit and Loss Account?`,
+      unit: rupees,
+      calculation: sumOf(steps),
+      working: ["Take out last year's salaries, and bring in those still owed.", totalLine('Expense', steps)],
+      mistakes: [
+        [paid + before - after, 'You swapped the two balances. Deduct the opening one and add the closing one.'],
+        [paid + after, "You did not deduct the opening balance. It was last year's expense."],
+        [paid - before, 'You left out the salaries still owed at the end.'],
+        [paid, 'You took the cash paid. The expense is what belongs to the year.'],
       ],
     };
   },

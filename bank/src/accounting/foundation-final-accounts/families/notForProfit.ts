@@ -22,14 +22,10 @@ export const subscriptionIncome = defineFamily({
         totalLine('Subscription income', steps),
       ],
       mistakes: [
+        [income - earlier, 'You left out the amount received last year. It belongs to this year.'],
+        [income - due, 'You left out the amount still due. It is income of this year, though not received.'],
         [income + arrears, "You kept last year's arrears in. They were last year's income."],
         [income + advance, "You kept next year's subscriptions in. They are a liability until then."],
-        [
-          income + 2 * advance - 2 * earlier,
-          "You swapped the advances. Deduct next year's, and add the one received last year.",
-        ],
-        [income - due, 'You left out the amount still due. It is income of this year, though not received.'],
-        [income - earlier, 'You left out the amount received last year. It belongs to this year.'],
         [received, 'You gave the cash received. That figure belongs in the Receipts and Payments Account.'],
       ],
     };
@@ -58,8 +54,8 @@ export const suppliesConsumed = defineFamily({
         totalLine('Medicines used', steps),
       ],
       mistakes: [
-        [totalOf(bought), 'You stopped at purchases. Add opening stock and deduct closing stock.'],
         [paid + openingStock - closingStock, 'You took payments as purchases. Adjust them for the amounts owed.'],
+        [totalOf(bought), 'You stopped at purchases. Add opening stock and deduct closing stock.'],
         [
           used + 2 * (owedBefore - owedAfter),
           'You swapped the amounts owed. Deduct the opening one and add the closing one.',
@@ -69,7 +65,6 @@ export const suppliesConsumed = defineFamily({
           'You swapped the stocks. Add opening stock and deduct closing stock.',
         ],
         [used + closingStock, 'You did not deduct closing stock. Medicines still in hand have not been used.'],
-        [used - owedAfter, "You left out the amount owed at the end. It is for this year's purchases."],
       ],
     };
   },
@@ -97,15 +92,43 @@ export const openingCapitalFund = defineFamily({
         totalLine('Capital fund', [totalOf(assets), -advance, -unpaid]),
       ],
       mistakes: [
+        [fund - 2 * due, 'You took outstanding subscriptions as a liability. Members owe them to the club.'],
         [
           fund + 2 * advance,
           'You took subscriptions in advance as an asset. The club still owes the service, so they are a liability.',
         ],
-        [fund + 2 * unpaid, 'You took the outstanding rent as an asset. The club owes it.'],
         [totalOf(assets), 'You gave the total assets. Deduct the liabilities.'],
-        [fund - 2 * due, 'You took outstanding subscriptions as a liability. Members owe them to the club.'],
         [fund - 2 * prepaid, 'You took prepaid insurance as a liability. It is an asset.'],
         [fund - due, 'You left out the outstanding subscriptions. They are an asset, though not yet received.'],
+      ],
+    };
+  },
+});
+
+export const closingCashOfClub = defineFamily({
+  draw(dice) {
+    const equipment = dice.between(20_000, 35_000, 5000);
+    return {
+      opening: dice.between(8000, 18_000, 1000),
+      received: dice.between(80_000, 120_000, 5000),
+      expenses: dice.between(24_000, 44_000, 2000),
+      equipment,
+      depreciation: equipment / 10,
+    };
+  },
+  pose({ opening, received, expenses, equipment, depreciation }) {
+    const steps = [opening, received, -expenses, -equipment];
+    const closing = totalOf(steps);
+    return {
+      stem: `A club starts with cash of ${rupees(opening)}, receives ${rupees(received)}, and pays expenses of ${rupees(expenses)} and ${rupees(equipment)} for equipment. Depreciation is ${rupees(depreciation)}. What is the closing balance of its Receipts and Payments Account?`,
+      unit: rupees,
+      calculation: sumOf(steps),
+      working: ['Count all the cash, capital or revenue, and nothing else.', totalLine('Closing balance', steps)],
+      mistakes: [
+        [closing - depreciation, 'You deducted depreciation. It is not a payment.'],
+        [closing - opening, 'You left out the opening cash.'],
+        [closing + equipment, 'You left out the equipment. Capital payments are included in this account.'],
+        [received - expenses - depreciation, 'You worked out a surplus, as in the Income and Expenditure Account.'],
       ],
     };
   },

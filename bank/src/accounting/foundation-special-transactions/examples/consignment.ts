@@ -9,4 +9,6 @@ export default {
   consigneeCommission: [
     [{ sales: 300_000, credit: 120_000, invoiceValue: 240_000, ordinary: 5, delCredere: 2, overriding: 20 }, '₹33,000'],
   ],
+  // The consignor is owed 89,000 in all, and already has 20,000 of it.
+  consigneeRemittance: [[{ sales: 100_000, rate: 5, expenses: 6000, advance: 20_000, freight: 3500 }, '₹69,000']],
 };

@@ -27,10 +27,7 @@ export const discountingCharge = defineFamily({
         [discountFor(12), `You charged for a full year. The rate is yearly, so take ${left} months of it.`],
         [discountFor(held), 'You charged for the months that X held the bill. Use the months still to run.'],
         [discountFor(1), `You found one month's discount. Multiply it by the ${left} months still to run.`],
-        [
-          discountFor(left) / (1 + (rate * left) / 1200),
-          "You charged on the bill's present value. A bank charges on its face value.",
-        ],
+        [amount - discountFor(left), 'You gave the amount that X receives, not the discount.'],
       ],
     };
   },
@@ -58,18 +55,44 @@ export const renewedBill = defineFamily({
         totalLine('New bill', [owed, interestOn(owed, rate, months)], wholeRupees),
       ],
       mistakes: [
-        [owed, 'You left out the interest. It is included in the new bill.'],
-        [withInterest(owed - noting), 'You left out the noting charges. X paid them, but Y has to bear them.'],
-        [withInterest(owed - 2 * noting), 'You deducted the noting charges. They add to what Y owes.'],
         [
           withInterest(owed + cash) - cash,
           'You charged interest before deducting the cash. It runs only on the unpaid sum.',
         ],
+        [withInterest(owed - noting), 'You left out the noting charges. X paid them, but Y has to bear them.'],
+        [owed, 'You left out the interest. It is included in the new bill.'],
         [
           owed + interestOn(owed, rate, 12),
           `You charged a full year's interest. The new bill runs for ${months} months.`,
         ],
         [withInterest(owed + cash), 'You ignored the cash paid. The new bill covers only what is still owed.'],
+      ],
+    };
+  },
+});
+
+export const rebateOnRetirement = defineFamily({
+  draw: (dice) => ({
+    amount: dice.between(20_000, 120_000, 4000),
+    rate: dice.oneOf([6, 9, 12, 15]),
+    run: dice.between(2, 3),
+    left: dice.between(2, 4),
+  }),
+  pose({ amount, rate, run, left }) {
+    const rebateFor = (months: number) => interestOn(amount, rate, months);
+    return {
+      stem: `A ${run + left}-month bill for ${rupees(amount)} is retired ${run} months after its date, at a rebate of ${rate}% a year. Ignoring days of grace, what is the rebate?`,
+      unit: wholeRupees,
+      calculation: `${amount} * ${rate} / 100 * ${left} / 12`,
+      working: [
+        `Months still to run = ${run + left} − ${run} = ${left}`,
+        `Rebate = ${rupees(amount)} × ${rate}% × ${left} ÷ 12 = ${wholeRupees(rebateFor(left))}`,
+      ],
+      mistakes: [
+        [rebateFor(run), 'You used the months that have passed. A rebate is for the months still to run.'],
+        [rebateFor(run + left), 'You used the whole term of the bill.'],
+        [rebateFor(12), "You allowed a full year's rebate."],
+        [rebateFor(1), `You found one month's rebate. The bill is paid ${left} months early.`],
       ],
     };
   },

@@ -27,15 +27,14 @@ export const consignmentStock = defineFamily({
         `Stock = ${rupees(totalOf(costs))} × ${figure(unsold)} ÷ ${figure(sent)} = ${wholeRupees(valueWith(freight + unloading))}`,
       ],
       mistakes: [
+        [valueWith(freight + unloading + selling), 'You included advertising. A selling cost is never added to stock.'],
         [valueWith(0), 'You used the bare cost of the goods. Add a share of the costs of reaching the godown.'],
         [valueWith(freight), "You left out the consignee's cost of bringing the goods to the godown. It counts too."],
         [valueWith(unloading), "You left out the consignor's freight. Stock bears its share of it."],
-        [valueWith(freight + unloading + selling), 'You included advertising. A selling cost is never added to stock.'],
         [
           unsold * cost + freight + unloading,
           "You added the whole of the transport costs. Add only the unsold units' share.",
         ],
-        [(totalOf(costs) * (sent - unsold)) / sent, 'You valued the units sold. Value the units left.'],
       ],
     };
   },
@@ -61,17 +60,13 @@ export const lossInTransit = defineFamily({
         totalLine('Net loss', [loss, -claim], wholeRupees),
       ],
       mistakes: [
-        [loss, 'You ignored the insurance claim. Only the part not recovered goes to Profit and Loss.'],
         [
           loss - claim + (unloading * lost) / sent,
           'You added a share of unloading. The lost goods never reached the consignee.',
         ],
-        [lost * cost + freight - claim, "You added the whole freight. Add only the lost units' share."],
         [lost * cost - claim, 'You left out freight. It was spent on the lost units too.'],
-        [
-          lost * (cost - freight / sent) - claim,
-          'You deducted the share of freight. It adds to the cost of the lost units.',
-        ],
+        [loss, 'You ignored the insurance claim. Only the part not recovered goes to Profit and Loss.'],
+        [lost * cost + freight - claim, "You added the whole freight. Add only the lost units' share."],
         [claim, 'You gave the amount recovered from the insurer. The loss is the part not recovered.'],
       ],
     };
@@ -119,14 +114,37 @@ export const consigneeCommission = defineFamily({
           onSales + (sales * overriding) / 100,
           'You allowed overriding commission on all sales. It is only on the excess.',
         ],
-        [
-          onSales + (invoiceValue * overriding) / 100,
-          'You allowed overriding commission on the invoice price. It is on the excess over it.',
-        ],
-        [
-          total + (credit * (ordinary + delCredere)) / 100,
-          'You added credit sales to total sales. They are already part of the total.',
-        ],
+      ],
+    };
+  },
+});
+
+export const consigneeRemittance = defineFamily({
+  draw: (dice) => ({
+    sales: dice.between(80_000, 200_000, 10_000),
+    rate: dice.oneOf([5, 8, 10]),
+    expenses: dice.between(3000, 9000, 1000),
+    advance: dice.between(20_000, 40_000, 5000),
+    freight: dice.between(3500, 7500, 1000),
+  }),
+  pose({ sales, rate, expenses, advance, freight }) {
+    const commission = (sales * rate) / 100;
+    const steps = [sales, -commission, -expenses, -advance];
+    const due = totalOf(steps);
+    return {
+      stem: `A consignee, who paid an advance of ${rupees(advance)}, sells all the goods for ${rupees(sales)}, spends ${rupees(expenses)} and earns ${rate}% commission. The consignor paid freight of ${rupees(freight)}. What balance must the consignee remit?`,
+      unit: wholeRupees,
+      calculation: `${sales} * (100 - ${rate}) / 100 - ${expenses} - ${advance}`,
+      working: [
+        `Commission = ${rupees(sales)} × ${rate}% = ${rupees(commission)}`,
+        totalLine('Balance due', steps, wholeRupees),
+      ],
+      mistakes: [
+        [due - freight, "You deducted the consignor's freight. The consignee did not pay it."],
+        [due + advance, 'You did not deduct the advance already paid.'],
+        [due + expenses, "You did not deduct the consignee's expenses."],
+        [due + commission, 'You did not deduct the commission.'],
+        [commission + expenses, 'You gave what the consignee keeps for commission and expenses.'],
       ],
     };
   },

@@ -29,14 +29,13 @@ export const ventureSettlement = defineFamily({
         totalLine('Due to X', [goods, partOf(profit)], wholeRupees),
       ],
       mistakes: [
-        [partOf(profit), "You gave only X's share of profit. X must also get back the cost of the goods."],
         [
           goods + partOf(profit - takenOver),
           'You left out the goods taken over. Their value is income of the venture.',
         ],
+        [partOf(profit), "You gave only X's share of profit. X must also get back the cost of the goods."],
         [goods + profit - partOf(profit), `You gave X the share of Y. X takes ${shareOfX} of the ${shares} parts.`],
         [goods + partOf(profit + expenses), "You left out Y's expenses. They are a cost of the venture."],
-        [goods + expenses + partOf(profit), 'You repaid the expenses to X. It was Y who paid them.'],
         [goods + profit / 2, 'You shared the profit equally. That applies only when no ratio is agreed.'],
       ],
     };

@@ -34,12 +34,11 @@ export const primeCostFromLedger = defineFamily({
         totalLine('Prime cost', [totalOf(materials), wages, royalty]),
       ],
       mistakes: [
-        [prime + supervision, "You included the supervisor's salary. It is indirect labour, a factory overhead."],
-        [prime + closing, 'You did not deduct closing raw materials. Only materials consumed count.'],
-        [prime + 2 * (closing - opening), 'You swapped the stocks. Add opening raw materials and deduct closing.'],
         [prime - royalty, 'You left out the royalty. Paid on units produced, it is a direct expense.'],
+        [prime + supervision, "You included the supervisor's salary. It is indirect labour, a factory overhead."],
         [prime - carriage, 'You left out carriage inward. It is part of the cost of materials.'],
-        [totalOf(materials), 'You stopped at materials consumed. Add direct wages and direct expenses.'],
+        [prime + 2 * (closing - opening), 'You swapped the stocks. Add opening raw materials and deduct closing.'],
+        [prime + closing, 'You did not deduct closing raw materials. Only materials consumed count.'],
       ],
     };
   },
@@ -60,15 +59,14 @@ export const worksCostOfOutput = defineFamily({
         totalLine('Works cost of goods completed', steps),
       ],
       mistakes: [
-        [works + selling, 'You included selling overheads. They enter only at cost of sales.'],
-        [works + closing, 'You did not deduct closing work-in-progress. Those goods are not yet complete.'],
-        [prime + factory, 'You stopped at gross works cost. Adjust it for work-in-progress.'],
         [
           prime + factory - opening + closing,
           'You swapped the work-in-progress. Add the opening and deduct the closing.',
         ],
+        [prime + factory, 'You stopped at gross works cost. Adjust it for work-in-progress.'],
+        [works + selling, 'You included selling overheads. They enter only at cost of sales.'],
+        [works + closing, 'You did not deduct closing work-in-progress. Those goods are not yet complete.'],
         [works - opening, 'You left out opening work-in-progress. It was completed in this period.'],
-        [works - factory, 'You left out factory overheads. They turn prime cost into works cost.'],
       ],
     };
   },
@@ -123,11 +121,9 @@ export const costOfUnitsSold = defineFamily({
         totalLine('Cost of sales', [goodsSold, sold * selling], wholeRupees),
       ],
       mistakes: [
+        [goodsSold, 'You stopped at cost of goods sold. Add selling and distribution overheads.'],
         [production + sold * selling, 'You did not deduct closing stock. Unsold units carry their cost forward.'],
         [goodsSold + made * selling, 'You charged selling overheads on the units made. Charge them on the units sold.'],
-        [2 * production - goodsSold + sold * selling, 'You added closing stock to the cost of production. Deduct it.'],
-        [goodsSold, 'You stopped at cost of goods sold. Add selling and distribution overheads.'],
-        [goodsSold - sold * selling, 'You deducted selling and distribution overheads. They add to cost.'],
         [
           ((production + sold * selling) * sold) / made,
           'You carried part of the selling overheads into closing stock. Stock bears none.',
@@ -174,10 +170,6 @@ export const priceOfOrder = defineFamily({
         [
           priceFor(materials + wages + overheadOn(materials)),
           'You charged factory overheads on materials. Charge them on direct wages.',
-        ],
-        [
-          priceFor(works) / (1 - sellingRate ** 2 / 10_000),
-          `You took the other overheads as ${sellingRate}% of total cost. They are on works cost.`,
         ],
       ],
     };
