@@ -6,9 +6,14 @@ aliases:
   - Differential Calculus
 mostlyCalculations: true
 units:
-  general: General
+  derivatives: Limits and derivatives
+  functions: Revenue and cost functions
+  optimisation: Maxima and minima
 families:
-  greatestProfit: {unit: general, section: general}
-  leastAverageCost: {unit: general, section: general}
-  marginalCostAtOutput: {unit: general, section: general}
-  marginalRevenueFromDemand: {unit: general, section: general}
+  derivativeAtPoint: { unit: derivatives, section: derivatives }
+  marginalCostAtOutput: { unit: functions, section: cost }
+  marginalRevenueFromDemand: { unit: functions, section: revenue }
+  turningPointOfCubic: { unit: optimisation, section: turning-points }
+  outputForGreatestProfit: { unit: optimisation, section: best-output }
+  greatestProfit: { unit: optimisation, section: best-output }
+  leastAverageCost: { unit: optimisation, section: best-output }

@@ -5,12 +5,26 @@ aliases:
   - Averages and Dispersion
 mostlyCalculations: true
 units:
-  general: General
+  averages: Mean, median and mode
+  spread: Range, quartiles, mean deviation
+  deviation: Standard deviation and variation
+  skewness: Measures of skewness
 families:
-  combinedMean: {unit: general, section: general}
-  groupedMedian: {unit: general, section: general}
-  groupedMode: {unit: general, section: general}
-  coefficientOfVariation: {unit: general, section: general}
-  pearsonSkewness: {unit: general, section: general}
-  quartileDeviation: {unit: general, section: general}
-  standardDeviationOfList: {unit: general, section: general}
+  meanWithFrequencies: { unit: averages, section: mean }
+  correctedMean: { unit: averages, section: combined-mean }
+  combinedMean: { unit: averages, section: combined-mean }
+  medianOfList: { unit: averages, section: median }
+  groupedMedian: { unit: averages, section: median }
+  groupedMode: { unit: averages, section: mode }
+  empiricalMode: { unit: averages, section: mode }
+  geometricMeanOfThree: { unit: averages, section: other-means }
+  harmonicMeanOfTwo: { unit: averages, section: other-means }
+  coefficientOfRange: { unit: spread, section: range }
+  quartileDeviation: { unit: spread, section: quartiles }
+  meanDeviationOfList: { unit: spread, section: mean-deviation }
+  standardDeviationOfList: { unit: deviation, section: standard-deviation }
+  deviationAfterChange: { unit: deviation, section: origin-and-scale }
+  coefficientOfVariation: { unit: deviation, section: variation }
+  deviationFromVariation: { unit: deviation, section: variation }
+  pearsonSkewness: { unit: skewness, section: skewness-coefficients }
+  bowleySkewness: { unit: skewness, section: skewness-coefficients }

@@ -4,10 +4,20 @@ aliases:
   - Correlation and Regression Analysis
 mostlyCalculations: true
 units:
-  general: General
+  scatter: Correlation and scatter diagrams
+  pearson: Karl Pearson's coefficient
+  ranks: Ranks and concurrent deviations
+  regression: Regression analysis
 families:
-  correlationFromDeviations: {unit: general, section: general}
-  correlationFromSlopes: {unit: general, section: general}
-  rankCorrelation: {unit: general, section: general}
-  regressionEstimate: {unit: general, section: general}
-  regressionSlopeFromPairs: {unit: general, section: general}
+  correlationFromCovariance: { unit: pearson, section: pearson }
+  correlationFromDeviations: { unit: pearson, section: pearson }
+  deviationFromCorrelation: { unit: pearson, section: pearson }
+  probableError: { unit: pearson, section: judging-r }
+  rankCorrelation: { unit: ranks, section: ranks }
+  concurrentDeviations: { unit: ranks, section: concurrent }
+  slopeFromCorrelation: { unit: regression, section: coefficients }
+  slopeFromEquation: { unit: regression, section: coefficients }
+  regressionSlopeFromPairs: { unit: regression, section: coefficients }
+  correlationFromSlopes: { unit: regression, section: coefficient-properties }
+  meanFromRegressionLines: { unit: regression, section: two-lines }
+  regressionEstimate: { unit: regression, section: regression }

@@ -6,8 +6,11 @@ aliases:
   - Presentation of Data
 mostlyCalculations: true
 units:
-  general: General
+  data: Data and tables
+  frequency: Frequency distributions
+  graphs: Diagrams and graphs
 families:
-  cumulativePercentage: {unit: general, section: general}
-  frequencyDensity: {unit: general, section: general}
-  pieChartAngle: {unit: general, section: general}
+  cumulativePercentage: { unit: frequency, section: frequencies }
+  frequencyDensity: { unit: frequency, section: frequencies }
+  pieChartAngle: { unit: graphs, section: pie-chart }
+  amountFromSector: { unit: graphs, section: pie-chart }

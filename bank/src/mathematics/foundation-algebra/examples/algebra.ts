@@ -6,18 +6,18 @@ export default {
     [{ ...regions, askNeither: true }, '45 people'],
     [{ ...regions, askNeither: false }, '120 people'],
   ],
-  lawsOfIndices: [
-    // 64 × 64 ÷ 16 is 256, the eighth power of 2.
-    [{ base: 2, squared: 3, cubed: 2, divisor: 2 }, '8'],
-    // 64 × 64 × 16 is 65,536, the sixteenth.
-    [{ base: 2, squared: 3, cubed: 2, divisor: -2 }, '16'],
-  ],
-  // Python's math.log10(72 / 25) is 0.45939. Four-figure logs lose two in the last place: 1.8572 − 1.3980.
-  logarithmFromFactors: [[{ twos: 3, threes: 2, fives: 2 }, '0.4592']],
   squaresOfRoots: [
     // The roots are 3 and 0.5.
     [{ a: 2, b: -7, c: 3 }, '9.25'],
     // The roots are −3 and 0.5.
     [{ a: 2, b: 5, c: -3 }, '9.25'],
   ],
+  // The numbers 1 to 20 and 13 to 40 share the eight from 13 to 20.
+  sizeOfIntersection: [[{ inA: 20, inB: 28, union: 40 }, '8']],
+  // The empty set, three single elements and three pairs.
+  properSubsets: [[{ elements: [1, 2, 3] }, '7']],
+  // The factors are x − 5 and x + 2.
+  largerRoot: [[{ b: -3, c: -10 }, '5']],
+  // Twice the square of x − 3 is 2x² − 12x + 18.
+  constantForEqualRoots: [[{ a: 2, b: -12 }, '18']],
 };

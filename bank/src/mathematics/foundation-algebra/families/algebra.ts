@@ -1,8 +1,10 @@
 import { defineFamily } from '@cma/bank/family.ts';
 import { figure, fixed, measure, signed } from '@cma/bank/units.ts';
-import { term } from '@cma/bank/figures/observations.ts';
+import { factorial } from '@cma/bank/figures/counting.ts';
+import { listed, term } from '@cma/bank/figures/observations.ts';
 
 const people = measure('people');
+const whole = fixed(0);
 
 export const twoSetSurvey = defineFamily({
   draw: (dice) => ({
@@ -48,84 +50,7 @@ export const twoSetSurvey = defineFamily({
   },
 });
 
-export const lawsOfIndices = defineFamily({
-  draw: (dice) => ({
-    base: dice.oneOf([2, 3, 5]),
-    squared: dice.between(3, 9),
-    cubed: dice.between(2, 7),
-    divisor: dice.oneOf([-5, -4, -3, -2, 2, 3, 4, 5]),
-  }),
-  pose({ base, squared, cubed, divisor }) {
-    const top = 2 * squared + 3 * cubed;
-    const sum = `2 × ${squared} + 3 × ${cubed} − 2 × ${term(divisor)}`;
-    const answer = top - 2 * divisor;
-    return {
-      stem: `If ${base ** 2}^${squared} × ${base ** 3}^${cubed} ÷ ${base ** 2}^${term(divisor)} = ${base}^x, what is x?`,
-      unit: fixed(0),
-      calculation: sum,
-      working: [
-        `Write every number as a power of ${base}: ${base ** 2} is ${base}² and ${base ** 3} is ${base}³. For a power of a power, multiply the indices.`,
-        'Then add indices to multiply, and subtract them to divide.',
-        `x = ${sum} = ${answer}`,
-      ],
-      mistakes: [
-        [top + 2 * divisor, "You added the divisor's index. Subtract it, and watch its sign."],
-        [squared + cubed - divisor, `You combined the indices before changing every base to ${base}.`],
-        [top - divisor, `You left the divisor's index as it was. Its base is ${base}², so the index doubles.`],
-        [
-          6 * squared * cubed - 2 * divisor,
-          'You multiplied the indices of the two factors. To multiply powers, add their indices.',
-        ],
-        [
-          squared + 2 + cubed + 3 - (divisor + 2),
-          'You added the indices in each power of a power. They are multiplied.',
-        ],
-        [top, 'You left out the division.'],
-      ],
-    };
-  },
-});
-
-const LOG_2 = 0.301;
-const LOG_3 = 0.4771;
-
-export const logarithmFromFactors = defineFamily({
-  draw(dice) {
-    const [twos, threes, fives] = [dice.between(1, 6), dice.between(1, 4), dice.between(1, 3)];
-    return 2 ** twos * 3 ** threes * 5 ** fives > 200_000 ? null : { twos, threes, fives };
-  },
-  pose({ twos, threes, fives }) {
-    const [top, bottom] = [2 ** twos * 3 ** threes, 5 ** fives];
-    const [topLog, log5] = [twos * LOG_2 + threes * LOG_3, 1 - LOG_2];
-    const log = signed(fixed(4));
-    return {
-      stem: `Given log 2 = 0.3010 and log 3 = 0.4771, to base 10, what is log (${top}/${bottom})?`,
-      unit: log,
-      calculation: `${twos} * ${LOG_2} + ${threes} * ${LOG_3} - ${fives} * (1 - ${LOG_2})`,
-      working: [
-        'Logs turn products into sums, quotients into differences and powers into multiples. As 5 is 10 ÷ 2, log 5 is 1 − log 2.',
-        `The fraction is 2^${twos} × 3^${threes} ÷ 5^${fives}.`,
-        `log ${top} = ${twos} × 0.3010 + ${threes} × 0.4771 = ${log(topLog)}`,
-        `log ${bottom} = ${fives} × (1 − 0.3010) = ${log(fives * log5)}`,
-        `log (${top}/${bottom}) = ${log(topLog)} − ${log(fives * log5)} = ${log(topLog - fives * log5)}`,
-      ],
-      mistakes: [
-        [topLog + fives * log5, 'You added the log of the denominator. For a quotient, subtract it.'],
-        [
-          topLog / (fives * log5),
-          'You divided one log by the other. The log of a quotient is the difference of the logs.',
-        ],
-        [topLog - fives * (LOG_2 + LOG_3), 'You took log 5 as log 2 + log 3. That is log 6; log 5 is 1 − log 2.'],
-        [
-          twos * LOG_2 * threes * LOG_3 - fives * log5,
-          'You multiplied the logs of the factors. The log of a product is their sum.',
-        ],
-        [topLog, 'That is the log of the numerator alone. Subtract the log of the denominator.'],
-        [topLog - fives * LOG_2, 'You used 0.3010 for log 5. That is log 2; log 5 is 1 − log 2.'],
-      ],
-    };
-  },
-});
+const withSign = (value: number) => `${value < 0 ? '−' : '+'} ${Math.abs(value)}`;
 
 export const squaresOfRoots = defineFamily({
   draw(dice) {
@@ -138,7 +63,6 @@ export const squaresOfRoots = defineFamily({
   },
   pose({ a, b, c }) {
     const [sum, product] = [-b / a, c / a];
-    const withSign = (value: number) => `${value < 0 ? '−' : '+'} ${Math.abs(value)}`;
     const unit = fixed(2);
     const identity = 'α² + β² is (α + β)² − 2αβ.';
     return {
@@ -157,8 +81,107 @@ export const squaresOfRoots = defineFamily({
         [sum ** 2 - 4 * product, `You subtracted 4αβ, which gives (α − β)². ${identity}`],
         [sum ** 2 - product, `You subtracted αβ only once. ${identity}`],
         [b ** 2 - 2 * c, `You did not divide the sum and the product by ${a}, the coefficient of x².`],
-        [sum ** 2 - 2 * c, `You took the product of the roots as c. It is c ÷ ${a}.`],
-        [sum - 2 * product, `You did not square the sum of the roots. ${identity}`],
+      ],
+    };
+  },
+});
+
+export const sizeOfIntersection = defineFamily({
+  draw(dice) {
+    const [onlyA, onlyB, both] = [dice.between(5, 40), dice.between(5, 40), dice.between(6, 40)];
+    return { inA: onlyA + both, inB: onlyB + both, union: onlyA + onlyB + both };
+  },
+  pose: ({ inA, inB, union }) => ({
+    stem: `For the sets A and B, n(A) = ${inA}, n(B) = ${inB} and n(A ∪ B) = ${union}. What is n(A ∩ B)?`,
+    unit: whole,
+    calculation: `${inA} + ${inB} - ${union}`,
+    working: [
+      'Adding the two sets counts their common elements twice, so the excess over the union is the intersection.',
+      `n(A ∩ B) = ${inA} + ${inB} − ${union} = ${inA + inB - union}`,
+    ],
+    mistakes: [
+      [union - inA, 'That counts the elements that are in set B alone.'],
+      [union - inB, 'That counts the elements that are in set A alone.'],
+      [Math.abs(inA - inB), 'That is the difference in size between the sets, not their overlap.'],
+      [2 * union - inA - inB, 'That counts the elements in exactly one of the sets.'],
+    ],
+  }),
+});
+
+export const properSubsets = defineFamily({
+  draw(dice) {
+    const [start, step] = [dice.between(1, 9), dice.between(1, 5)];
+    return { elements: Array.from({ length: dice.between(3, 6) }, (_, place) => start + place * step) };
+  },
+  pose({ elements }) {
+    const n = elements.length;
+    return {
+      stem: `How many proper subsets has the set {${listed(elements)}}, counting the empty set?`,
+      unit: whole,
+      calculation: `2 ^ ${n} - 1`,
+      working: [
+        `Each of the ${n} elements is either in a subset or out of it. The whole set is not a proper subset.`,
+        `Proper subsets = ${elements.map(() => 2).join(' × ')} − 1 = ${2 ** n - 1}`,
+      ],
+      mistakes: [
+        [2 ** n, 'That counts all the subsets. Leave out the set itself.'],
+        [2 ** n - 2, 'You left out the empty set as well as the set itself.'],
+        [2 * n - 1, `You multiplied 2 by ${n}. Raise 2 to the power ${n}.`],
+        [n ** 2 - 1, `You squared ${n}. Raise 2 to the power ${n}.`],
+        [factorial(n), `That is ${n}!, which counts the orders of the elements.`],
+      ],
+    };
+  },
+});
+
+export const largerRoot = defineFamily({
+  draw(dice) {
+    const [high, low] = [dice.between(2, 14), -dice.between(2, 12)];
+    return Math.abs(high + low) > 1 ? { b: -(high + low), c: high * low } : null;
+  },
+  pose({ b, c }) {
+    const root = Math.sqrt(b ** 2 - 4 * c);
+    const unit = signed(whole);
+    return {
+      stem: `What is the larger root of x² ${withSign(b)}x ${withSign(c)} = 0?`,
+      unit,
+      calculation: `(${-b} + sqrt(${b ** 2} + ${-4 * c})) / 2`,
+      working: [
+        'The roots are (−b ± √(b² − 4ac)) ÷ 2a.',
+        `Discriminant = ${term(b)}² − 4 × ${term(c)} = ${root ** 2}`,
+        `Larger root = (${figure(-b)} + ${root}) ÷ 2 = ${unit((root - b) / 2)}`,
+      ],
+      mistakes: [
+        [(root + b) / 2, 'You reversed the signs of the roots. The formula begins with −b.'],
+        [root - b, 'You did not divide by 2a.'],
+        [-b, 'That is the sum of the two roots.'],
+        [root, 'That is the square root of the discriminant, which is the gap between the roots.'],
+      ],
+    };
+  },
+});
+
+export const constantForEqualRoots = defineFamily({
+  draw(dice) {
+    const a = dice.between(2, 6);
+    return { a, b: 2 * a * dice.between(2, 9) * dice.oneOf([1, -1]) };
+  },
+  pose({ a, b }) {
+    const unit = (value: number) => figure(value);
+    return {
+      stem: `For what value of k has ${a}x² ${withSign(b)}x + k = 0 equal roots?`,
+      unit,
+      calculation: `${Math.abs(b)} ^ 2 / (4 * ${a})`,
+      working: [
+        'The roots are equal when the discriminant, b² − 4ac, is zero.',
+        `k = ${term(b)}² ÷ (4 × ${a}) = ${unit(b ** 2 / (4 * a))}`,
+      ],
+      mistakes: [
+        [b ** 2 / 4, `You left out ${a}, the coefficient of x².`],
+        [b ** 2 / (2 * a), 'You used 2ac in the discriminant. It is 4ac.'],
+        [Math.abs(b) / (4 * a), 'You did not square the coefficient of x.'],
+        [(b / (2 * a)) ** 2, `That is the product of the roots, which is k ÷ ${a}.`],
+        [b ** 2 / a, 'You left the 4 out of 4ac.'],
       ],
     };
   },

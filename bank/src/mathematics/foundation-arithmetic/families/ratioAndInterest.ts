@@ -22,11 +22,10 @@ export const linkedRatioShare = defineFamily({
         `Z's share = ${rupees(profit)} × ${b * d} ÷ ${parts} = ${wholeRupees((profit * b * d) / parts)}`,
       ],
       mistakes: [
+        [(profit * d) / (a + b + d), `You used ${a} : ${b} : ${d}. ${link}`],
         [(profit * a * c) / parts, `That is X's share. Z has ${b * d} of the ${parts} parts.`],
         [(profit * b * c) / parts, `That is Y's share. Z has ${b * d} of the ${parts} parts.`],
         [(profit * d) / (c + d), 'You divided the whole profit between Y and Z. X has a share too.'],
-        [(profit * d) / (a + b + d), `You used ${a} : ${b} : ${d}. ${link}`],
-        [(profit * d) / (a + c + d), `You used ${a} : ${c} : ${d}. ${link}`],
         [(profit * d) / (a + b + c + d), `You added all four terms to get the total parts. ${link}`],
       ],
     };
@@ -55,8 +54,8 @@ export const interestCompoundedWithinYear = defineFamily({
         `Interest = ${wholeRupees(principal + answer)} − ${rupees(principal)} = ${wholeRupees(answer)}`,
       ],
       mistakes: [
-        [(principal * rate * years) / 100, 'That is simple interest. Here the interest itself earns interest.'],
         [interest(rate, years), `You compounded once a year. Interest is added ${often}.`],
+        [(principal * rate * years) / 100, 'That is simple interest. Here the interest itself earns interest.'],
         [interest(periodRate, years), `You divided the rate, but used ${years} periods. There are ${periods}.`],
         [principal + answer, 'That is the amount. Take off the principal to get the interest.'],
         [interest(rate, periods), `You charged the yearly rate in every period. Each period earns ${periodRate}%.`],
@@ -91,13 +90,12 @@ export const ordinaryAnnuityValue = defineFamily({
         `Value = ${rupees(payment)} × ${figure(answer / payment, 6)} = ${wholeRupees(answer)}`,
       ],
       mistakes: [
-        [payment * years, `You only added the payments. Each has to be ${moved}.`],
         atEnd
           ? [present, 'That is the present value. The question asks what the payments grow to.']
           : [future, 'That is the accumulated value. The question asks what the payments are worth today.'],
+        [payment * years, `You only added the payments. Each has to be ${moved}.`],
         [answer * (1 + i), 'You placed the payments at the start of each year. They are made at the end.'],
         [payment * years * shift, `You ${moved} every payment for the full ${years} years. Each has its own period.`],
-        [payment * shift, `You ${moved} a single payment for ${years} years. There are ${years} payments.`],
         atEnd
           ? [
               (future - payment) / (1 + i),
@@ -146,7 +144,6 @@ export const trainsCrossing = defineFamily({
         [time(length, fast), 'You treated the slower train as standing still. Use the relative speed.'],
         [time(length, slow), "You used only the slower train's speed. Use the relative speed."],
         [length / relative, 'You divided metres by km/h. Multiply the speed by 5/18 to get metres a second.'],
-        [time(length, (fast + slow) / 2), `You averaged the speeds. ${rule}`],
       ],
     };
   },

@@ -21,15 +21,14 @@ export const marginalCostAtOutput = defineFamily({
         `Marginal cost = ${2 * square} × ${output} + ${linear} = ${rupees(marginal)}`,
       ],
       mistakes: [
+        [total / output, 'That is the average cost. Marginal cost is the derivative of total cost.'],
         [
           square * output + linear,
           `You did not bring down the power. The derivative of ${square}x² is ${2 * square}x.`,
         ],
         [2 * square * output, `You dropped the term ${linear}x. Its derivative is ${linear}, not zero.`],
-        [total / output, 'That is the average cost. Marginal cost is the derivative of total cost.'],
         [marginal + fixedCost, 'You kept the fixed cost. The derivative of a constant is zero.'],
         [total, 'That is the total cost. Differentiate before you put in the output.'],
-        [(2 * square + linear) * output, `You left ${linear}x as it was. Its derivative is ${linear}.`],
       ],
     };
   },
@@ -100,8 +99,7 @@ export const greatestProfit = defineFamily({
           profit(intercept / (2 * slope)),
           'You used the output that maximises revenue. Set marginal revenue equal to marginal cost, not to zero.',
         ],
-        [profit(best) - fixedCost, 'You took off the fixed cost twice. It is already in the profit function.'],
-        [unitCost * best + fixedCost, 'That is the total cost at the best output. Take it from the revenue.'],
+        [best, 'That is the best output. Put it into the profit function.'],
       ],
     };
   },
@@ -129,7 +127,6 @@ export const leastAverageCost = defineFamily({
         [square * best + linear, 'You left out the fixed cost a unit. That gives the average variable cost.'],
         [2 * square * best, `You left out the constant ${linear} in the average cost function.`],
         [average(best) * best, 'That is the total cost at the best output. Divide it by the output.'],
-        [average(best ** 2), `You used ${figure(best ** 2)} as the output. That is x², so take its square root.`],
         [
           average(Math.sqrt(fixedCost)),
           `You took the output as √(${fixedCost}). Divide by ${square} before taking the root.`,

@@ -70,11 +70,11 @@ export const groupedMedian = defineFamily({
         `Median = ${arithmetic} = ${twoPlaces(lower + into)}`,
       ],
       mistakes: [
-        [lower + into / width, `You did not multiply by the class width, ${width}.`],
         [
           lower + into - width,
           'You used the cumulative frequency of the median class itself. Use that of the class before it.',
         ],
+        [lower + into / width, `You did not multiply by the class width, ${width}.`],
         [
           lower + ((half - before) / (before + own)) * width,
           'You divided by the cumulative frequency of the median class. Divide by its own frequency.',

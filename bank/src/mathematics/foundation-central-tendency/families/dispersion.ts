@@ -32,18 +32,18 @@ export const standardDeviationOfList = defineFamily({
         [Math.sqrt(sum), `You did not divide the sum of squares by ${n} before taking the root.`],
         [totalOf(gaps) / n, 'That is the mean deviation about the mean. Square the deviations before averaging.'],
         [Math.sqrt(sum) / n, `You took the root and then divided by ${n}. Divide before taking the root.`],
-        [Math.sqrt(totalOf(gaps) / n), 'You did not square the deviations before averaging them and taking the root.'],
       ],
     };
   },
 });
 
 export const coefficientOfVariation = defineFamily({
-  draw: (dice) => ({
-    count: dice.oneOf([5, 8, 10, 20]),
-    mean: dice.between(15, 60),
-    variance: dice.between(3, 7) ** 2,
-  }),
+  draw(dice) {
+    const [mean, deviation] = [dice.between(15, 60), dice.between(3, 7)];
+    // A key of 10% turned upside down is 1,000%, which is also 10 as a plain number.
+    if (mean === 10 * deviation) return null;
+    return { count: dice.oneOf([5, 8, 10, 20]), mean, variance: deviation ** 2 };
+  },
   pose({ count, mean, variance }) {
     const [sum, squares, deviation] = [count * mean, count * (variance + mean ** 2), Math.sqrt(variance)];
     const of = (spread: number, centre = mean) => (100 * spread) / centre;
@@ -60,16 +60,9 @@ export const coefficientOfVariation = defineFamily({
       mistakes: [
         [of(variance), 'You used the variance. Take its square root before dividing by the mean.'],
         [of(Math.sqrt(squares / count)), 'You did not subtract the square of the mean when finding the variance.'],
-        [
-          of(Math.sqrt((count * variance) / (count - 1))),
-          `You divided by ${count - 1}, as for a sample. For a population, divide by ${count}.`,
-        ],
         [of(deviation, sum), 'You divided the standard deviation by Σx. Divide it by the mean.'],
         [deviation, 'That is the standard deviation itself. Express it as a percentage of the mean.'],
-        [
-          of(Math.sqrt(deviation)),
-          'You took the square root twice. The root of the variance is already the standard deviation.',
-        ],
+        [of(mean, deviation), 'You divided the mean by the standard deviation. The mean is the divisor.'],
       ],
     };
   },
@@ -100,7 +93,6 @@ export const quartileDeviation = defineFamily({
         [gap(sorted, 0, 6) / 2, 'You halved the range. Use the quartiles, not the extreme values.'],
         [gap(values, 1, 5) / 2, 'You read off the quartiles without putting the values in order.'],
         [(upper - lower) / 4, 'You divided the interquartile range by 4. Divide it by 2.'],
-        [gap(sorted, 1, 3) / 2, 'You used the median in place of Q3. The upper quartile is the 6th value in order.'],
       ],
     };
   },
@@ -126,9 +118,9 @@ export const pearsonSkewness = defineFamily({
       mistakes: [
         [gap / deviation, 'You left out the 3. It is needed when the median stands in for the mode.'],
         [(3 * gap) / variance, 'You divided by the variance. Divide by its square root.'],
-        [(-2 * gap) / deviation, 'You used mode − median in the numerator. It should be mean − mode.'],
-        [(3 * gap) / Math.sqrt(deviation), 'You took the square root twice. The root of the variance is the divisor.'],
         [(9 * gap) / deviation, 'You multiplied mean − mode by 3. The 3 goes only with mean − median.'],
+        [(3 * gap) / mean, 'You divided by the mean. The divisor is the standard deviation.'],
+        [3 * gap, 'That is the absolute skewness. Divide it by the standard deviation.'],
       ],
     };
   },

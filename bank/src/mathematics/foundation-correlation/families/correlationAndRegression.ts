@@ -10,6 +10,8 @@ export const correlationFromDeviations = defineFamily({
   draw(dice) {
     const [pairs, spreadX, spreadY] = [dice.between(8, 12), dice.between(2, 9), dice.between(2, 9)];
     const products = round(pairs * spreadX * spreadY * dice.between(0.25, 0.9, 0.01)) * dice.oneOf([1, -1]);
+    // Both regression coefficients stay below 1, so that either could pass for r.
+    if (Math.abs(products) >= pairs * Math.min(spreadX, spreadY) ** 2) return null;
     return { pairs, squaresX: pairs * spreadX ** 2, squaresY: pairs * spreadY ** 2, products };
   },
   pose({ pairs, squaresX, squaresY, products }) {
@@ -25,19 +27,11 @@ export const correlationFromDeviations = defineFamily({
         `r = ${term(products)} ÷ ${figure(root)} = ${threePlaces(r)}`,
       ],
       mistakes: [
-        [r ** 2, 'That is r², the coefficient of determination.'],
         [r / pairs, `You divided by ${pairs} as well. The number of pairs cancels when you use sums throughout.`],
+        [r ** 2, 'That is r², the coefficient of determination.'],
         [products / (squaresX + squaresY), 'You divided by Σx² + Σy². Multiply them and take the square root.'],
         [ifPossible(products / squaresX), 'You divided by Σx² alone. That is the regression coefficient of y on x.'],
         [ifPossible(products / squaresY), 'You divided by Σy² alone. That is the regression coefficient of x on y.'],
-        [
-          Math.sign(r) * Math.sqrt(Math.abs(r)),
-          'You took the square root again at the end. The root belongs to the denominator only.',
-        ],
-        [
-          ifPossible((r * pairs) / (pairs - 1)),
-          `You divided Σxy by ${pairs - 1} but the sums of squares by ${pairs}. Use one divisor throughout.`,
-        ],
       ],
     };
   },
@@ -70,7 +64,6 @@ export const rankCorrelation = defineFamily({
         [1 - (6 * totalOf(gaps)) / divisor, 'You added the sizes of the differences without squaring them.'],
         [1 - (6 * sum) / n ** 3, 'You divided by n³. The divisor is n³ − n.'],
         [ifPossible(1 - (6 * sum) / (n ** 2 * (n - 1))), 'You divided by n²(n − 1). The divisor is n(n² − 1).'],
-        [1 - (6 * sum) / (n * (n ** 2 + 1)), 'You divided by n(n² + 1). The divisor is n(n² − 1).'],
       ],
     };
   },
@@ -102,12 +95,10 @@ export const correlationFromSlopes = defineFamily({
           'You divided one coefficient by the other under the root. That gives the ratio of the standard deviations.',
         ],
         [(sign * product) / 2, 'You halved the product of the coefficients. Take its square root.'],
-        [product ** 2, 'You squared the product of the coefficients. Take its square root.'],
         [
           ifPossible(sign * Math.sqrt(Math.abs(yOnX + xOnY))),
           'You added the coefficients under the root. Multiply them.',
         ],
-        [sign * Math.sqrt(1 - product), 'You took the root of 1 − r², the unexplained share. Take the root of r².'],
       ],
     };
   },

@@ -7,4 +7,6 @@ export default {
   cumulativePercentage: [[{ ...grouped, classesBelow: 3 }, '62.5%']],
   // 35 observations over the five values 20, 21, 22, 23 and 24.
   frequencyDensity: [[{ lower: 20, width: 5, frequency: 35, total: 200 }, '7.00']],
+  // A right angle is a quarter of the circle.
+  amountFromSector: [[{ total: 36_000, angle: 90 }, '₹9,000']],
 };

@@ -1,5 +1,5 @@
 import { defineFamily } from '@cma/bank/family.ts';
-import { fixed, percent, rupees } from '@cma/bank/units.ts';
+import { fixed, percent, rupees, wholeRupees } from '@cma/bank/units.ts';
 import { added, drawGrouped, groupedTable, valueAt } from '@cma/bank/figures/observations.ts';
 import { totalOf } from '@cma/bank/figures/statement.ts';
 
@@ -69,10 +69,6 @@ export const cumulativePercentage = defineFamily({
         ],
         [share(total - below), `That is the percentage that take ${limit} minutes or more.`],
         [below, `That is the number of deliveries. Divide by the total, ${total}, to get a percentage.`],
-        [
-          share(total - upTo(classesBelow - 1)),
-          `You cumulated from the top class down to the one that ends at ${limit}. Start from the lowest class.`,
-        ],
       ],
     };
   },
@@ -104,6 +100,29 @@ export const frequencyDensity = defineFamily({
         [frequency / ((lower + upper) / 2), 'You divided by the mid-value of the class instead of its width.'],
         [width / frequency, 'You divided the width by the frequency. It is the other way round.'],
         [total / width, 'You divided the total frequency by the width. Use the frequency of this class.'],
+      ],
+    };
+  },
+});
+
+export const amountFromSector = defineFamily({
+  draw: (dice) => ({ total: dice.between(18_000, 90_000, 3600), angle: dice.between(24, 96, 6) }),
+  pose({ total, angle }) {
+    const rent = (total * angle) / 360;
+    return {
+      stem: `In a pie chart of a family's spending of ${rupees(total)}, the sector for rent has an angle of ${angle} degrees. How much is spent on rent?`,
+      unit: wholeRupees,
+      calculation: `${total} * ${angle} / 360`,
+      working: [
+        'The whole circle of 360 degrees stands for the total.',
+        `Rent = ${rupees(total)} × ${angle} ÷ 360 = ${wholeRupees(rent)}`,
+      ],
+      mistakes: [
+        [(total * angle) / 100, 'You read the angle as a percentage. Divide it by 360.'],
+        [2 * rent, 'You divided by 180. A full circle has 360 degrees.'],
+        [total / 360, `That is the amount for one degree. Multiply it by ${angle}.`],
+        [total / angle, "You divided the total by the angle. Multiply it by the angle's share of 360."],
+        [total - rent, 'That is the spending on everything but rent.'],
       ],
     };
   },

@@ -33,7 +33,6 @@ export const threeYearMovingAverage = defineFamily({
         [mean(-2, 0), `You averaged the three years that end in ${year}. ${span}`],
         [mean(0, 2), `You averaged the three years that start in ${year}. ${span}`],
         [3 * mean(-1, 1), 'That is the three-year moving total. Divide it by 3.'],
-        [1.5 * mean(-1, 1), 'You divided the moving total by 2. It covers three years.'],
         [mean(-1, 0), `You averaged only ${year - 1} and ${year}. ${span}`],
         [mean(-place, 0), `You averaged all the years up to ${year}. ${span}`],
       ],

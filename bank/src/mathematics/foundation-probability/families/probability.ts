@@ -38,7 +38,6 @@ export const multipleOfEither = defineFamily({
         [both / tickets, 'That is the probability of a multiple of both numbers. Either one is enough.'],
         [1 - either / tickets, 'That is the probability of a multiple of neither number.'],
         [ofP / tickets, `You counted only the multiples of ${p}. Add the other multiples of ${q}.`],
-        [1 - both / tickets, 'You took the overlap from 1. That counts numbers that are multiples of neither.'],
       ],
     };
   },
@@ -184,15 +183,11 @@ export const expectedGain = defineFamily({
         `Expected profit = ${rupees(high)} × ${highChance} + ${rupees(low)} × ${lowChance} − ${rupees(loss)} × ${figure(lossChance)} = ${wholeRupees(answer)}`,
       ],
       mistakes: [
-        [gains, 'You left out the loss. It takes the probability that remains.'],
         [gains + loss * lossChance, 'You added the loss. It counts as a negative profit.'],
+        [gains, 'You left out the loss. It takes the probability that remains.'],
         [high + low - loss, 'You netted the outcomes without their probabilities. Only one of them will happen.'],
         [gains - loss, 'You took off the whole loss. Multiply it by its probability.'],
-        [answer / 3, 'You divided by the three outcomes. Weighting by probabilities has already averaged them.'],
-        [
-          gains - loss * (1 - highChance),
-          `You gave the loss a probability of ${figure(1 - highChance)}. Take both of the given probabilities from 1.`,
-        ],
+        [(high + low - loss) / 3, 'You took a simple average of the outcomes. Weight each by its probability.'],
       ],
     };
   },
