@@ -158,8 +158,9 @@ test('writes from two phones end the same in any order, repeated, and around the
 
   async function endState(writes, seed) {
     server.clock.set(NOON);
-    const { first, regenerate, on, sync } = await aPlanner({}, server);
-    const tasks = [first, await regenerate()].flatMap((plan) => plan.tasks.slice(0, 5));
+    const { first, change, on, sync } = await aPlanner({ dailyHours: 2.5 }, server);
+    await change({ dailyHours: 2 });
+    const tasks = [first, await sync()].flatMap((plan) => plan.tasks.slice(0, 5));
     server.clock.set('2027-03-12T12:00:00Z');
     const calls = writes.flatMap(({ task, done, hour }, index) => {
       const { id: taskId, date } = tasks[task % tasks.length];
@@ -183,7 +184,7 @@ test('writes from two phones end the same in any order, repeated, and around the
       done: withStatus(end, 'done')
         .map(({ id, doneAt }) => [tasks.findIndex((task) => task.id === id), doneAt])
         .sort(),
-      pending: lines(withStatus(end, 'pending')),
+      planned: studyPlanned(end),
       chapters: end.chapters.map(({ status, completedAt }) => [status, completedAt]),
       totals: [end.scoreDays, end.studyDays, end.remainingMinutes, end.streak],
     };

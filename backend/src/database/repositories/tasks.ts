@@ -71,7 +71,7 @@ export const listTasks = (db: Db, studentId: string, from: Day, ...statuses: Sta
 
 export const listPendingTasks = (db: Db, studentId: string) =>
   tasksOf(db, studentId, 'pending')
-    .select([...WORK, 'id', 'date', 'minutes', 'position', 'origin', 'tickedAt'])
+    .select([...WORK, 'id', 'date', 'minutes', 'position', 'origin'])
     .orderBy('date')
     .orderBy('position')
     .execute();

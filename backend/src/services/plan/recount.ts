@@ -10,12 +10,20 @@ import type { StudentScope } from '../student.ts';
 
 const COUNT = ['doneAt', 'doneOn', 'doneMinutes', 'countedMinutes', 'untimedMinutes'] as const;
 
+/** Today's row stays when it is unticked. If the plan has since filled the day without it, it stays as an extra. */
+function onceUndone(scope: StudentScope, task: TaskRow): Partial<TaskRow> {
+  if (task.date >= scope.today)
+    return { status: 'pending', mark: null, markedAt: null, origin: task.mark ? 'ahead' : task.origin };
+  const mark = task.mark ?? markWhenOverdue(scope, task);
+  return { status: mark, mark, markedAt: task.markedAt ?? scope.now };
+}
+
 /**
  * Works out afresh what these chapters' tasks have done, and then the chapters and the scores. `ticked` are tasks whose
  * standing tick has just changed. Tells whether there is now something else to plan.
  */
 export async function recount(scope: StudentScope, chapterIds: string[], ticked: TaskRow[] = []): Promise<boolean> {
-  const { db, student, today, now } = scope;
+  const { db, student, today } = scope;
   if (chapterIds.length === 0) return false;
   const touched = await listTouchedTasks(db, student.id, chapterIds);
   const tasks = [...ticked, ...touched.filter(({ id }) => !ticked.some((task) => task.id === id))];
@@ -27,15 +35,7 @@ export async function recount(scope: StudentScope, chapterIds: string[], ticked:
   if (changed.length === 0) return false;
 
   for (const { task, count } of changed) {
-    const late =
-      !count.doneAt && !task.mark && task.date < today
-        ? { mark: markWhenOverdue(scope, task), markedAt: now }
-        : undefined;
-    await updateTask(db, task.id, {
-      ...count,
-      ...late,
-      status: count.doneAt ? 'done' : ((late ?? task).mark ?? 'pending'),
-    });
+    await updateTask(db, task.id, { ...count, ...(count.doneAt ? { status: 'done' } : onceUndone(scope, task)) });
   }
   await refreshChapters(scope, chapterIds);
   await recomputeScores(

@@ -26,7 +26,7 @@ function todayAsItStands(
   chapters: ChapterRow[],
   done: DoneWork,
   pending: PendingTask[],
-  { keepUnticked, holdToday }: { keepUnticked: boolean; holdToday: boolean },
+  holdToday: boolean,
 ) {
   const doneToday = done.filter(({ date, countedMinutes }) => date === today && countedMinutes > 0);
   const partDone = doneToday.filter(({ minutes, wholeMinutes }) => minutes < wholeMinutes);
@@ -38,14 +38,13 @@ function todayAsItStands(
     const followsPart = partDone.some(({ chapterId }) => chapterId === task.chapterId);
     return !followsPart && coverOf(workOwed(chapter, covered)).minutesIn(task) === task.minutes;
   }
-  // Stopping part-way or studying ahead is the student's own say on today.
   const todayClosed = partDone.length > 0 || holdToday;
-  const kept = pending.filter(
-    (task) =>
-      task.date === today &&
-      (todayClosed || task.origin === 'ahead' || (keepUnticked && task.tickedAt !== null)) &&
-      isOwed(task),
-  );
+  const kept: PendingTask[] = [];
+  for (const task of pending) {
+    if (task.date !== today || !(todayClosed || task.origin === 'ahead') || !isOwed(task)) continue;
+    kept.push(task);
+    covered.add(task);
+  }
   const begunToday = [...doneToday.map((task) => ({ ...task, minutes: task.countedMinutes })), ...kept].filter(
     ({ origin }) => origin !== 'ahead',
   );
@@ -74,8 +73,8 @@ async function reasonAfterTicks(
 }
 
 /**
- * Plans from today on, and writes only the tasks that change. With no `asked` reason it follows from ticks or timing:
- * a row that was just unticked then stays. Once the exam has passed nothing is planned.
+ * Plans from today on, and writes only the tasks that change. With no `asked` reason it follows from ticks or timing.
+ * `holdToday` leaves today's rows as the student sees them. Once the exam has passed nothing is planned.
  */
 export async function replan(scope: StudentScope, asked?: Plan['reason'], { holdToday = false } = {}): Promise<void> {
   const { db, student, today, now } = scope;
@@ -86,10 +85,7 @@ export async function replan(scope: StudentScope, asked?: Plan['reason'], { hold
 
   const { chapters } = await readSyllabus(scope);
   const done = await listDoneWork(db, student.id);
-  const { kept, nextPosition, ...day } = todayAsItStands(scope, chapters, done, pending, {
-    keepUnticked: !asked,
-    holdToday,
-  });
+  const { kept, nextPosition, ...day } = todayAsItStands(scope, chapters, done, pending, holdToday);
   const { tasks, ...fit } = schedule({
     ...student,
     ...day,

@@ -52,7 +52,11 @@ export async function applyTicks(scope: StudentScope, completions: Completion[])
 
   for (const [{ id }, standing] of changed) await updateTask(scope.db, id, standing);
   const ticked = [...changed.keys()];
-  if (await recount(scope, [...new Set(ticked.map(({ chapterId }) => chapterId))], ticked)) await replan(scope);
+  const holdToday = ticked.some(
+    ({ date, doneAt, tickedMinutes }) => date === scope.today && doneAt !== null && tickedMinutes === null,
+  );
+  if (await recount(scope, [...new Set(ticked.map(({ chapterId }) => chapterId))], ticked))
+    await replan(scope, undefined, { holdToday });
   return outcomes;
 }
 
