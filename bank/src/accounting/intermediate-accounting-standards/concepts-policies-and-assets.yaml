@@ -240,7 +240,7 @@ first-upward-revaluation:
   unit: as-10
   section: ppe-revaluation
   basis: AS 10
-  stem: Land is revalued upwards for the first time. Where is the increase credited?
+  stem: Land that has always been carried at cost is revalued upwards. Where is the increase credited?
   answer: Revaluation surplus
   explanation: The gain is unrealised, and goes directly to owners' interests.
   wrong:

@@ -106,7 +106,7 @@ indemnity-period-used:
   explanation: Cover runs from the damage for as long as results are affected, up to the policy's limit.
   wrong:
     Eight months: The last two months fall outside the policy's limit.
-    Twelve months: That is the term of the policy, not the indemnity period.
+    Twelve months: That is the usual term of a policy, not this indemnity period.
     Two months: That is the part that is not covered.
 standing-charges-meaning:
   unit: profit

@@ -184,4 +184,4 @@ operating-leaseback-excess:
   wrong:
     ₹10 lakh: The part above fair value must be deferred.
     ₹4 lakh: That is the part that is deferred.
-    Nil: All the profit is deferred only in a finance leaseback.
+    Nil: Deferring the whole profit is the rule for a finance leaseback.

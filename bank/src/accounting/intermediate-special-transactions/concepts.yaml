@@ -134,7 +134,7 @@ consignment-stock-at-nrv:
 goods-in-transit-value:
   unit: consignment
   section: consignment-stock
-  stem: Consigned goods are still in transit at the year end. Which expenses are added to their cost?
+  stem: Part of a consignment is still in transit at the year end. Which expenses are added to the cost of that part?
   answer: A share of the consignor's expenses
   explanation: Only the consignor has so far spent anything on these goods.
   wrong:

@@ -39,11 +39,10 @@ export const stockDestroyed = defineFamily({
 export const claimUnderAverage = defineFamily({
   draw(dice) {
     const stock = dice.between(200_000, 800_000, 40_000);
-    return {
-      stock,
-      policy: (stock * dice.oneOf([60, 75, 80])) / 100,
-      salvage: (stock * dice.oneOf([25, 30, 45, 50])) / 100,
-    };
+    const policy = (stock * dice.oneOf([60, 75, 80])) / 100;
+    const salvage = (stock * dice.oneOf([25, 30, 45, 50])) / 100;
+    // Textbooks differ on whether the average applies to a partial loss that exceeds the sum insured.
+    return stock - salvage < policy ? { stock, policy, salvage } : null;
   },
   pose({ stock, policy, salvage }) {
     const loss = stock - salvage;
