@@ -205,7 +205,7 @@ fine-limit:
 fine-recovery:
   unit: payment
   section: fines
-  source: wages 19(6)
+  source: wages 19(6) and 19(7)
   stem: How must a fine be recovered under the Code on Wages, 2019?
   answer: In one sum, within 90 days
   explanation: A fine may not be recovered by instalments, or after ninety days from the act or omission for which it was imposed.
@@ -254,7 +254,7 @@ bonus-days:
   unit: bonus
   section: bonus-eligibility
   source: wages 26(1)
-  stem: How many days' work in an accounting year makes an employee eligible for bonus under the Code on Wages, 2019?
+  stem: What is the fewest days' work in an accounting year that makes an employee eligible for bonus under the Code on Wages, 2019?
   answer: 30
   explanation: An employee within the notified wage limit earns bonus once he has worked thirty days in the accounting year.
   wrong:

@@ -158,7 +158,7 @@ csr-threshold:
   unit: control
   section: csr
   source: companies 135(1)
-  stem: What net worth brings a company under the rules on corporate social responsibility?
+  stem: What is the threshold of net worth for the rules on corporate social responsibility?
   answer: ₹500 crore or more
   explanation: A net worth of ₹500 crore in the preceding financial year is one of three tests, and any one of them is enough.
   wrong:

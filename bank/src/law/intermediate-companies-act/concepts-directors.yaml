@@ -50,7 +50,7 @@ woman-director:
   unit: directors
   section: board-size
   basis: Companies (Appointment and Qualification of Directors) Rules, 2014
-  stem: At what paid-up capital must an unlisted public company have a woman director?
+  stem: From what paid-up capital must an unlisted public company have a woman director?
   answer: ₹100 crore
   explanation: The rule covers listed companies, and other public companies with paid-up capital of ₹100 crore or turnover of ₹300 crore.
   wrong:
@@ -433,7 +433,7 @@ managing-director-pay:
 non-executive-pay:
   unit: board
   section: remuneration
-  source: companies 197(1)
+  source: companies 197(1) and 197(2)
   stem: A public company has a managing director. What share of net profits may its non-executive directors ordinarily get?
   answer: 1%, besides sitting fees
   explanation: Their limit is one per cent where there is a managing or whole-time director or manager. Sitting fees are outside the percentages.

@@ -97,7 +97,7 @@ small-company:
 section-8-company:
   unit: types
   section: special-types
-  source: companies 8(1)
+  source: companies 8(1) and 8(3)
   stem: What may a company licensed under section 8 NOT do?
   answer: Pay a dividend
   explanation: It must apply its profits to objects such as education, sport or charity, and must prohibit dividends to its members.
@@ -258,7 +258,7 @@ first-financial-year:
   answer: 31 March 2026
   explanation: For a company incorporated on or after 1 January, the first financial year runs to 31 March of the following year.
   wrong:
-    31 March 2025: That would be right for a company incorporated by 31 December 2024.
+    31 March 2025: That would be right for a company incorporated during 2024.
     31 December 2025: A company's financial year is not the calendar year.
     9 February 2026: The year does not run for twelve months from incorporation.
 

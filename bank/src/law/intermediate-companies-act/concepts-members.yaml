@@ -314,7 +314,7 @@ oppression:
   unit: shareholders
   section: minority-rights
   source: companies 244(1)
-  stem: A company with share capital has 600 members. By number alone, how many can apply for relief from oppression?
+  stem: A company with share capital has 600 members. By number alone, what is the fewest who can apply for relief from oppression?
   answer: 60
   explanation: The test is 100 members or one-tenth of all members, whichever is less. Holders of one-tenth of the issued capital also qualify.
   wrong:

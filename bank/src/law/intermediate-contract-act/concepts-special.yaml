@@ -64,7 +64,7 @@ lost-security:
   source: contract 141
   stem: A bank lends ₹10 lakh on X's guarantee and a pledge worth ₹4 lakh, of which X is unaware. It gives up the pledge without asking him. What is X's liability?
   answer: ₹6 lakh
-  explanation: A surety has the benefit of the creditor's securities, known to him or not, and is discharged to the value of any that is given up.
+  explanation: A surety has the benefit of the securities held when he gave the guarantee, known to him or not, and is discharged to the value of any that is given up.
   wrong:
     ₹10 lakh: His ignorance of the security makes no difference.
     ₹4 lakh: That is the amount by which he is discharged.

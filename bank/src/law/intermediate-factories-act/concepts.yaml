@@ -325,7 +325,7 @@ hours-of-women:
 adolescent:
   unit: young-leave
   section: young-persons
-  source: factories 2(b)
+  source: factories 2(b) and 2(d)
   stem: X is 16 years old. How does the Factories Act, 1948 class him?
   answer: Both an adolescent and a young person
   explanation: An adolescent has completed fifteen years but not eighteen. "Young person" covers children and adolescents alike.

@@ -74,7 +74,7 @@ deemed-year:
   unit: coverage
   section: continuous-service
   source: gratuity 2A(2)
-  stem: In a non-seasonal factory with a six-day week, how many days' work is deemed a year's continuous service under the Payment of Gratuity Act, 1972?
+  stem: In a non-seasonal factory with a six-day week, how many days' work, at least, is deemed a year's continuous service under the Payment of Gratuity Act, 1972?
   answer: 240
   explanation: An employee is deemed in continuous service for a year if he actually worked at least 240 days in the preceding twelve months.
   wrong:

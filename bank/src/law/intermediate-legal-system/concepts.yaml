@@ -136,7 +136,7 @@ emergency:
   source: constitution 359
   stem: The enforcement of which Articles cannot be suspended, even in an Emergency?
   answer: Articles 20 and 21
-  explanation: The President may suspend the enforcement of other rights, but not the protection against conviction or that of life and liberty.
+  explanation: The President may suspend the enforcement of other rights, but not the safeguards for those accused of offences, or the protection of life and liberty.
   wrong:
     Articles 14 and 19: The enforcement of both can be suspended.
     Articles 19 and 21: The freedoms of Article 19 are not saved.

@@ -1,7 +1,7 @@
 nature:
   unit: formation
   section: nature
-  source: llp 3
+  source: llp 3, 27(3) and 28(1)
   stem: Which feature does an LLP have that an ordinary partnership firm lacks?
   answer: All of these
   explanation: An LLP is a body corporate, separate from its partners, with perpetual succession. Its obligations are its own.
@@ -98,7 +98,7 @@ resident-partner:
   unit: partners
   section: designated
   source: llp 7(1)
-  stem: How many days' stay in the financial year makes a designated partner resident in India?
+  stem: What is the fewest days' stay in the financial year that makes a designated partner resident in India?
   answer: 120
   explanation: Since the amendment of 2021, a stay of at least 120 days during the financial year is enough.
   wrong:
@@ -112,7 +112,7 @@ designated-vacancy:
   source: llp 9
   stem: An LLP of five individuals is left with one designated partner, and appoints no other. What follows?
   answer: Every partner is deemed a designated partner
-  explanation: A vacancy may be filled within thirty days. If there is none, or only one, each partner is deemed to be a designated partner.
+  explanation: A vacancy may be filled within thirty days. If there is no designated partner, or only one, each partner is deemed to be one.
   wrong:
     The LLP is dissolved automatically: Its existence is not affected.
     The Registrar nominates another designated partner: The Registrar has no such power.
