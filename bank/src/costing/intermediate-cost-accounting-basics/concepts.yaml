@@ -106,7 +106,7 @@ impersonal-cost-centre:
   wrong:
     A personal cost centre: That consists of a person or a group of people.
     A composite cost unit: That is a two-part measure of output, such as a tonne-km.
-    A profit centre: That answers for revenue as well as variable cost.
+    A profit centre: That answers for revenue as well as costs.
 
 cost-unit-mismatch:
   unit: terms

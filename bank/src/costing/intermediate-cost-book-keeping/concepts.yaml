@@ -1,14 +1,3 @@
-non-integrated-meaning:
-  unit: ledgers
-  section: non-integrated
-  stem: 'A system with separate sets of books for cost and financial accounts is called:'
-  answer: Non-integrated accounting
-  explanation: Cost ledgers are kept apart from the financial ledgers, so the two profits have to be reconciled.
-  wrong:
-    Integrated accounting: That keeps one set of books for both purposes.
-    Single-entry accounting: That is an incomplete record, not a second set of books.
-    Uniform costing: That is the use of common costing practices by several firms.
-
 general-ledger-adjustment:
   unit: ledgers
   section: non-integrated
@@ -74,6 +63,17 @@ purchase-entry-cost-books:
     Trade creditors control: That is credited in integrated books.
     Stores ledger control: That is the account debited.
     Work-in-progress control: It is not touched until material is issued.
+
+special-purchase-entry:
+  unit: entries
+  section: material-entries
+  stem: Special material is bought for one job and delivered straight to it, without entering the store. Which account is debited in the cost books?
+  answer: Work-in-progress control
+  explanation: It is a direct cost of that job from the moment that it arrives. General ledger adjustment is credited.
+  wrong:
+    Stores ledger control: It is debited for material taken into the store, and this material never was.
+    Factory overhead control: It takes indirect material, and this material is traced to one job.
+    General ledger adjustment: It is credited, in place of the supplier.
 
 direct-material-issue:
   unit: entries
