@@ -142,17 +142,17 @@ preferential-rate:
     Mode of transport: That affects the freight, not the rate.
     Currency of invoice: That affects the conversion, not the rate.
 
-protective-duty:
+emergency-increase:
   unit: duties
   section: ordinary-duties
-  source: customs-tariff 6
-  stem: Which duty does the Customs Tariff Act allow on the Tariff Commission's recommendation?
-  answer: Protective duty
-  explanation: It is imposed to protect an industry established in India, up to the amount recommended.
+  source: customs-tariff 8A(1)
+  stem: Who may raise the tariff rate of an import duty by notification, when immediate action is needed?
+  answer: The Central Government
+  explanation: Its emergency power lets it amend the First Schedule to the Customs Tariff Act. The notification then goes to Parliament for approval.
   wrong:
-    Safeguard duty: That follows an inquiry into a surge in imports.
-    Anti-dumping duty: That follows a finding of sales below normal value.
-    Export duty: That is set in the tariff's own Schedule.
+    The Commissioner of Customs: He collects duty at the rates in force, and cannot change them.
+    The Finance Commission: It recommends how taxes are shared with the States.
+    The GST Council: It makes recommendations on GST, not on customs duty.
 
 safeguard-duty:
   unit: duties

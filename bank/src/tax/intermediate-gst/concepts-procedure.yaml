@@ -73,7 +73,7 @@ time-to-apply:
 state-wise-registration:
   unit: registration
   section: registration-procedure
-  source: cgst 22(1) and 25(1)
+  source: cgst 22(1), 25(1) and 25(2)
   stem: A large company makes taxable supplies from two shops in Kerala and three in Goa. What is the fewest registrations it needs?
   answer: Two
   explanation: Registration is State-wise, and one covers all the places of business in a State.

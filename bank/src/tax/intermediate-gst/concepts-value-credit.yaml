@@ -235,7 +235,7 @@ blocked-club:
   explanation: Membership of a club or a health and fitness centre is a blocked credit.
   wrong:
     Its statutory auditor's fees: Audit is an ordinary input service.
-    Fire insurance of its factory building: It is life and health insurance that are blocked.
+    Fire insurance of its factory building: The block covers life and health insurance and the insurance of blocked vehicles, not fire insurance.
     Advertising of its products: Advertising is an ordinary input service.
 
 blocked-lost-goods:

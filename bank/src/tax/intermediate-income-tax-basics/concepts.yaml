@@ -194,7 +194,7 @@ not-ordinarily-resident-test:
   unit: residence
   section: not-ordinarily-resident
   source: income-tax 6(13)
-  stem: 'A resident individual is "not ordinarily resident" if his stay in India in the 7 preceding years was at most:'
+  stem: 'What is the longest stay in India in the 7 preceding years that, by itself, makes a resident "not ordinarily resident"?'
   answer: 729 days
   explanation: He is not ordinarily resident if he was here for 729 days or less in seven years, or was non-resident in nine of the ten preceding years.
   wrong:
@@ -350,7 +350,7 @@ integration-threshold:
   unit: agriculture
   section: partial-integration
   basis: Annual Finance Act
-  stem: 'Agricultural income is counted in fixing an individual''s rate of tax once it exceeds:'
+  stem: 'For tax year 2026-27, agricultural income is counted in fixing an individual''s rate of tax once it exceeds:'
   answer: ₹5,000
   explanation: Partial integration applies when net agricultural income exceeds ₹5,000 and other income exceeds the basic exemption limit.
   wrong:
