@@ -218,16 +218,16 @@ harvest:
     Build: That invests to raise market share.
     Hold: That invests enough to keep the present share.
     Divest: That sells or closes the business.
-star-matures:
-  unit: portfolio
-  section: bcg
-  stem: A star keeps its lead while the growth of its market slows right down. What does it become?
-  answer: A cash cow
-  explanation: It still has a high share, but no longer needs heavy investment, so it yields surplus cash.
+pestel-social-factor:
+  unit: environment
+  section: environment
+  stem: In a PESTEL analysis, under which head does an ageing population fall?
+  answer: Social
+  explanation: Social factors cover the size and age of the population, and its lifestyles and attitudes.
   wrong:
-    A dog: It would be a dog if it had also lost its share.
-    A problem child: That has a low share of a fast-growing market.
-    None of these: A high share of a slow market makes a cash cow.
+    Economic: That head covers growth, inflation, and interest and exchange rates.
+    Environmental: That head covers the natural world, such as climate and pollution.
+    Political: That head covers the stability and policies of the government.
 ge-matrix:
   unit: portfolio
   section: other-matrices

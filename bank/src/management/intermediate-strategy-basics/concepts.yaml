@@ -200,7 +200,7 @@ dna-decision-rights:
     Physical resources: Those are assets, and are not among the four blocks.
 culture-alignment:
   unit: culture
-  section: genomics
+  section: culture
   stem: A firm adopts a strategy of innovation, but its culture punishes every failed trial. Which step would best align the two?
   answer: Rewarding sensible experiments
   explanation: People follow what is rewarded, so the rewards must support the behaviour that the strategy needs.

@@ -190,7 +190,7 @@ fsn-analysis:
     None of these: FSN analysis is meant for exactly this.
 spares-trade-off:
   unit: spares
-  section: spares-classes
+  section: spares-kinds
   stem: In deciding how many spares to stock, the cost of holding them is mainly weighed against what?
   answer: The cost of downtime without them
   explanation: Too few spares leave machines idle, and too many tie up money.
