@@ -293,7 +293,7 @@ customer-profitability:
   wrong:
     More profitable than the other: More orders bring no more revenue here.
     Just as profitable as the other: That is what sharing costs by sales value would show.
-    Yielding a lower gross margin: The price and the cost of the goods are the same for each.
+    Bringing less revenue than the other: The quantity and the price are the same for each.
 
 time-driven-abc:
   unit: decisions

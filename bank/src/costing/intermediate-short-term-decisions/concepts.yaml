@@ -105,7 +105,7 @@ cost-plus-weakness:
   explanation: The price is built from the firm's own costs, whatever customers will pay.
   wrong:
     It leaves fixed costs out of the price: Full cost includes them.
-    It needs a detailed estimate of demand: It uses none, which is why it is simple.
+    It needs a detailed estimate of demand: It needs just a budgeted volume, not the demand at each price.
     It allows no margin at all for profit: The mark-up provides one.
 
 order-at-full-capacity:

@@ -1,7 +1,7 @@
 relevant-range:
   unit: concept
   section: concept
-  stem: 'The band of activity within which fixed cost and variable cost per unit hold steady is the:'
+  stem: 'The band of activity within which unit variable cost and total fixed cost hold steady is the:'
   answer: Relevant range
   explanation: Outside it, capacity has to be added or shed, and the cost figures no longer apply.
   wrong:
@@ -144,13 +144,13 @@ mix-shift:
 mix-break-even-units:
   unit: mix
   section: sales-mix
-  stem: X and Y sell in the ratio of 3 units to 1, and contribute ₹10 and ₹30 a unit. Fixed cost is ₹1,20,000. How many units of X are sold at break-even?
+  stem: X and Y sell in the ratio of 3 units to 1, and contribute ₹10 and ₹20 a unit. Fixed cost is ₹1,00,000. How many units of X are sold at break-even?
   answer: 6,000
-  explanation: A pack of three X and one Y contributes ₹60, so 2,000 packs are needed, holding 6,000 of X.
+  explanation: A pack of three X and one Y contributes ₹50, so 2,000 packs are needed, holding 6,000 of X.
   wrong:
     2,000: This is the number of packs, and so the units of Y.
     8,000: This is the total of both products.
-    12,000: This makes X cover all the fixed cost alone.
+    10,000: This makes X cover all the fixed cost alone.
 
 profit-path:
   unit: mix

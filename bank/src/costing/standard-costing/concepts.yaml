@@ -210,7 +210,7 @@ sales-value-split:
 sales-mix-variance:
   unit: sales
   section: sales-value
-  stem: A firm sells exactly its budgeted total of units at budgeted prices, but more of the dear product and less of the cheap. Which variance arises?
+  stem: A firm sells exactly its budgeted total of units at budgeted prices, but more of the dear product and less of the cheap. With proportions measured in units, which variance arises?
   answer: Sales mix variance
   explanation: The proportions changed while the total did not.
   wrong:
