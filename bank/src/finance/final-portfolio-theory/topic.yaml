@@ -4,11 +4,13 @@ aliases:
   - Portfolio Theory and Practice
   - Portfolio Management
 units:
-  general: General
+  risk: Return, risk and diversification
+  frontier: Efficient and optimal portfolios
+  allocation: Asset allocation
 families:
-  twoShareRisk: {unit: general, section: general}
-  minimumVarianceWeight: {unit: general, section: general}
-  betaFromScenarios: {unit: general, section: general}
-  singleIndexRisk: {unit: general, section: general}
-  requiredPortfolioReturn: {unit: general, section: general}
-  returnWithBorrowing: {unit: general, section: general}
+  twoShareRisk: { unit: risk, section: two-shares }
+  minimumVarianceWeight: { unit: frontier, section: minimum-variance }
+  betaFromScenarios: { unit: risk, section: beta }
+  singleIndexRisk: { unit: risk, section: single-index }
+  requiredPortfolioReturn: { unit: risk, section: beta }
+  returnWithBorrowing: { unit: frontier, section: cml }

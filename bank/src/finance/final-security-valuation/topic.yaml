@@ -5,11 +5,14 @@ aliases:
   - Security Valuation
   - Valuation of Securities
 units:
-  general: General
+  equity: Equity valuation
+  bonds: Bond prices and yields
+  duration: Duration and convexity
 families:
-  twoStageShareValue: {unit: general, section: general}
-  shareValueFromFreeCashFlow: {unit: general, section: general}
-  valueOfGrowthOpportunities: {unit: general, section: general}
-  halfYearlyBondValue: {unit: general, section: general}
-  macaulayDuration: {unit: general, section: general}
-  bondPriceChange: {unit: general, section: general}
+  steadyGrowthValue: { unit: equity, section: dividend-models }
+  twoStageShareValue: { unit: equity, section: dividend-models }
+  shareValueFromFreeCashFlow: { unit: equity, section: free-cash-flow }
+  valueOfGrowthOpportunities: { unit: equity, section: growth }
+  halfYearlyBondValue: { unit: bonds, section: bond-prices }
+  macaulayDuration: { unit: duration, section: duration }
+  bondPriceChange: { unit: duration, section: convexity }

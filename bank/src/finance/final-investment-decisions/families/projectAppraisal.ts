@@ -30,17 +30,16 @@ export const projectValueAfterTax = defineFamily({
         `Net present value = ${rupees(value)} − ${rupees(cost)} − ${rupees(workingCapital)} = ${netValue(npv)}`,
       ],
       mistakes: [
+        [npv - workingCapital * last, 'You left out the working capital recovered at the end.'],
         [npv + (earnings - inflow) * annuity, 'You discounted the earnings before tax. Tax is a cash outflow.'],
         [
           npv + workingCapital * (1 - last),
           'You ignored working capital because it comes back. It comes back years later, so tying it up has a cost.',
         ],
-        [npv + workingCapital, 'You counted the release of working capital but not its outlay at the start.'],
         [
           npv - (inflow - afterTax(earnings, tax)) * annuity,
           'You taxed the earnings in full, and so missed the tax saved by depreciation.',
         ],
-        [npv - workingCapital * last, 'You left out the working capital recovered at the end.'],
         [
           npv - (scrap - afterTax(scrap, tax)) * last,
           'You taxed the sale proceeds. A sale at book value makes no taxable gain.',
@@ -68,7 +67,7 @@ export const equivalentAnnualCost = defineFamily({
     const owning = cost + overhaul * third - scrap * last;
     const yearly = (value: number) => value / annuity + running;
     return {
-      stem: `To compare machines with unequal lives, a company uses equivalent annual cost. One machine costs ${rupees(cost)} and lasts ${life} years. It costs ${rupees(running)} to run, paid at each year end, needs an overhaul of ${rupees(overhaul)} at the end of year 3, and finally sells for ${rupees(scrap)}. ${quoteAnnuity(rate, life)} The factor for year 3 is ${factorText(third)}. Ignoring tax, what is its equivalent annual cost?`,
+      stem: `A company is choosing between machines with unequal lives, to be replaced indefinitely. One costs ${rupees(cost)} and lasts ${life} years. It costs ${rupees(running)} to run, paid at each year end, needs an overhaul of ${rupees(overhaul)} at the end of year 3, and finally sells for ${rupees(scrap)}. ${quoteAnnuity(rate, life)} The factor for year 3 is ${factorText(third)}. Ignoring tax, what yearly cost should stand for this machine in the comparison?`,
       unit: wholeRupees,
       calculation: `(${cost} + ${overhaul} * ${third} - ${scrap} * ${last}) / ${annuity} + ${running}`,
       working: [
@@ -77,18 +76,14 @@ export const equivalentAnnualCost = defineFamily({
         `Equivalent annual cost = ${rupees(owning)} ÷ ${factorText(annuity)} + ${rupees(running)} = ${wholeRupees(yearly(owning))}`,
       ],
       mistakes: [
-        [yearly(owning + scrap * last), 'You left out the sale proceeds. Their present value reduces the cost.'],
-        [
-          yearly(owning + 2 * scrap * last),
-          'You added the sale proceeds to the costs. They are a receipt, so deduct them.',
-        ],
-        [
-          yearly(owning + overhaul * (1 - third)),
-          'You did not discount the overhaul. It is paid at the end of year 3.',
-        ],
         [
           (owning + running * annuity) / life,
           'You divided the present value of all costs by the life. Divide by the annuity factor.',
+        ],
+        [yearly(owning + scrap * last), 'You left out the sale proceeds. Their present value reduces the cost.'],
+        [
+          yearly(owning + overhaul * (1 - third)),
+          'You did not discount the overhaul. It is paid at the end of year 3.',
         ],
         [owning / annuity, 'You left out the yearly running cost.'],
         [
@@ -111,30 +106,28 @@ export const modifiedInternalRate = defineFamily({
     const terminal = first * growth ** 2 + second * growth + third;
     const rateOf = (value: number, years = 3) => ((value / cost) ** (1 / years) - 1) * 100;
     return {
-      stem: `A project costs ${rupees(cost)} today and brings in ${rupees(first)}, ${rupees(second)} and ${rupees(third)} at the end of years 1, 2 and 3. Inflows can be reinvested at ${percent(rate)} a year, the cost of capital. What is its modified internal rate of return?`,
+      stem: `A project costs ${rupees(cost)} today and brings in ${rupees(first)}, ${rupees(second)} and ${rupees(third)} at the end of years 1, 2 and 3. Inflows can be reinvested at ${percent(rate)} a year, the cost of capital. Allowing for that reinvestment, what compound yearly return does the outlay earn over the three years?`,
       unit: percent,
       calculation: `(((${first} * ${growth} ^ 2 + ${second} * ${growth} + ${third}) / ${cost}) ^ (1 / 3) - 1) * 100`,
       working: [
-        'Compound each inflow to the end of the project, then find the yearly rate at which the outlay grows to that total.',
+        'This is the modified internal rate of return. Compound each inflow to the end of the project, then find the yearly rate at which the outlay grows to that total.',
         `Terminal value = ${rupees(first)} × ${growth}^2 + ${rupees(second)} × ${growth} + ${rupees(third)} = ${rupees(terminal)}`,
         `Modified internal rate of return = (${rupees(terminal)} ÷ ${rupees(cost)})^(1 ÷ 3) − 1 = ${percent(rateOf(terminal))}`,
       ],
       mistakes: [
         [
-          rateOf(terminal * growth),
-          'You compounded every inflow for a year too long. The year 3 inflow arrives at the end and earns nothing.',
-        ],
-        [rateOf(terminal, 1) / 3, 'You divided the total return by 3. Returns compound, so take the cube root.'],
-        [rateOf(terminal, 2), 'You took the square root. The outlay is invested for three years.'],
-        [
           rateOf(first + second + third),
           'You added the inflows without reinvesting them. Compound each to the end of year 3.',
         ],
         [
-          rateOf(terminal / growth ** 3),
-          'You discounted the inflows to today. This method compounds them to the end of the project.',
+          rateOf(terminal * growth),
+          'You compounded every inflow for a year too long. The year 3 inflow arrives at the end and earns nothing.',
         ],
-        [rateOf(terminal, 4), 'You counted today as a year and took the fourth root. Only three years pass.'],
+        [rateOf(terminal, 1) / 3, 'You divided the total return by 3. Returns compound, so take the cube root.'],
+        [
+          rateOf(terminal / growth ** 3),
+          'You discounted the inflows to today. Compound them to the end of the project.',
+        ],
       ],
     };
   },
@@ -158,7 +151,7 @@ export const adjustedPresentValue = defineFamily({
     const adjusted = (benefit: number) => base + benefit - fees;
     const value = adjusted(shield * loanFactor);
     return {
-      stem: `A project costs ${rupees(cost)} and yields ${rupees(inflow)} after tax at each year end for ${life} years. Its all-equity cost of capital is ${percent(rate)}. It will be part-financed by a loan of ${rupees(loan)} at ${percent(loanRate)}, repaid in one sum at the end, with non-deductible issue costs of ${rupees(fees)} paid today. Tax is ${percent(tax)}, and the tax shield is as safe as the loan. The ${life}-year annuity factors are ${factorText(riskyFactor)} at ${percent(rate)} and ${factorText(loanFactor)} at ${percent(loanRate)}. What is the adjusted present value?`,
+      stem: `A project costs ${rupees(cost)} and yields ${rupees(inflow)} after tax at each year end for ${life} years. Its all-equity cost of capital is ${percent(rate)}. It will be part-financed by a loan of ${rupees(loan)} at ${percent(loanRate)}, repaid in one sum at the end, with non-deductible issue costs of ${rupees(fees)} paid today. Tax is ${percent(tax)}, and the tax shield is as safe as the loan. The ${life}-year annuity factors are ${factorText(riskyFactor)} at ${percent(rate)} and ${factorText(loanFactor)} at ${percent(loanRate)}. What is the project's net value today, with the effects of its financing?`,
       unit: netValue,
       calculation: `${inflow} * ${riskyFactor} - ${cost} + ${loan} * ${loanRate} / 100 * ${tax} / 100 * ${loanFactor} - ${fees}`,
       working: [
@@ -168,6 +161,10 @@ export const adjustedPresentValue = defineFamily({
         `Adjusted present value = ${rupees(base)} + ${rupees(shield)} × ${factorText(loanFactor)} − ${rupees(fees)} = ${netValue(value)}`,
       ],
       mistakes: [
+        [
+          adjusted(shield * riskyFactor),
+          'You discounted the tax shield at the all-equity rate. It is as safe as the loan, so use the loan rate.',
+        ],
         [value + fees, 'You left out the issue costs. They are a side effect of the financing too.'],
         [
           adjusted((loan * tax) / 100),
@@ -177,12 +174,7 @@ export const adjustedPresentValue = defineFamily({
           adjusted(afterTax(interest, tax) * loanFactor),
           'You added the interest after tax. The benefit is only the tax saved: interest times the tax rate.',
         ],
-        [
-          adjusted(shield * riskyFactor),
-          'You discounted the tax shield at the all-equity rate. It is as safe as the loan, so use the loan rate.',
-        ],
         [base, 'You stopped at the base-case NPV. Add the tax shield and deduct the issue costs.'],
-        [adjusted(shield), "You added only one year's tax shield. It arises in every year of the loan."],
       ],
     };
   },

@@ -57,10 +57,6 @@ export const projectValueWithInflation = defineFamily({
           npvOf((year) => flowIn(year - 1)),
           "You began inflating in year 2. The figures are at today's prices, so year 1 already bears a rise.",
         ],
-        [
-          npvOf((year) => flowIn(year, costRise, priceRise)),
-          'You swapped the two rates of inflation. Apply each to its own item.',
-        ],
       ],
     };
   },
@@ -130,10 +126,6 @@ export const capitalRationing = defineFamily({
         [
           npvOfAll(whole),
           'You left the last of the budget idle. Projects are divisible, so take part of the next best.',
-        ],
-        [
-          npvOfAll(allot(proposals, budget, (each) => 1 / indexOf(each))),
-          'You ranked by outlay over inflows, which puts the worst first. Divide inflows by outlay.',
         ],
         [inFull(best), 'You counted the whole NPV of the last project. The budget covers only part of it.'],
         [inFull(proposals), 'You accepted every project with a positive NPV. The budget does not cover them all.'],

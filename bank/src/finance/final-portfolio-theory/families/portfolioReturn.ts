@@ -20,7 +20,7 @@ export const requiredPortfolioReturn = defineFamily({
     const beta = exposure / invested;
     const requiredAt = (risk: number) => riskFree + risk * (market - riskFree);
     return {
-      stem: `At market value, a portfolio holds ${rupees(inX)} of share X (beta ${figure(betaX)}), ${rupees(inY)} of share Y (beta ${figure(betaY)}) and ${rupees(inBills)} of risk-free Treasury bills that yield ${percent(riskFree)}. The market is expected to return ${percent(market)}. What return does the capital asset pricing model require of the whole portfolio?`,
+      stem: `At market value, a portfolio holds ${rupees(inX)} of share X (beta ${figure(betaX)}), ${rupees(inY)} of share Y (beta ${figure(betaY)}) and ${rupees(inBills)} of risk-free Treasury bills that yield ${percent(riskFree)}. The market is expected to return ${percent(market)}. What return should be required of the whole portfolio for its systematic risk?`,
       unit: percent,
       calculation: `${riskFree} + (${inX} * ${betaX} + ${inY} * ${betaY}) / ${invested} * (${market} - ${riskFree})`,
       working: [
@@ -30,6 +30,10 @@ export const requiredPortfolioReturn = defineFamily({
       ],
       mistakes: [
         [
+          riskFree + beta * market,
+          'You multiplied beta by the market return. It scales only the excess over the risk-free rate.',
+        ],
+        [
           requiredAt(exposure / (inX + inY)),
           'You left the Treasury bills out of the weights. They are part of the portfolio and lower its beta.',
         ],
@@ -38,18 +42,10 @@ export const requiredPortfolioReturn = defineFamily({
           'You gave the Treasury bills a beta of one. A risk-free asset has a beta of zero.',
         ],
         [
-          riskFree + beta * market,
-          'You multiplied beta by the market return. It scales only the excess over the risk-free rate.',
-        ],
-        [
           requiredAt((betaX + betaY) / 3),
           'You took a simple average of the three betas. Weight each by the value held.',
         ],
         [requiredAt(beta) - riskFree, "You stopped at the portfolio's risk premium. Add the risk-free rate."],
-        [
-          requiredAt(beta) - (riskFree * inBills) / invested,
-          'You counted no return on the Treasury bills. They earn the risk-free rate.',
-        ],
       ],
     };
   },
@@ -81,10 +77,6 @@ export const returnWithBorrowing = defineFamily({
       ],
       mistakes: [
         [weight * market, 'You left out the interest on the money borrowed.'],
-        [
-          weight * market + (weight - 1) * riskFree,
-          'You added the interest. He borrows, so the risk-free weight is negative.',
-        ],
         [
           returnAt(weight ** 2),
           'You used the ratio of the variances. The capital market line is straight in standard deviation.',

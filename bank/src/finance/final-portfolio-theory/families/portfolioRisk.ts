@@ -45,7 +45,6 @@ export const twoShareRisk = defineFamily({
         [Math.sqrt(own), 'You left out the covariance term. It vanishes only when the correlation is zero.'],
         [Math.sqrt(own + joint / 2), 'You counted the covariance term once. It enters twice.'],
         [Math.sqrt(own - joint), 'You reversed the sign of the covariance term. It takes the sign of the correlation.'],
-        [Math.sqrt((y * riskX) ** 2 + (x * riskY) ** 2 + joint), 'You swapped the weights of the two shares.'],
       ],
     };
   },
@@ -67,7 +66,7 @@ export const minimumVarianceWeight = defineFamily({
     const weightAt = (joint: number) => ((other ** 2 - joint) / (variances - 2 * joint)) * 100;
     const halfCounted = ((other ** 2 - covariance) / (variances - covariance)) * 100;
     return {
-      stem: `${facts} What share of the money should go into ${share} to form the minimum variance portfolio of the two?`,
+      stem: `${facts} What share of the money should go into ${share} to make a portfolio of the two as safe as possible?`,
       unit: percent,
       calculation: `(${other} ^ 2 - ${covarianceSum}) / (${riskX} ^ 2 + ${riskY} ^ 2 - 2 * ${covarianceSum}) * 100`,
       working: [
@@ -81,10 +80,6 @@ export const minimumVarianceWeight = defineFamily({
           "You put this share's own variance on top. That gives the weight of the other share.",
         ],
         [weightAt(0), 'You left out the covariance. That holds only when the correlation is zero.'],
-        [
-          weightAt(-covariance),
-          'You added the covariance terms. They are subtracted, keeping the sign of the correlation.',
-        ],
         [
           (other / (mine + other)) * 100,
           'You used the standard deviations alone. That short cut needs perfect negative correlation.',
@@ -153,10 +148,6 @@ export const betaFromScenarios = defineFamily({
           'You divided the standard deviations but did not multiply by the correlation.',
         ],
         [
-          shareVariance / marketVariance,
-          "You put the share's variance on top. Beta takes its covariance with the market.",
-        ],
-        [
           expected(({ share, market }) => share * market) / expected(({ market }) => market ** 2),
           'You multiplied the returns themselves. Use their deviations from the expected returns.',
         ],
@@ -179,11 +170,11 @@ export const singleIndexRisk = defineFamily({
     const beta = x * betaX + y * betaY;
     const [systematic, specific] = [(beta * marketRisk) ** 2, (x * residualX) ** 2 + (y * residualY) ** 2];
     return {
-      stem: `A portfolio has ${percent(weight)} in share X and the rest in share Y. Their betas are ${figure(betaX)} and ${figure(betaY)}, and the standard deviations of their residual (unsystematic) returns are ${percent(residualX)} and ${percent(residualY)}. The market's standard deviation is ${percent(marketRisk)}. Under Sharpe's single index model, what is the standard deviation of the portfolio?`,
+      stem: `A portfolio has ${percent(weight)} in share X and the rest in share Y. Their betas are ${figure(betaX)} and ${figure(betaY)}, and the standard deviations of their residual (unsystematic) returns are ${percent(residualX)} and ${percent(residualY)}. The market's standard deviation is ${percent(marketRisk)}. The residuals are uncorrelated. What is the standard deviation of the portfolio?`,
       unit: percent,
       calculation: `sqrt(((${x} * ${betaX} + ${y} * ${betaY}) * ${marketRisk}) ^ 2 + (${x} * ${residualX}) ^ 2 + (${y} * ${residualY}) ^ 2)`,
       working: [
-        'Total variance is systematic variance plus unsystematic variance. The model takes the residuals to be uncorrelated.',
+        "In Sharpe's single index model, total variance is systematic variance plus unsystematic variance.",
         `Portfolio beta = ${x} × ${figure(betaX)} + ${y} × ${figure(betaY)} = ${figure(beta)}`,
         `Systematic variance = (${figure(beta)} × ${marketRisk})² = ${figure(systematic, 4)}`,
         `Unsystematic variance = (${x} × ${residualX})² + (${y} × ${residualY})² = ${figure(specific)}`,
@@ -197,10 +188,6 @@ export const singleIndexRisk = defineFamily({
         [
           Math.sqrt(systematic + x * residualX ** 2 + y * residualY ** 2),
           'You did not square the weights on the residual variances.',
-        ],
-        [
-          Math.sqrt(systematic + residualX ** 2 + residualY ** 2),
-          'You added the residual variances in full. Multiply each by its weight squared.',
         ],
         [Math.sqrt(systematic), 'You gave only the systematic risk. Two shares do not diversify the rest away.'],
         [Math.sqrt(specific), 'You gave only the unsystematic risk. Add the variance that comes from the market.'],

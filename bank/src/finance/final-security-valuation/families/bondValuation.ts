@@ -34,15 +34,14 @@ export const halfYearlyBondValue = defineFamily({
         `Value = ${rupees(interest)} × ${factorText(annuity)} + ${rupees(repaid)} × ${factorText(last)} = ${rupees(value)}`,
       ],
       mistakes: [
-        [value + interest * annuity, "You used a full year's coupon for each half-year. Halve it."],
-        [interest * annuity + repaid, 'You did not discount the redemption value.'],
-        [value + interest, 'You included the coupon just paid. A buyer today does not receive it.'],
-        [interest * annuity + FACE * last, 'You redeemed the bond at par. The holder also receives the premium.'],
         [
           interest * yearlyAnnuity + repaid * yearlyLast,
           'You halved the coupon but used the yearly factors. Halve the rate and double the periods too.',
         ],
-        [repaid * last, 'You valued only the redemption. Add the present value of the coupons.'],
+        [value + interest * annuity, "You used a full year's coupon for each half-year. Halve it."],
+        [interest * annuity + repaid, 'You did not discount the redemption value.'],
+        [value + interest, 'You included the coupon just paid. A buyer today does not receive it.'],
+        [interest * annuity + FACE * last, 'You redeemed the bond at par. The holder also receives the premium.'],
       ],
     };
   },
@@ -73,18 +72,13 @@ export const macaulayDuration = defineFamily({
         `Duration = ${rupees(weighted)} ÷ ${rupees(price)} = ${inYears(duration)}`,
       ],
       mistakes: [
+        [duration / (1 + rate / 100), 'You went on to divide by one plus the yield. That is the modified duration.'],
         [years, 'You gave the time to maturity. Coupons come earlier, so duration is shorter.'],
         [
           presentValue(timed, 0) / presentValue(flows, 0),
           'You weighted the years by undiscounted cash flows. Use present values.',
         ],
-        [
-          duration * (1 + rate / 100),
-          'You multiplied by one plus the yield. That step only turns a modified duration back into this one.',
-        ],
         [weighted / FACE, 'You divided by the face value. The weights must add up to the price.'],
-        [duration / (1 + rate / 100), 'You went on to divide by one plus the yield. That is the modified duration.'],
-        [duration - 1, 'You numbered the years from zero. The first coupon is a full year away.'],
         [(years + 1) / 2, 'You took a simple average of the years. Weight each by the present value received in it.'],
       ],
     };
@@ -121,18 +115,17 @@ export const bondPriceChange = defineFamily({
         `The ${move} in price = ${preciseRupees(slope)} ${operator} ${preciseRupees(curve)} = ${rupees(change)}`,
       ],
       mistakes: [
-        [slope, 'You stopped at the duration effect. Adjust it for convexity.'],
-        [slope - way * curve, 'You applied convexity the wrong way. It always works in favour of the holder.'],
-        [slope + 2 * way * curve, 'You did not halve the convexity term.'],
         [
           price * duration * shift + way * curve,
           'You used the Macaulay duration. Divide it by one plus the yield first.',
         ],
+        [slope, 'You stopped at the duration effect. Adjust it for convexity.'],
+        [slope - way * curve, 'You applied convexity the wrong way. It always works in favour of the holder.'],
+        [slope + 2 * way * curve, 'You did not halve the convexity term.'],
         [
           (change * FACE) / price,
           'You applied the percentage change to the face value. It applies to the market price.',
         ],
-        [curve, 'You gave the convexity effect alone. It only corrects the much larger duration effect.'],
       ],
     };
   },

@@ -31,6 +31,10 @@ export const twoStageShareValue = defineFamily({
         `Value today = ${preciseRupees(first)} × ${factorText(one)} + (${preciseRupees(second)} + ${preciseRupees(terminal)}) × ${factorText(two)} = ${rupees(value)}`,
       ],
       mistakes: [
+        [
+          early + terminal * discountFactor(rate, 3),
+          'You discounted the terminal price for three years. It uses the third dividend, but stands at the end of year 2.',
+        ],
         [early + terminal, 'You did not discount the price at the end of year 2.'],
         [
           early + capitalise(second * (1 + fast / 100)) * two,
@@ -38,14 +42,9 @@ export const twoStageShareValue = defineFamily({
         ],
         [value + dividend, 'You included the dividend just paid. A buyer today does not receive it.'],
         [
-          early + terminal * discountFactor(rate, 3),
-          'You discounted the terminal price for three years. It uses the third dividend, but stands at the end of year 2.',
-        ],
-        [
           early + capitalise(second) * two,
           'You capitalised the second dividend. The price at the end of year 2 rests on the third.',
         ],
-        [terminal * two, 'You left out the dividends of the first two years.'],
       ],
     };
   },
@@ -74,7 +73,7 @@ export const shareValueFromFreeCashFlow = defineFamily({
     const perShare = (firm: number) => (firm - debt) / shares;
     const firm = firmValue(free);
     return {
-      stem: `A company forecasts for next year, in ₹ crore: EBIT ${figure(ebit)}, depreciation ${figure(depreciation)}, capital expenditure ${figure(capex)} and a rise in working capital of ${figure(workingCapital)}. Tax is ${percent(tax)}. After that, free cash flow to the firm will grow at ${percent(growth)} a year for ever. Its weighted average cost of capital is ${percent(rate)} and its cost of equity is ${percent(equityCost)}. It has debt of ₹${figure(debt)} crore and ${shares} crore shares. What is a share worth, on free cash flow to the firm?`,
+      stem: `A company forecasts for next year, in ₹ crore: EBIT ${figure(ebit)}, depreciation ${figure(depreciation)}, capital expenditure ${figure(capex)} and a rise in working capital of ${figure(workingCapital)}. Tax is ${percent(tax)}. After that, free cash flow to the firm will grow at ${percent(growth)} a year for ever. Its weighted average cost of capital is ${percent(rate)} and its cost of equity is ${percent(equityCost)}. It has debt of ₹${figure(debt)} crore and ${shares} crore shares. What is a share worth?`,
       unit: rupees,
       calculation: `((${ebit} * (1 - ${tax} / 100) + ${depreciation} - ${capex} - ${workingCapital}) / ((${rate} - ${growth}) / 100) - ${debt}) / ${shares}`,
       working: [
@@ -95,7 +94,6 @@ export const shareValueFromFreeCashFlow = defineFamily({
           'You discounted at the cost of equity. Cash flow to the firm goes with the weighted average cost.',
         ],
         [perShare(firmValue(free - depreciation)), 'You did not add back depreciation. It uses no cash.'],
-        [perShare(free / (rate / 100)), 'You ignored growth. Divide by the cost of capital less the growth rate.'],
       ],
     };
   },
@@ -138,14 +136,7 @@ export const valueOfGrowthOpportunities = defineFamily({
           earnings * (retention / 100) * (equityReturn / rate - 1),
           "You found the NPV of only the first year's reinvestment. It recurs and grows every year.",
         ],
-        [
-          ((price - flat) * (rate - growth)) / rate,
-          "You capitalised the NPV of a year's reinvestment as a level perpetuity. The amount reinvested grows each year.",
-        ],
-        [
-          price - flat * (1 + growth / 100),
-          'You grew the earnings for the no-growth price. Without reinvestment they stay level.',
-        ],
+        [flat, 'You gave the value with no growth. Growth opportunities are what the price holds beyond that.'],
       ],
     };
   },
