@@ -4,10 +4,12 @@ aliases:
   - Learning curves
   - Learning curve theory
 units:
-  general: General
+  model: The learning model
+  times: Estimating times
+  uses: Pricing and control
 families:
-  efficiencyAfterLearning: {unit: general, section: general}
-  learningRate: {unit: general, section: general}
-  repeatOrderPrice: {unit: general, section: general}
-  timeForFurtherUnits: {unit: general, section: general}
-  timeForOneUnit: {unit: general, section: general}
+  efficiencyAfterLearning: { unit: uses, section: standards }
+  learningRate: { unit: model, section: rate }
+  repeatOrderPrice: { unit: uses, section: pricing }
+  timeForFurtherUnits: { unit: times, section: doubling }
+  timeForOneUnit: { unit: times, section: equation }

@@ -69,10 +69,6 @@ export const bestProductMix = defineFamily({
         ],
         [contribution, 'You stopped at contribution. Take off the fixed costs.'],
         [unlimited - fixedCost, 'You met all the demand for both products. There are not enough hours for that.'],
-        [
-          contribution + promised * slow.margin - fixedCost,
-          'You added the contract units on top of the plan. They use machine hours too.',
-        ],
       ],
     };
   },
@@ -109,7 +105,6 @@ export const makeOrBuyPrice = defineFamily({
         ],
         [price - saved, 'You ignored fixed overhead altogether. The part that is saved is relevant.'],
         [price - rentEach, 'You left out the rent, which is an opportunity cost of making.'],
-        [price - 2 * rentEach, 'You took the rent off. It is a gain from buying, so it raises what can be paid.'],
       ],
     };
   },
@@ -156,7 +151,6 @@ export const shutDownPoint = defineFamily({
           saved / (variableCost + margin),
           'You divided the saving by the selling price instead of the contribution a unit.',
         ],
-        [saved / variableCost, 'You divided the saving by the variable cost instead of the contribution a unit.'],
       ],
     };
   },

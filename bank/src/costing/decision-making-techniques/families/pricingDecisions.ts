@@ -44,23 +44,11 @@ export const specialOrderPrice = defineFamily({
           `You charged the stock at its ${regular ? 'resale value' : 'replacement cost'}. ${rule}`,
         ],
         [total + design, 'You included the design work. It is paid for whether or not the order is taken.'],
-        [
-          total + inStock * current,
-          `You bought all ${kg(needed)} and charged for the stock as well. That counts ${kg(inStock)} twice.`,
-        ],
         [total - hours * forgone, 'You left out the contribution lost on the other work.'],
         [
           total - hours * wage,
           'You charged only the contribution lost. It is measured after wages, so add the wages back.',
         ],
-        ...(regular
-          ? [
-              [
-                total + inStock * resale,
-                'You added the resale value to the replacement cost. The stock would not have been sold.',
-              ] as const,
-            ]
-          : []),
       ],
     };
   },
@@ -100,10 +88,6 @@ export const minimumTransferPrice = defineFamily({
         [
           outlay + (lost * (margin - fixedEach)) / wanted,
           'You measured the lost sales by their profit. Fixed cost continues, so the whole contribution is lost.',
-        ],
-        [
-          outlay + ((wanted - lost) * margin) / wanted,
-          'You charged lost contribution on the spare capacity. Charge it on the outside sales given up.',
         ],
         [
           price - packing,
@@ -163,17 +147,10 @@ export const lifeCycleCostGap = defineFamily({
           `You counted the fixed costs for one year. They recur for ${years} years.`,
         ],
         [
-          making + spread / yearly - target,
-          "You spread the lifetime costs over one year's sales. Spread them over all the units.",
-        ],
-        [
           making + (design + disposal + fixedCost) / yearly - target,
           "You charged design and closure to one year's sales. They serve the whole life.",
         ],
-        [
-          gap + (design / yearly - design / lifetime),
-          'You recovered all of the design cost in the first year. Spread it over the whole life.',
-        ],
+        [gap - disposal / lifetime, 'You left out closing the line. Costs at the end of the life count too.'],
       ],
     };
   },

@@ -40,10 +40,6 @@ export const timeForFurtherUnits = defineFamily({
           totalAfter(first, rate, done + 1) - before,
           `You doubled output once. Going from ${made} to ${made * 4} units doubles it twice.`,
         ],
-        [
-          after - made * first,
-          "You took off the units already built at the first unit's time. They gained from learning too.",
-        ],
         [after / (made * 4), `You stopped at the average time for ${made * 4} units. Work with total times.`],
       ],
     };
@@ -91,10 +87,6 @@ export const learningRate = defineFamily({
           rateFrom(fall, doublings + 1),
           `You counted the first batch as a doubling. Output doubles only ${doublings} times.`,
         ],
-        [
-          rateFrom((first + further) / (count - 1) / first, doublings),
-          `You divided the total time by ${count - 1} batches. With the first there are ${count}.`,
-        ],
       ],
     };
   },
@@ -109,7 +101,7 @@ export const timeForOneUnit = defineFamily({
     const time = total(nth) - total(nth - 1);
     const table = [nth - 1, nth, nth + 1].map((count) => `${figure(factor(count), 4)} for ${count} units`).join(', ');
     return {
-      stem: `The first unit of a product took ${hours(first)}. Its cumulative average time is Y = aX^b, where b is ${figure(index, 3)} (a learning rate of ${rate}%). Take X^b as ${table}. How long will the ${nth}th unit alone take, to the nearest hour?`,
+      stem: `The first unit of a product took ${hours(first)}. Its cumulative average time is Y = aXᵇ, where b is ${figure(index, 3)} (a learning rate of ${rate}%). Take Xᵇ as ${table}. How long will the ${nth}th unit alone take, to the nearest hour?`,
       unit: wholeHours,
       calculation: `${first} * (${nth} * ${factor(nth)} - ${nth - 1} * ${factor(nth - 1)})`,
       working: [
@@ -128,10 +120,6 @@ export const timeForOneUnit = defineFamily({
         [
           total(nth + 1) - total(nth),
           `You found the time for the ${nth + 1}th unit. Use the totals for ${nth} and ${nth - 1} units.`,
-        ],
-        [
-          nth * first * (factor(nth - 1) - factor(nth)),
-          `You multiplied the fall in the average by ${nth}. Multiply each average by its own number of units.`,
         ],
       ],
     };
@@ -176,7 +164,6 @@ export const repeatOrderPrice = defineFamily({
           priced(cost - 3 * material + (material * time) / first),
           'You applied learning to material as well. Each boat needs the same material.',
         ],
-        [cost, `You stopped at variable cost. Add the ${markUp}%.`],
       ],
     };
   },
@@ -212,10 +199,6 @@ export const efficiencyAfterLearning = defineFamily({
         [
           against(totalAfter(first, rate, doublings - 1) * 2),
           `You applied the learning rate ${doublings - 1} times. Reaching ${count} units takes ${doublings} doublings.`,
-        ],
-        [
-          against(totalAfter(first, rate, doublings + 1) / 2),
-          `You applied the learning rate ${doublings + 1} times. Reaching ${count} units takes ${doublings} doublings.`,
         ],
         [
           (standard - worked) * paid,
