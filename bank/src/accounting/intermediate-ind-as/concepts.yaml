@@ -62,7 +62,7 @@ ind-as-net-worth:
   unit: framework
   section: applicability
   basis: Companies (Indian Accounting Standards) Rules, 2015, rule 4
-  stem: At what net worth must a stand-alone unlisted manufacturing company adopt Ind AS today?
+  stem: Since April 2017, what is the least net worth at which a stand-alone unlisted manufacturing company must adopt Ind AS?
   answer: ₹250 crore
   explanation: Since April 2017, unlisted companies with a net worth of ₹250 crore or more have had to apply Ind AS.
   wrong:

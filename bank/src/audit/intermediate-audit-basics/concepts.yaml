@@ -354,13 +354,13 @@ internal-audit-private:
   unit: internal
   section: internal-audit
   basis: Companies (Accounts) Rules, 2014, rule 13
-  stem: What turnover in the preceding year obliges a private company to have an internal audit?
-  answer: ₹200 crore or more
+  stem: What is the least turnover in the preceding year that obliges a private company to have an internal audit?
+  answer: ₹200 crore
   explanation: A private company is covered by turnover of ₹200 crore or more, or by bank and institutional loans above ₹100 crore.
   wrong:
-    ₹100 crore or more: ₹100 crore is the mark for borrowings.
-    ₹50 crore or more: This is the mark for an unlisted public company's paid-up capital.
-    ₹250 crore or more: This is the turnover for a public company's secretarial audit.
+    ₹100 crore: ₹100 crore is the mark for borrowings.
+    ₹50 crore: This is the mark for an unlisted public company's paid-up capital.
+    ₹250 crore: This is the turnover for a public company's secretarial audit.
 
 internal-audit-scope:
   unit: internal

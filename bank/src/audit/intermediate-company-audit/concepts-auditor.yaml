@@ -158,13 +158,13 @@ rotation-unlisted:
   unit: appointment
   section: rotation
   basis: Companies (Audit and Auditors) Rules, 2014, rule 5
-  stem: What paid-up share capital brings an unlisted public company under the rotation of auditors?
-  answer: ₹10 crore or more
+  stem: What is the least paid-up share capital that brings an unlisted public company under the rotation of auditors?
+  answer: ₹10 crore
   explanation: Rotation covers unlisted public companies from ₹10 crore of paid-up capital, and private companies from ₹50 crore.
   wrong:
-    ₹50 crore or more: This is the mark for a private company.
-    ₹25 crore or more: Rotation starts well below this.
-    ₹5 crore or more: This is half the prescribed figure.
+    ₹50 crore: This is the mark for a private company.
+    ₹25 crore: Rotation starts well below this.
+    ₹5 crore: This is half the prescribed figure.
 
 casual-vacancy-death:
   unit: removal
@@ -368,7 +368,7 @@ barred-service:
   wrong:
     Internal audit: This is barred, as the auditor would review the auditor's own work.
     None of these: The Act bars the listed services, not every other service.
-    Investment advice: Investment advisory and banking services are barred.
+    Investment advice: Investment advisory and investment banking services are barred.
 
 remuneration-fixed:
   unit: eligibility

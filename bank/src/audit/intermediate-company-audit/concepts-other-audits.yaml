@@ -86,13 +86,13 @@ cost-records-turnover:
   unit: cost
   section: cost-coverage
   basis: Companies (Cost Records and Audit) Rules, 2014, rule 3
-  stem: What overall turnover obliges a company making notified products to keep cost records?
-  answer: ₹35 crore or more
+  stem: Micro and small enterprises aside, what is the least overall turnover that obliges a company making notified products to keep cost records?
+  answer: ₹35 crore
   explanation: Cost records are required where overall turnover in the preceding year was ₹35 crore or more.
   wrong:
-    ₹25 crore or more: This is the product turnover for cost audit in a regulated sector.
-    ₹50 crore or more: This is the overall turnover for cost audit in a regulated sector.
-    ₹100 crore or more: This is the overall turnover for cost audit in a non-regulated sector.
+    ₹25 crore: This is the product turnover for cost audit in a regulated sector.
+    ₹50 crore: This is the overall turnover for cost audit in a regulated sector.
+    ₹100 crore: This is the overall turnover for cost audit in a non-regulated sector.
 
 cost-audit-regulated:
   unit: cost
@@ -278,10 +278,10 @@ nfra-coverage:
   unit: nfra
   section: nfra-role
   basis: National Financial Reporting Authority Rules, 2018, rule 3
-  stem: What paid-up capital brings an unlisted public company under NFRA's oversight?
-  answer: ₹500 crore or more
+  stem: What is the least paid-up capital that brings an unlisted public company under NFRA's oversight?
+  answer: ₹500 crore
   explanation: The marks are ₹500 crore of paid-up capital, ₹1,000 crore of turnover, or ₹500 crore of loans, debentures and deposits.
   wrong:
-    ₹1,000 crore or more: This is the mark for turnover.
-    ₹50 crore or more: This is the mark for secretarial audit.
-    ₹10 crore or more: This is the mark for the rotation of auditors.
+    ₹1,000 crore: This is the mark for turnover.
+    ₹50 crore: This is the mark for secretarial audit.
+    ₹10 crore: This is the mark for the rotation of auditors.
