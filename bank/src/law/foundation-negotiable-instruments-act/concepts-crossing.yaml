@@ -9,17 +9,6 @@ open-cheque:
     A crossed cheque: That must be paid through a bank.
     A stale cheque: That is out of date and will not be paid.
     An account payee cheque: That is collected for the payee's account.
-purpose-of-crossing:
-  unit: crossing
-  section: crossing-meaning
-  source: ni 126
-  stem: What is the main purpose of crossing a cheque?
-  answer: To have it paid through a bank, so that it can be traced
-  explanation: A crossed cheque is paid to a banker, so the person who got the money can be found.
-  wrong:
-    To extend the time for which it remains valid: A crossing does not affect validity.
-    To guarantee that the account has enough funds: A crossed cheque can still be dishonoured.
-    To cancel it so that nobody can be paid: It remains payable, through a bank.
 what-can-be-crossed:
   unit: crossing
   section: crossing-meaning
@@ -86,17 +75,17 @@ bearer-cheque-crossed-not:
     A good title, as he took it in good faith: The crossing removes the protection that good faith would otherwise give.
     A good title, as it is payable to bearer: The crossing applies to bearer cheques too.
     A good title once he banks it: Paying it into a bank does not cure the defect in title.
-not-negotiable-transferable:
+crossed-cheque-duly-paid:
   unit: crossing
-  section: not-negotiable
-  source: ni 130
-  stem: Can a cheque crossed "not negotiable" be transferred?
-  answer: Yes, but subject to defects in the transferor's title
-  explanation: The words do not stop transfer. They stop a transferee from getting a better title than his transferor had.
+  section: banks
+  source: ni 128
+  stem: A crossed cheque reaches the payee and is stolen from him. The drawee bank pays it in due course. What is the drawer's position?
+  answer: He is treated as having paid the payee
+  explanation: Once a crossed cheque has reached the payee, Section 128 treats its payment in due course as payment to the true owner.
   wrong:
-    Yes, and free of defects in the transferor's title: That is the very protection which the words remove.
-    No, a transfer makes the cheque void: The cheque stays valid and transferable.
-    No, unless the drawee bank agrees: The bank's consent is not needed.
+    He must pay the payee a second time: The cheque had reached the payee, so payment in due course protects the drawer.
+    He must share the loss with the payee: The Act does not divide the loss between them.
+    He may make his bank reverse the debit: A bank that pays in due course is protected, and may debit his account.
 credit-proceeds-only-named:
   unit: crossing
   section: not-negotiable

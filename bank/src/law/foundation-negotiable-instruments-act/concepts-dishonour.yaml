@@ -9,6 +9,17 @@ non-acceptance:
     A promissory note: A note has no drawee and needs no acceptance.
     A currency note: It is money, and is outside the Act.
     All of these: Acceptance is a step that belongs to bills alone.
+notice-of-dishonour:
+  unit: dishonour
+  section: dishonour
+  source: ni 93
+  stem: A bill is dishonoured by non-payment. To which party does the holder never need to give notice of dishonour?
+  answer: The acceptor
+  explanation: Section 93 requires notice to the other parties whom the holder seeks to make liable, but not to the acceptor, who knows of his own default.
+  wrong:
+    The drawer: He is ordinarily entitled to notice before he is made liable.
+    The first endorser: An endorser is ordinarily entitled to notice, however early he signed.
+    The last endorser: He too is ordinarily entitled to notice, although he dealt directly with the holder.
 noting:
   unit: dishonour
   section: dishonour

@@ -243,7 +243,7 @@ needs-acceptance:
 drawer-as-payee:
   unit: differences
   section: differences
-  source: ni 4 and 5
+  source: ni 5 and 6
   stem: In which instrument may the person who draws it also be the payee?
   answer: Both a bill and a cheque
   explanation: A drawer may order the drawee to pay the drawer himself, as with a trade bill or a "self" cheque.

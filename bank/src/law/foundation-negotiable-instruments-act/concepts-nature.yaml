@@ -80,10 +80,10 @@ essential-person-holder-due:
   section: holders
   source: ni 9
   stem: Which of these is essential for a person to be a holder in due course?
-  answer: He took the instrument for consideration
+  answer: He took the instrument before it fell due
   explanation: A holder in due course takes for consideration, before the amount becomes payable, and without sufficient cause to believe that the transferor's title is defective.
   wrong:
-    He took the instrument after its maturity: He must take it before the amount becomes payable.
+    He took the instrument in front of a witness: Negotiation needs no witness.
     He took the instrument directly from its maker: He may take it from any earlier holder.
     He gave the debtor notice of the transfer: Negotiation needs no notice to the debtor.
 holder-but-not-holder:

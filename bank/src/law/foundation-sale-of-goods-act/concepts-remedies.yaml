@@ -191,7 +191,7 @@ agrees-sell-tonnes-steel:
   source: sale-of-goods 57
   stem: X agrees to sell Y 10 tonnes of steel at ₹50,000 a tonne but wrongfully fails to deliver. The market price on the delivery date is ₹54,000 a tonne. Y has paid nothing. What are Y's ordinary damages?
   answer: ₹40,000
-  explanation: 'Damages for non-delivery are the excess of the market price over the contract price on the date of breach: ₹4,000 a tonne on 10 tonnes, or ₹40,000.'
+  explanation: 'Section 57 allows damages for non-delivery, and Section 73 of the Contract Act measures them. They are the excess of the market price over the contract price on the date of breach: ₹4,000 a tonne on 10 tonnes, or ₹40,000.'
   wrong:
     ₹4,000: This is the difference on one tonne. Y has lost it on all 10 tonnes.
     ₹5,00,000: This is the contract price, which Y never paid and so has not lost.

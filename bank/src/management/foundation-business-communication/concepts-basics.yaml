@@ -133,7 +133,7 @@ seven-cs:
   section: seven-cs
   stem: Which of these is NOT one of the seven Cs of effective communication?
   answer: Complexity
-  explanation: The seven are clarity, conciseness, completeness, concreteness, correctness, consideration and courtesy.
+  explanation: The usual seven are clarity, conciseness, completeness, concreteness, correctness, consideration and courtesy.
   wrong:
     Clarity: Clarity is one of the seven.
     Courtesy: Courtesy is one of the seven.
