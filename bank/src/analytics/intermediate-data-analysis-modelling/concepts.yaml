@@ -246,7 +246,7 @@ data-warehouse:
   section: business-intelligence
   stem: 'A central store of cleaned, integrated historical data, kept for analysis, is a:'
   answer: Data warehouse
-  explanation: Data is extracted from operating systems, transformed and loaded into the warehouse, where it is queried.
+  explanation: Data is extracted from the systems that record daily transactions, transformed and loaded into the warehouse, where it is queried.
   wrong:
     Data lake: That holds raw data in its original form.
     Data dictionary: That holds the definitions of fields, not the data.
