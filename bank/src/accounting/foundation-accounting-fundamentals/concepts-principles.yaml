@@ -51,6 +51,7 @@ legal-framework:
 insurance-regulator:
   unit: frameworks
   section: frameworks
+  source: irda 14(2)(j)
   stem: Which regulator lays down how insurers in India prepare their accounts?
   answer: IRDAI
   explanation: The Insurance Regulatory and Development Authority of India is part of the regulatory framework.

@@ -28,16 +28,16 @@ trading-credit-side:
     Opening stock: That is debited.
     Discount received: That is credited to the Profit and Loss Account.
     Factory wages: They are debited, as a direct expense.
-direct-expense-examples:
+manufacturing-account-result:
   unit: trading
   section: trading-account
-  stem: Which of these is a direct expense of a trader?
-  answer: All of these
-  explanation: Each is a cost of getting the goods to the place of business.
+  stem: What does a Manufacturing Account find and pass to the Trading Account?
+  answer: The cost of goods produced
+  explanation: It gathers materials used, factory wages and other factory costs, and adjusts them for work-in-progress.
   wrong:
-    Import duty on goods: That is direct, and so are the others.
-    Freight on purchases: That is direct, but it is not the sole one.
-    Dock charges on imports: They are direct, like the others.
+    The cost of goods sold: That also needs the stocks of finished goods, which are in the Trading Account.
+    The gross profit for the year: That is found in the Trading Account, from sales.
+    The total of selling expenses: Those are charged to the Profit and Loss Account.
 wages-and-salaries-item:
   unit: trading
   section: trading-account

@@ -138,13 +138,13 @@ financial-income-excluded:
     They reduce prime cost: They recover no direct cost.
     They reduce office overheads: They recover no cost of administration.
     They are added to sales: They do not come from selling the product.
-purely-financial-charges:
+trade-discount-on-materials:
   unit: cost-sheet
-  section: exclusions
-  stem: Which of these is kept out of the cost accounts?
-  answer: All of these
-  explanation: They are financial charges or appropriations, and not costs of making or selling.
+  section: stocks
+  stem: How is a trade discount on raw materials bought treated in a cost sheet?
+  answer: Deducted from the cost of materials
+  explanation: Materials are costed at the price really charged, which is the list price less trade discount.
   wrong:
-    Donations to charity: They are excluded, and so are the others.
-    Goodwill written off: That is excluded, along with the others.
-    Transfers to reserves: They are excluded, but they are not alone.
+    Deducted from the factory overheads: It belongs to particular purchases, not to the running of the factory.
+    Added to the sales of the period: It lowers a buying price, and is not revenue.
+    Ignored, so that the list price is used: The firm never owes the list price.
