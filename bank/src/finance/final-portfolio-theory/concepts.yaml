@@ -5,7 +5,7 @@ best-diversifier:
   answer: −0.4
   explanation: The lower the correlation, the lower the portfolio's risk for the same return.
   wrong:
-    0: No correlation helps, but a negative one helps more.
+    0: A correlation of zero helps, but a negative one helps more.
     +0.3: This reduces risk, but by less than a lower correlation does.
     +1.0: Shares that move exactly together give no diversification.
 
