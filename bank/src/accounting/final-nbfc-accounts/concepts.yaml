@@ -74,7 +74,7 @@ doubtful-secured-rate:
   unit: provisioning
   section: provisions
   basis: RBI prudential norms for NBFCs
-  stem: Under the RBI norms in force in 2025, what does an NBFC provide on the secured part of a loan that has been doubtful for two years?
+  stem: An NBFC that is not a housing finance company has a term loan that has been doubtful for two years. What provision do the RBI's norms of 2025 require on its secured part?
   answer: 30%
   explanation: The secured part carries 20% for up to one year as doubtful, 30% for one to three years and 50% after that.
   wrong:
