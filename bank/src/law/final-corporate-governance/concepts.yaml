@@ -74,7 +74,7 @@ executive-chair-board:
   explanation: Without a regular non-executive chairperson, at least half the Board must be independent.
   wrong:
     Three: One-fourth is not a test under the regulations.
-    Four: One-third suffices with a non-executive chairperson unconnected to the promoters.
+    Four: One-third suffices with a non-executive chairperson unconnected to the promoters or top management.
     Eight: Two-thirds is the share for the Audit Committee.
 
 listed-audit-committee:

@@ -162,7 +162,7 @@ trade-credit-period:
   answer: Three years
   explanation: Trade credit may run for up to three years for capital goods.
   wrong:
-    Six months: That is the normal time for paying for imports.
+    Six months: That was then the normal time for paying for imports.
     One year: That is the general ceiling for other goods.
     Five years: That was the ceiling before 2019.
 

@@ -62,7 +62,7 @@ profit-track-record:
   unit: ipo
   section: eligibility
   basis: SEBI (ICDR) Regulations, 2018
-  stem: In each of the last three years, an issuer had net tangible assets of ₹5 crore, net worth of ₹2 crore and operating profit of ₹9 crore. Which falls short for a main board IPO?
+  stem: In each of the last three years, an issuer had net tangible assets of ₹5 crore, net worth of ₹2 crore and operating profit of ₹9 crore. Which fails the track record tests for a main board IPO?
   answer: Its operating profit
   explanation: The profitability route needs average operating profit of ₹15 crore, net tangible assets of ₹3 crore and net worth of ₹1 crore.
   wrong:

@@ -103,7 +103,7 @@ export const lossOfOfficeCompensation = defineFamily({
     const average = (first + second + third) / 3;
     const years = Math.min(yearsLeft, 3);
     return {
-      stem: `A managing director is removed, through no fault of hers, with ${yearsLeft} years of her second term left. In the last three years she earned ${lakh(first)}, ${lakh(second)} and, most recently, ${lakh(third)}. What is the highest lawful compensation?`,
+      stem: `A company ends its managing director's contract, through no fault of hers, with ${yearsLeft} years of her second term left. In the last three years she earned ${lakh(first)}, ${lakh(second)} and, most recently, ${lakh(third)}. What is the highest lawful compensation?`,
       unit: lakh,
       calculation: `(${first} + ${second} + ${third}) / 3 * ${years}`,
       working: [
