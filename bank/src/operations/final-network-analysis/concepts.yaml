@@ -6,7 +6,7 @@ duration-from-links:
   explanation: 'The longest path is Q, S, T: 7 + 5 + 2.'
   wrong:
     12 days: That is the path P, R, T, which has float.
-    11 days: This starts S after P, but it must wait for Q too.
+    11 days: That is the path P, S, T, but S must wait for Q too.
     24 days: This adds every activity, although some run side by side.
 
 needs-dummy:

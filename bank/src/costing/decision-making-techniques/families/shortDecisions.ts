@@ -72,7 +72,7 @@ export const priceForReturnOnCapital = defineFamily({
         ],
         [
           priceFor(0) * (1 + rate / (100 - tax)),
-          'You applied the return as a mark-up on cost. It is a return on capital.',
+          'You applied the grossed-up return as a mark-up on full cost. It is a return on capital.',
         ],
         [priceFor(net) / (1 - tax / 100), 'You grossed up the whole price. Only the profit is taxed.'],
       ],
