@@ -61,14 +61,14 @@ present-forum:
 sunset-date:
   unit: machinery
   section: authority
-  basis: Notification 19/2024-Central Tax
-  stem: One buyer complained of profiteering in January 2025, and another in June 2025. Under the sunset notified in 2024, whose request can be examined?
-  answer: The January buyer's
-  explanation: No request for examination is accepted from 1 April 2025, but earlier ones continue.
+  source: cgst 171(2)
+  stem: 'The CGST Act lets the Government notify a sunset date for anti-profiteering. From that date, the Authority:'
+  answer: Accepts no new request for examination
+  explanation: The notified date bars fresh requests for examination. It does not touch those made earlier.
   wrong:
-    The June buyer's: That request came after the sunset date.
-    Both buyers' requests: Requests from 1 April 2025 are not accepted.
-    Neither buyer's: The sunset does not end pending cases.
+    Drops every case that is still pending: The bar is on accepting requests, so pending cases go on.
+    Can no longer impose any penalty: The penalty remains for the cases that it examines.
+    Refunds the sums that suppliers deposited: Earlier orders are not undone.
 
 local-complaint:
   unit: machinery
@@ -154,14 +154,14 @@ validity-upheld:
     It is void, as a form of price control: The Court held that it is not price fixing.
     It is valid for goods, but not for services: The Court drew no such line.
 
-extra-quantity:
+registration-cancelled:
   unit: orders
-  section: rulings
-  basis: Reckitt Benckiser v Union of India (Delhi High Court, 2024)
-  stem: After a GST cut, a soap maker wants to pass on the benefit. On the Delhi High Court's view in 2024, which way meets the law?
-  answer: Lowering the price of that soap
-  explanation: The benefit must reach the buyer as a reduction in price, and not in another form.
+  section: orders
+  basis: CGST Rules, 2017, rule 133
+  stem: Besides a price cut, repayment and a penalty, what do the CGST Rules let the Authority order against a profiteer?
+  answer: Cancellation of his registration
+  explanation: Cancelling the supplier's registration is among the orders that the rules list.
   wrong:
-    Adding weight to each bar: Extra quantity is not a reduction in price.
-    Giving a free sachet with it: Free goods are not a reduction in price.
-    All of these: The supplier cannot choose another form of benefit.
+    Imprisonment for up to a year: Imprisonment needs a court's conviction, and profiteering is not a listed crime.
+    Confiscation of his unsold stock: Confiscation is for evasion, and is not among the Authority's powers.
+    A higher rate of GST on his supplies: Rates are notified by the Government, and are not a sanction.

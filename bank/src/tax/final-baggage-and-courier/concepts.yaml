@@ -46,65 +46,65 @@ detained-for-return:
     Both of the tourists: The facility depends on a true declaration.
     Neither of the tourists: A declared article may be detained for return.
 
-unaccompanied-no-allowance:
+baggage-declaration:
   unit: procedure
-  section: detention
-  basis: Baggage Rules of 2016 and 2026
-  stem: After a week abroad, a resident flies home with nothing new. A new music system follows as unaccompanied baggage. How much of his general free allowance can it use?
-  answer: None of the allowance
-  explanation: The allowance covers articles carried on the person or in accompanied baggage.
+  section: declaring
+  source: customs 77
+  stem: What does the Customs Act require the owner of baggage to give the officer, in order to clear it?
+  answer: A declaration of contents
+  explanation: Baggage has its own simple procedure, in which the owner declares its contents to the proper officer.
   wrong:
-    The whole allowance: An unused allowance does not pass to unaccompanied baggage.
-    Half of the allowance: No part of it extends to unaccompanied baggage.
-    As much as the officer permits: The officer has no such discretion.
+    A bill of entry for home use: That is the entry for goods imported as cargo.
+    An arrival manifest: That is the carrier's list of what the ship or aircraft brings.
+    A bond for thrice the duty: That bond is for goods entered for warehousing.
 
 no-pooling:
   unit: allowances
   section: allowance
-  basis: Baggage Rules of 2016 and 2026
-  stem: A couple fly home with one new camera worth ₹1,20,000, and nothing else dutiable. Take each one's free allowance as ₹75,000. On what value is duty charged?
-  answer: ₹45,000
+  basis: Baggage Rules, 2016
+  stem: A couple fly home with one new camera worth ₹90,000, and nothing else dutiable. Take each one's free allowance as ₹50,000. On what value is duty charged?
+  answer: ₹40,000
   explanation: Allowances cannot be pooled, so just one is set against the camera.
   wrong:
     Nothing: That pools the two allowances.
-    ₹1,20,000: Duty is on the excess over the allowance, not on the whole.
-    ₹60,000: One article cannot be split between two passengers.
+    ₹90,000: Duty is on the excess over the allowance, not on the whole.
+    ₹45,000: One article cannot be split between two passengers.
 
-infant-allowance:
+bona-fide-baggage:
   unit: allowances
-  section: allowance
-  basis: Baggage Rules of 2016 and 2026
-  stem: A resident family flies home with a one-year-old child. What may be cleared free of duty in the child's name?
-  answer: Used personal effects
-  explanation: An infant gets used personal effects, and no general free allowance.
+  section: bona-fide
+  source: customs 79(1)
+  stem: A resident flies home with four new articles, together within the limits of value. Which cannot be passed free as bona fide baggage?
+  answer: A phone to sell in his shop
+  explanation: A new article is passed free if it is for the use of the passenger or his family, or is a bona fide gift or souvenir. Stock for sale is not.
   wrong:
-    An adult's full allowance: The general allowance is not given to infants.
-    Half of an adult's allowance: There is no half allowance.
-    One new laptop computer: The laptop concession starts at 18.
+    A watch as a gift for a friend: A bona fide gift qualifies, even for someone outside the family.
+    A camera for his daughter's use: Articles for the use of his family qualify.
+    A carving as a souvenir: A bona fide souvenir qualifies.
 
-outside-free-allowance:
+used-articles-of-crew:
   unit: allowances
-  section: excluded
-  basis: Baggage Rules of 2016 and 2026
-  stem: A resident flies home with these purchases, together worth less than her free allowance. Which is still dutiable?
-  answer: A small gold coin
-  explanation: Gold or silver in any form other than ornaments is outside the free allowance.
+  section: bona-fide
+  source: customs 79(1)(a)
+  stem: An article in baggage has been in its owner's use for the period set by the rules. For whom does the Customs Act let it be passed free?
+  answer: Both passengers and crew
+  explanation: The relief for used articles covers the baggage of a passenger or of a member of the crew.
   wrong:
-    Two litres of wine: Up to two litres is within the allowance.
-    100 cigarettes: Up to 100 cigarettes is within the allowance.
-    None of these: The gold coin cannot use the allowance.
+    Passengers, but not crew: It is the Act's clause on new articles, gifts and souvenirs that names passengers alone.
+    Crew, but not passengers: A passenger's used articles qualify too.
+    Neither passengers nor crew: The Act expressly gives this relief to both.
 
-jewellery-allowance:
+who-sets-allowances:
   unit: allowances
-  section: excluded
-  basis: Baggage Rules of 2016 and 2026
-  stem: An Indian woman returns after living abroad for two years. Up to what weight does her separate duty-free allowance for jewellery run?
-  answer: 40 grams
-  explanation: After more than a year abroad, a woman's allowance is up to 40 grams.
+  section: bona-fide
+  source: customs 79(2) and 81
+  stem: Under the Customs Act, who makes the rules that fix how much baggage, by value, may be passed free of duty?
+  answer: The Central Government
+  explanation: The Central Government's rules set the limits of value and the conditions, and may differ for different classes of persons.
   wrong:
-    20 grams: That is the limit for other passengers.
-    100 grams: The limit is much lower.
-    1 kilogram: That is the most gold that an eligible passenger may bring on paying duty.
+    The customs Board (CBIC): The Board makes the regulations on declaring, examining and clearing baggage.
+    The Commissioner of Customs: His officers apply the limits, but he does not set them.
+    The GST Council: The Council makes recommendations on GST, not on customs duty.
 
 postal-import-date:
   unit: post

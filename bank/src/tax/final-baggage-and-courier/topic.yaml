@@ -9,4 +9,4 @@ units:
   allowances: Baggage allowances
   post: Post and courier
 families:
-  dutyOnBaggage: { unit: allowances, section: allowance, basis: Baggage Rules of 2016 and 2026 }
+  dutyOnBaggage: { unit: allowances, section: allowance, basis: 'Baggage Rules, 2016' }

@@ -22,17 +22,17 @@ pilfered-and-restored:
     Half of the duty on them: The Act has no half rate for this.
     A penalty in place of duty: He has committed no offence.
 
-pilfered-in-warehouse:
-  unit: pilferage
-  section: pilferage
-  source: customs 13 and 23(1)
-  stem: Goods are pilfered from a bonded warehouse, a month after their deposit. Which relief from duty does the Customs Act give?
-  answer: None of these
-  explanation: The pilferage came after the warehousing order. Remission excludes pilferage, and abatement is for damage.
+relinquishing-warehoused-goods:
+  unit: loss
+  section: relinquishing
+  source: customs 68
+  stem: Lawful imports lie in a bonded warehouse, within the permitted period. Until when may their owner escape the duty by relinquishing his title?
+  answer: Until the order for home clearance
+  explanation: Title to warehoused goods may be given up at any time before the order clearing them for home consumption, on paying any penalties.
   wrong:
-    The relief for pilfered goods: That ends once the order for warehousing is made.
-    Remission for lost goods: Loss by pilferage is excluded from remission.
-    Abatement: The goods were stolen, not damaged.
+    Until the order for warehousing them: Warehoused goods have a right of their own, which outlasts that order.
+    Until 90 days after their deposit: Ninety days is the period free of interest.
+    Until they are delivered to his factory: The right ends earlier, with the order for clearance.
 
 custodian-liable:
   unit: pilferage

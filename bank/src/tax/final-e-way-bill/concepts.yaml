@@ -68,7 +68,7 @@ deemed-acceptance:
   wrong:
     24 hours: That is the time for cancelling a bill.
     8 hours: That is the time for extending an expired bill.
-    15 days: That is the time for adding the vehicle to Part A.
+    15 days: That is how long Part B may wait, once Part A is filled in.
 
 generation-blocked:
   unit: generation

@@ -242,7 +242,7 @@ housing-society-charge:
   unit: rulings
   section: circulars
   basis: Circular 109/28/2019-GST
-  stem: A registered housing society charges each member ₹9,000 a month. The exemption limit is ₹7,500. On what does the Board's circular require GST?
+  stem: A large housing society, registered under GST, charges each member ₹9,000 a month. The exemption limit is ₹7,500. On what does the Board's circular require GST?
   answer: ₹9,000
   explanation: The circular says that once the charge exceeds the limit, the entire amount is taxable.
   wrong:

@@ -22,17 +22,17 @@ small-instalment:
     ₹12,000: Tax is deducted from each payment, not on the whole contract at once.
     ₹500: That is the central tax alone.
 
-metal-scrap-buyer:
+who-must-deduct:
   unit: deduction
   section: deduction
-  basis: Notification 25/2024-Central Tax
-  stem: In 2025-26, a private foundry has four contracts of ₹8 lakh each with registered suppliers. On which must it deduct GST at source?
-  answer: Metal scrap
-  explanation: Registered buyers of metal scrap from registered suppliers are notified as deductors.
+  source: cgst 51(1)
+  stem: Each of these buys taxable furniture worth ₹8 lakh, under one contract, from a local registered supplier. Which must deduct GST at source?
+  answer: A municipal corporation
+  explanation: Local authorities are among the deductors that the Act names, with government departments and agencies.
   wrong:
-    Machinery: A private buyer deducts nothing on machinery.
-    Building work: Income tax may be deductible on it, but GST is not.
-    All of these: A private business deducts GST on metal scrap alone.
+    A privately owned company: A private business deducts no GST on such a purchase, whatever its size.
+    A large partnership firm: The duty depends on the kind of buyer, not on its turnover.
+    All of these: The value of the contract does not make a private buyer a deductor.
 
 hotel-in-other-state:
   unit: deduction

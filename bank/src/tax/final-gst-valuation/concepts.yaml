@@ -94,17 +94,17 @@ full-credit-invoice-value:
     ₹90,000: The 90% rule is a choice, and rests on the branch's resale price.
     ₹88,000: Cost plus 10% is used when no market value can be found.
 
-corporate-guarantee:
+resale-price-option:
   unit: related
   section: related-value
   basis: CGST Rules, 2017, rule 28
-  stem: In 2025-26, a parent guarantees a one-year bank loan of ₹10 crore to its Indian subsidiary, for a fee of ₹4 lakh. The subsidiary gets no input tax credit. What is the value?
-  answer: ₹10 lakh
-  explanation: The value is the higher of 1% a year of the sum guaranteed and the actual fee.
+  stem: A maker sends goods costing ₹60,000 to a related dealer who gets no credit, and who resells such goods as they are to outsiders for ₹1,00,000. Which value may the maker choose in place of the open market value?
+  answer: ₹90,000
+  explanation: For goods to be resold as such, the supplier may opt for 90% of the recipient's price to unrelated customers.
   wrong:
-    ₹4 lakh: The actual fee counts when it is the higher figure.
-    ₹14 lakh: The two figures are compared, not added.
-    ₹6 lakh: The fee is not deducted from the 1%.
+    ₹66,000: 110% of cost is a later resort, not a choice in place of the open market value.
+    ₹54,000: The 90% is applied to the dealer's selling price, not to the cost.
+    ₹1,10,000: The 110% belongs to the cost rule. The dealer's price is taken at 90%.
 
 money-changer-reference-rate:
   unit: special

@@ -133,7 +133,7 @@ notified-deemed-export:
 deemed-export-tax-first:
   unit: deemed
   section: deemed
-  basis: Circular 37/11/2018-GST
+  basis: CGST Rules, 2017, rule 89, with Notification 48/2017-Central Tax
   stem: A maker supplies a machine as a deemed export against the buyer's EPCG authorisation. How is GST handled?
   answer: It is paid, and then refunded
   explanation: Deemed exports are taxed when made, and the tax is claimed back afterwards.
