@@ -248,16 +248,6 @@ programmed:
     Non-programmed: That deals with a new problem for which no rule exists.
     Strategic: That shapes the long-term direction of the whole business.
     Intuitive: That rests on a hunch, not on a rule.
-non-programmed:
-  unit: decisions
-  section: decision-types
-  stem: Which of these is a non-programmed decision?
-  answer: Whether to merge with a rival
-  explanation: It is new and unstructured, so no rule can settle it.
-  wrong:
-    Whether to grant a day's casual leave: The leave rules settle this.
-    When to send a payment reminder: A routine procedure settles this.
-    How much overtime pay is due: A set formula settles this.
 decision-under-risk:
   unit: decisions
   section: decision-types
@@ -318,6 +308,16 @@ brainstorming:
     Seniors must speak first: Rank is set aside, since it would inhibit the others.
     Each idea must be costed: Evaluation comes afterwards.
     Members must not meet: That is a feature of the Delphi technique.
+delphi-technique:
+  unit: decisions
+  section: group-decisions
+  stem: Experts who never meet answer several rounds of questionnaires, seeing a summary after each. Which technique is this?
+  answer: Delphi technique
+  explanation: The experts revise their views round by round, and no one can dominate as in a meeting.
+  wrong:
+    Nominal group technique: Its members write ideas separately, but then meet to discuss and rank them.
+    Brainstorming: Its members come together and offer ideas freely.
+    Quality circle: That is a small group of workers who meet regularly to solve problems in their work.
 groupthink:
   unit: decisions
   section: group-decisions

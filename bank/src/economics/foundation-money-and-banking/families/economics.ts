@@ -39,7 +39,12 @@ export const creditCreation = defineFamily({
           finish(deposit * reservePercent),
           'You used the reserve percentage itself as the multiplier. The multiplier is 100 divided by it.',
         ],
-        [deposits + deposit, 'You added the first deposit to the multiplied total, which already includes it.'],
+        [
+          deposits + deposit,
+          asksLoans
+            ? 'You added the fresh cash to the rise in deposits. It ends up as reserves, so take it off.'
+            : 'You added the first deposit to the multiplied total, which already includes it.',
+        ],
       ],
     };
   },
