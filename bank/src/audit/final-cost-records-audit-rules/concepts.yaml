@@ -2,12 +2,12 @@ overall-turnover-counts:
   unit: records
   section: who-keeps
   basis: Companies (Cost Records and Audit) Rules, 2014
-  stem: Last year a large company's turnover was ₹600 crore, of which ₹10 crore came from a product notified in the cost records rules. Must it keep cost records for that product?
-  answer: Yes, as its overall turnover is at least ₹35 crore
+  stem: In 2023-24 a large company's turnover was ₹600 crore, of which ₹10 crore came from a product notified in the cost records rules. Did it have to keep cost records for that product in 2024-25?
+  answer: Yes, as its overall turnover was at least ₹35 crore
   explanation: The test for records looks at turnover from all products and services. There is no separate limit for the notified product.
   wrong:
-    No, as the product's turnover is under ₹35 crore: Product turnover matters for audit, not for records.
-    No, as the product is under a tenth of its sales: The rules have no such percentage test.
+    No, as the product's turnover was under ₹35 crore: Product turnover matters for audit, not for records.
+    No, as the product was under a tenth of its sales: The rules have no such percentage test.
     Yes, as every company must keep cost records: The duty depends on notified products and on turnover.
 
 small-enterprise:
@@ -62,7 +62,7 @@ regulated-audit-case:
   unit: audit
   section: audit-limits
   basis: Companies (Cost Records and Audit) Rules, 2014
-  stem: A drug maker, not a micro or small enterprise, sells wholly in India from an ordinary site. Last year's turnover was ₹140 crore, with ₹28 crore from notified drugs. What does it need?
+  stem: A drug company with no exemption had a turnover of ₹140 crore in 2023-24, with ₹28 crore from notified drugs. What did it need for 2024-25?
   answer: Both cost records and cost audit
   explanation: In a regulated sector, audit starts at ₹50 crore overall and ₹25 crore from the notified products.
   wrong:
@@ -74,7 +74,7 @@ non-regulated-audit-case:
   unit: audit
   section: audit-limits
   basis: Companies (Cost Records and Audit) Rules, 2014
-  stem: A large company's turnover last year was ₹400 crore. Its one notified product, cement, brought in ₹30 crore. What does it need for cement?
+  stem: A large company's turnover in 2023-24 was ₹400 crore. Its one notified product, cement, brought in ₹30 crore. What did it need for cement in 2024-25?
   answer: Cost records, but no cost audit
   explanation: In a non-regulated sector, audit needs ₹100 crore overall and also ₹35 crore from the notified products.
   wrong:
@@ -86,13 +86,25 @@ aggregate-products:
   unit: audit
   section: audit-limits
   basis: Companies (Cost Records and Audit) Rules, 2014
-  stem: A company with no exemption had a turnover of ₹300 crore last year. Two notified non-regulated products brought in ₹22 crore and ₹18 crore. Which are subject to cost audit?
+  stem: A company with no exemption had a turnover of ₹300 crore in 2023-24. Two notified non-regulated products brought in ₹22 crore and ₹18 crore. Which were subject to cost audit for 2024-25?
   answer: Both of them, as together they reach ₹35 crore
   explanation: The product limit applies to the aggregate turnover of the products for which records are required.
   wrong:
     Neither, as each is under ₹35 crore: The products are added together.
     The larger, as it is the main product: Once the limits are met, every notified product is audited.
     Neither, as they are under half of its sales: Their share of sales is irrelevant.
+
+export-exemption:
+  unit: audit
+  section: exemptions
+  basis: Companies (Cost Records and Audit) Rules, 2014
+  stem: A steel company is over every turnover limit for cost audit. Its exports, paid for in foreign exchange, are 80% of its tonnage and 70% of its total revenue. Do they exempt it from the audit?
+  answer: No, as they do not exceed 75% of revenue
+  explanation: The exemption needs export revenue in foreign exchange of more than 75% of total revenue.
+  wrong:
+    Yes, as they exceed 75% of its tonnage: The test looks at revenue, not quantity.
+    Yes, as they exceed 50% of its revenue: A majority is not enough. The limit is 75%.
+    No, as exports are no ground of exemption: They are one, but this company's share is too low.
 
 sez-exemption:
   unit: audit
@@ -145,7 +157,7 @@ regular-records:
 records-retention:
   unit: contents
   section: keeping
-  basis: Companies (Cost Records and Audit) Rules, 2014
+  source: companies 2(13) and 128(5)
   stem: For at least how many preceding financial years must cost records be kept in good order?
   answer: Eight
   explanation: Cost records are part of the books of account, and are kept for the same period.
@@ -189,18 +201,6 @@ appointment-notice-date:
     25 May: Fifteen days is the limit for a financial auditor's appointment.
     27 September: The 180-day limit applies when it is the earlier date.
     9 July: The rules allow 30 days, not 60.
-
-late-appointment-notice:
-  unit: procedure
-  section: appointment-notice
-  basis: Companies (Cost Records and Audit) Rules, 2014
-  stem: A Board makes its yearly appointment of the cost auditor on the 170th day of the financial year. How many days are left to file the notice?
-  answer: 10
-  explanation: The 180th day of the year comes before 30 days have run from the meeting, and the earlier date applies.
-  wrong:
-    30: Thirty days would run past the 180th day.
-    40: The 30 days are not added after the 180th day.
-    180: That period runs from the start of the year, not from the meeting.
 
 appointment-form:
   unit: procedure

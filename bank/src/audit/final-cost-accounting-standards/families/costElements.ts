@@ -29,7 +29,7 @@ export const auditedMaterialCost = defineFamily({
         [cost + tax, 'You included GST that will be recovered as a credit.'],
         [cost + interest, 'You included the interest, which is a finance cost.'],
         [cost - freight, 'You left out the inward freight, which is a cost of procurement.'],
-        [cost - demurrage - interest, 'You deducted demurrage and interest, though they were not in the invoice.'],
+        [cost - demurrage, 'You deducted the demurrage, though it was not in the invoice.'],
       ],
     };
   },
