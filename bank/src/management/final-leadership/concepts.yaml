@@ -91,13 +91,13 @@ bottom-up-forecast:
 vrio-organisation:
   unit: planning
   section: advantage
-  stem: A start-up's patented process is valuable, rare and costly to imitate, but it has no systems or sales team to exploit it. Under the VRIO test, what does it have?
-  answer: An unused competitive advantage
-  explanation: The resource passes three tests, but the firm is not organised to capture its value.
+  stem: A start-up's process could halve its costs. No rival has it, or could cheaply copy it, but the firm has no systems or staff to exploit it. Which part of the VRIO test does it fail?
+  answer: Organisation
+  explanation: The resource passes the other three tests, but a sustained advantage also needs a firm that is organised to capture its value.
   wrong:
-    A sustained competitive advantage: That also needs the organisation to exploit the resource.
-    A temporary competitive advantage: That comes from a resource which rivals can soon copy.
-    Competitive parity: That comes from a resource which is valuable but common.
+    Value: A process that can halve costs is valuable.
+    Rarity: No rival has the process, so it is rare.
+    Imitability: Rivals cannot copy it cheaply, so it passes this test.
 errc-grid:
   unit: planning
   section: advantage
