@@ -188,7 +188,7 @@ accreted-income:
   wrong:
     Book value of assets less liabilities: Assets are taken at fair market value.
     Income exempted in the last six years: The charge looks at net assets, not at past income.
-    Corpus donations received to date: All its net assets count, not just the corpus.
+    Corpus donations received to date: The charge is on its net assets, not just the corpus.
 
 mutuality-test:
   unit: mutual

@@ -58,18 +58,6 @@ threshold-is-tax:
     ₹50 crore: The size of the deal is not the measure.
     ₹12.5 crore: The rate applies to the income removed, not to the sum involved.
 
-grandfathered-investment:
-  unit: scope
-  section: exclusions
-  basis: Income-tax Rules on GAAR
-  stem: In 2026 a genuine investor sells two lots of shares, bought in 2015 and in 2019. Which gain do the Rules protect from GAAR by the date of investment?
-  answer: The gain on the 2015 lot
-  explanation: The Rules protect income from transferring an investment that was made before 1 April 2017.
-  wrong:
-    The gain on the 2019 lot: That investment was made after GAAR began.
-    Both of the gains: The protection stops at investments made by 31 March 2017.
-    Neither of the gains: It is the date of investment that counts, not that of sale.
-
 portfolio-investor:
   unit: scope
   section: exclusions
@@ -333,6 +321,18 @@ panel-binds:
     The assessee, but not the Commissioner: The department is bound as well.
     The Commissioner, but not the assessee: The Act binds the assessee as well.
     No one, as they are advisory: The assessment must follow them.
+
+directions-for-other-years:
+  unit: procedure
+  section: panel
+  source: income-tax 274(6) and (11)
+  stem: On a GAAR reference for one year, the Approving Panel declares an arrangement impermissible for the next year too. What must the Assessing Officer do in assessing that next year?
+  answer: Follow the directions already given
+  explanation: The Panel specifies the years to which its declaration applies, and no fresh direction is needed for any of them.
+  wrong:
+    Seek fresh directions from the Panel: The Act says that he need not, for a year that the Panel has specified.
+    Decide the question again by himself: The directions bind him for each year that they specify.
+    Ask the Board to extend the directions: It is the Panel that fixes the years, and it has done so.
 
 appeal-route:
   unit: procedure

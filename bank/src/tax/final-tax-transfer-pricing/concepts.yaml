@@ -170,7 +170,7 @@ payee-not-recomputed:
   unit: compliance
   section: effects
   source: income-tax 165(8)
-  stem: An Indian company paid its foreign parent a royalty of ₹10 crore, after deducting tax. The arm's length royalty is fixed at ₹6 crore. Under the Act, on how much is the parent taxed?
+  stem: An Indian company paid its foreign parent a royalty of ₹10 crore, after deducting tax. The Assessing Officer fixes the arm's length royalty at ₹6 crore. Under the Act, on how much is the parent taxed?
   answer: ₹10 crore
   explanation: The recipient's income is not recomputed because the payer's deduction has been cut.
   wrong:

@@ -127,7 +127,7 @@ export const trustTaxableIncome = defineFamily({
         [income - applied, 'You taxed all the unapplied income. The trust may keep 15% of its income.'],
         [taxable - 0.15 * donated, 'You counted the whole donation as applied. It counts at 85%.'],
         [taxable - unpaid, 'You counted the unpaid sum. It is application in the year of payment.'],
-        [taxable + 0.85 * donated, 'You ignored the donation. It is a corpus donation that does not count.'],
+        [taxable + 0.85 * donated, 'You ignored the donation, as if it were to the corpus. It counts at 85%.'],
         [0.85 * (income - applied), 'You took the 15% on the unapplied balance. It is taken on the whole income.'],
       ],
     };

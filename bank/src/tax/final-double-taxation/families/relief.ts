@@ -90,7 +90,7 @@ export const taxBorneOnRoyalty = defineFamily({
       ],
       mistakes: [
         [taxAt(treatyRate, net), 'You applied the rate to the net sum. It must be grossed up first.'],
-        [(net * treatyRate) / (100 + treatyRate), 'You treated the sum as if it already included the tax.'],
+        [(net * treatyRate) / (100 + treatyRate), 'You divided by 100 plus the rate, not 100 less the rate.'],
         [net / 4, "You grossed up at the Act's rate. The treaty's lower rate prevails."],
         [gross, 'That is the gross royalty, not the tax on it.'],
       ],
