@@ -55,7 +55,7 @@ inventory-nearest-current-cost:
 
 preference-share-value:
   unit: investments
-  section: shares
+  section: bonds
   stem: A fund paid ₹95 each for irredeemable 9% preference shares of ₹100. A dividend has just been paid, and like shares now yield 12%. What is each worth?
   answer: ₹75
   explanation: 'A fixed dividend for ever is worth the dividend ÷ the required yield: 9 ÷ 12%.'

@@ -242,7 +242,7 @@ target-discount-rate:
 
 receivables-driver:
   unit: modelling
-  section: testing
+  section: model
   stem: A model forecasts receivables at 60 days' sales, in a 360-day year. Sales rise from ₹600 crore to ₹780 crore. How does the change in receivables affect that year's free cash flow?
   answer: It is an outflow of ₹30 crore
   explanation: Receivables rise from ₹100 crore to ₹130 crore, and the increase is cash not yet collected.

@@ -189,7 +189,7 @@ whale-curve:
   unit: customers
   section: customer-profitability
   stem: With customers ranked from most to least profitable, a firm's cumulative profit peaks at 140% of its total profit and then falls to 100%. What does this show?
-  answer: Some customers lose a sum equal to 40% of total profit
+  answer: Losses on some customers equal 40% of total profit
   explanation: The profitable customers earn 140%, and the loss-making tail takes 40 points of it away.
   wrong:
     Exactly 40% of the customers are being served at a loss: The 40 points measure profit lost, not a count of customers.
