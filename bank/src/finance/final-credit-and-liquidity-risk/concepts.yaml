@@ -150,7 +150,7 @@ enforcing-without-court:
   unit: npa
   section: recovery
   source: sarfaesi 13(1), (2) and (4)
-  stem: A ₹5 crore loan secured on a factory is non-performing, and the borrower will not co-operate. Which route lets the bank take and sell the factory without first obtaining any decree?
+  stem: A ₹5 crore loan secured on a factory is non-performing, and the borrower will not co-operate. Which route lets the bank take and sell the factory without first having its claim adjudicated?
   answer: Enforcement under the SARFAESI Act
   explanation: After 60 days' notice, a secured creditor may enforce its security without a court or tribunal.
   wrong:

@@ -7,7 +7,7 @@ adverse-selection:
   wrong:
     Moral hazard: That concerns conduct caused by having the cover.
     Catastrophe risk: That is many losses from a single event.
-    Risk pooling: That needs a fair mix of good and bad risks.
+    Risk pooling: That is the sharing of losses among many, not a bias in who buys.
 
 deductible-for-carelessness:
   unit: profile

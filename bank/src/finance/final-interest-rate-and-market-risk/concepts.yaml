@@ -198,7 +198,7 @@ middle-office:
 
 market-risk-amendment:
   unit: market
-  section: limits
+  section: market-risk
   basis: Basel Committee's market risk amendment
   stem: When did the Basel framework first add a capital charge for market risk?
   answer: In the 1996 amendment to Basel I

@@ -105,7 +105,7 @@ mandatory-leave:
 
 near-miss:
   unit: mitigating
-  section: mitigating
+  section: monitoring
   stem: A clerk keys in ₹5 crore for a ₹5 lakh transfer. It passes the bank's checks, but by luck fails to go through, and nothing is lost. What should the bank do?
   answer: Record it as a near miss
   explanation: The controls failed, and studying why can prevent a real loss.
@@ -239,7 +239,7 @@ swap-credit-equivalent:
   wrong:
     ₹5 crore: The ₹3 crore is owed by the bank, so it is no credit exposure.
     Nil: The swap may yet move in the bank's favour, so the add-on applies.
-    ₹200 crore: The notional principal is never at risk.
+    ₹200 crore: The exposure is the cost of replacing the swap, not its notional principal.
 
 futures-counterparty-risk:
   unit: derivatives

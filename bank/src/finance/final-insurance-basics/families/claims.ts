@@ -66,7 +66,7 @@ export const rateableContribution = defineFamily({
           (amount * own) / (own + other + burglary),
           'You brought in the burglary policy, which covers a different peril.',
         ],
-        [amount / 3, 'You split the loss equally among all three insurers.'],
+        [(amount * other) / (own + other), "You found Tapti's share."],
         [amount / 2, 'You split the loss equally between the fire insurers. They share by their sums insured.'],
         [
           (amount * own) / value,

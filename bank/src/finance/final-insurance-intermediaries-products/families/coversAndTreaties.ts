@@ -15,7 +15,7 @@ export const healthClaimPaid = defineFamily({
   pose({ bill, excluded, deductible, coPay }) {
     const [balance, insurersPart] = [bill - excluded - deductible, 1 - coPay / 100];
     return {
-      stem: `A hospital bill of ${rupees(bill)} includes ${rupees(excluded)} of items that are not covered. The patient's unused ₹5 lakh policy has a deductible of ${rupees(deductible)}, and a ${coPay}% co-payment on the admissible balance. What does the insurer pay?`,
+      stem: `A hospital bill of ${rupees(bill)} includes ${rupees(excluded)} of items that are not covered. The patient's unused ₹5 lakh policy has a deductible of ${rupees(deductible)}, and a ${coPay}% co-payment on the admissible amount above the deductible. What does the insurer pay?`,
       unit: wholeRupees,
       calculation: `(${bill} - ${excluded} - ${deductible}) * (100 - ${coPay}) / 100`,
       working: [
@@ -93,7 +93,7 @@ export const excessOfLossRecovery = defineFamily({
       ],
       mistakes: [
         [within + large - retention, "You ignored the treaty's limit on the largest loss."],
-        [middle + limit, 'You deducted the retention just once. The insurer bears it on each loss.'],
+        [middle + limit, 'You recovered the middle loss in full. The insurer bears the retention on each loss.'],
         [within + limit - retention, "You took the limit as the top of the layer. It is the layer's width."],
         [limit, 'You applied the treaty once to the total. It applies to each loss.'],
         [middle + large, 'You recovered in full each loss that passes the retention. The treaty pays just its layer.'],

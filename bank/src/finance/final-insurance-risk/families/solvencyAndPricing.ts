@@ -63,7 +63,7 @@ export const diversifiedCapital = defineFamily({
         [insurance + market + operational, 'You added the charges, as if the risks always struck together.'],
         [
           Math.sqrt(together ** 2 + insurance * market) + operational,
-          'You kept a cross product under the root. With no correlation it is zero.',
+          'You added the product of the two charges under the root. That suits a correlation of 0.5, not of zero.',
         ],
         [
           Math.hypot(together, operational),

@@ -79,7 +79,7 @@ export const returnOnCommitment = defineFamily({
     const income = (drawn * rate + limit * upFront + unused * fee) / 100;
     const earned = (income / drawn) * 100;
     return {
-      stem: `A bank commits a one-year line of ₹${limit} lakh at ${rate}% interest, with an up-front fee of ${upFront}% of the line and a commitment fee of ${fee}% on what is unused. The borrower uses ₹${drawn} lakh all year. Ignoring timing and reserves, what does the bank earn on the funds that it lends?`,
+      stem: `A bank commits a one-year line of ₹${figure(limit)} lakh at ${rate}% interest, with an up-front fee of ${upFront}% of the line and a commitment fee of ${fee}% on what is unused. The borrower uses ₹${drawn} lakh all year. Ignoring timing and reserves, what does the bank earn on the funds that it lends?`,
       unit: share,
       calculation: `(${drawn} * ${rate} + ${limit} * ${upFront} + (${limit} - ${drawn}) * ${fee}) / ${drawn}`,
       working: [
