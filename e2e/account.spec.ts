@@ -81,7 +81,7 @@ test('S4: a reply for one account that arrives after another has signed in is ne
   await openAs(page, first);
   let hold;
   const held = new Promise((resolve) => (hold = resolve));
-  await page.route('**/api/sync', async (route) => hold({ route, response: await route.fetch() }), { times: 1 });
+  await page.route('**/api/sync*', async (route) => hold({ route, response: await route.fetch() }), { times: 1 });
   await page.reload();
   const { route, response } = await held;
 

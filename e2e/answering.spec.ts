@@ -63,7 +63,7 @@ test('"Show answers as I go" locks a choice and explains it, later if offline', 
   const [first, second] = questions;
   await options(page).nth(wrongIndex(first)).click();
   await expect(shown(page, first.optionNotes[wrongIndex(first)])).toBeVisible();
-  await expect(shown(page, `Wrong. The right answer is ${first.options[first.correctIndex]}.`)).toBeVisible();
+  await expect(shown(page, `Wrong. The right answer is “${first.options[first.correctIndex]}”.`)).toBeVisible();
   await expect(options(page).nth(first.correctIndex)).toBeDisabled();
   await audit(page, 'question-marked');
   await button(page, 'Next').click();

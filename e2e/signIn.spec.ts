@@ -57,7 +57,7 @@ testWith(startSentryMock)(
   async ({ context, server, service }) => {
     const page = await context.newPage();
     await openAs(page, await newStudent(server));
-    await page.route('**/api/sync', (route) =>
+    await page.route('**/api/sync*', (route) =>
       route.fulfill({ status: 500, json: { error: { code: 'internal', message: 'Sorry' } } }),
     );
     await page.reload();

@@ -75,7 +75,7 @@ test('a replan stops neither the timer nor "Mark done"', async ({ page, server }
   await button(page, 'Start').click();
   await student.need('PATCH', '/me', { dailyHours: 3 });
   await wait(10);
-  await Promise.all([page.waitForResponse('**/api/sync'), page.reload()]);
+  await Promise.all([page.waitForResponse('**/api/sync*'), page.reload()]);
   await expect(page.getByRole('timer')).toHaveText('1:50:00');
   await button(page, 'Mark done').click();
   await expect

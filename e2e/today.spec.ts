@@ -114,7 +114,7 @@ test('D4: open across midnight, it shows the new date after one sync and one rep
 test("a device whose midnight comes before the server's asks again", async ({ page, server }) => {
   await setClocks(page, server, '2027-03-10T23:59:00Z');
   await openAs(page, await newStudent(server));
-  const tooEarly = page.waitForResponse('**/api/sync');
+  const tooEarly = page.waitForResponse('**/api/sync*');
   await page.clock.setFixedTime('2027-03-11T00:00:00Z');
   await tooEarly;
   server.clock.advance(120_000);

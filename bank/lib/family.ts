@@ -99,7 +99,7 @@ export function drawQuestion(family: Family, random: Random): WrittenQuestion {
     return {
       stem: problem.stem,
       explanation: problem.working.join('\n'),
-      calculation: problem.calculation,
+      calculation: problem.unit(answer).includes('%') ? `(${problem.calculation}) / 100` : problem.calculation,
       options: [answer, ...mistakes.map(([value]) => value)].map((value) => problem.unit(value)),
       correctIndex: 0,
       optionNotes: ['', ...mistakes.map(([, note]) => note)],

@@ -16,6 +16,14 @@ export function parseNotes(filename: string, text: string): NoteSection[] {
       const [heading = '', ...lines] = section.split(/\r?\n/);
       const [, title, id] = HEADING.exec(heading) ?? [];
       if (!title || !id) throw new Error(`${filename}: "${heading}" is not a heading of the form "## Title {#id}"`);
-      return { id, title, markdown: lines.join('\n').trim() };
+      // The app shows a leading hyphen as written, since in an answer it may be a minus.
+      return {
+        id,
+        title,
+        markdown: lines
+          .join('\n')
+          .trim()
+          .replace(/^( *)- /gm, '$1* '),
+      };
     });
 }

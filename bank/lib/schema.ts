@@ -49,3 +49,5 @@ const concept = labels.extend({
 export type Concept = z.infer<typeof concept>;
 
 export const conceptsFile = z.record(name, concept);
+
+export const wordingsFile = z.record(text, text);

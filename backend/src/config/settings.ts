@@ -29,6 +29,8 @@ const variables = z
     AI_API_KEY: z.string().optional(),
     AI_TIMEOUT_S: seconds.default(60),
     AI_DEADLINE_S: seconds.default(600),
+    AI_PARALLEL: whole(1, 256).default(4),
+    AI_REASONING_TOKENS: whole(0, 100_000).default(2000),
     AUTH: oneOf(['code', 'stand-in']).default('code'),
     SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@host').optional(),
     MAIL_FROM: z.string().regex(/@/, 'must be a sender such as CMA Planner <codes@example.com>').optional(),
@@ -64,6 +66,8 @@ function modelOf(env: z.output<typeof variables>): ModelSettings | null {
     apiKey: env.AI_API_KEY,
     timeoutMs: Math.ceil(env.AI_TIMEOUT_S * 1000),
     deadlineMs: Math.ceil(env.AI_DEADLINE_S * 1000),
+    parallel: env.AI_PARALLEL,
+    reasoningTokens: env.AI_REASONING_TOKENS,
   };
 }
 

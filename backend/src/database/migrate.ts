@@ -8,6 +8,7 @@ import * as signIn from './migrations/006-sign-in.ts';
 import * as bank from './migrations/007-bank.ts';
 import * as mocksAndReview from './migrations/008-mocks-and-review.ts';
 import * as spansOfWork from './migrations/009-spans-of-work.ts';
+import * as answerSources from './migrations/010-answer-sources.ts';
 import type { Db } from './tables.ts';
 
 /** Listed here rather than read from the folder, so that a bundler finds them. A released one is never edited. */
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-bank': bank,
   '008-mocks-and-review': mocksAndReview,
   '009-spans-of-work': spansOfWork,
+  '010-answer-sources': answerSources,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -9,6 +9,9 @@ export interface RateRule {
 
 const BLOCKS_IN_A_LIMIT = 30;
 
+export const windowEnd = (nowMs: number, windowMs: number): Date =>
+  new Date((Math.floor(nowMs / windowMs) + 1) * windowMs);
+
 /**
  * Counts hits by key in fixed windows, in the database, so that all instances share one limit. A write for each
  * request would cost more than most requests do, so an instance reserves a block of hits and hands them out itself.
@@ -21,7 +24,7 @@ export function hitCounter({ db, clock }: Context, { name, limit, windowMs }: Ra
 
   return async (key: string) => {
     const now = clock();
-    const resetTime = new Date((Math.floor(now.getTime() / windowMs) + 1) * windowMs);
+    const resetTime = windowEnd(now.getTime(), windowMs);
     const resetsAt = resetTime.toISOString();
     if (resetsAt !== currentWindow) {
       currentWindow = resetsAt;

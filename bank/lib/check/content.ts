@@ -1,6 +1,6 @@
 import type { Level } from '@cma/core/api/fields.ts';
 import { isReadable } from '@cma/core/practice/checks/readable.ts';
-import { coversTheRest, dependsOnOrder } from '@cma/core/practice/checks/references.ts';
+import { dependsOnOrder, movableOptions } from '@cma/core/practice/checks/references.ts';
 import { lengthsOf, poolOf, SURE_LENGTH, weightOf } from '../choose.ts';
 import type { NoteSection } from '../notes.ts';
 import { conceptQuestion } from '../pose.ts';
@@ -20,8 +20,7 @@ const repeated = (things: { id: string }[]) => things.map(({ id }) => id).filter
 
 function isStuck(item: ConceptItem): boolean {
   const question = conceptQuestion(item);
-  const { options } = question;
-  return dependsOnOrder(question, coversTheRest(options.at(-1) ?? '') ? options.slice(0, -1) : options);
+  return dependsOnOrder(question, movableOptions(question.options));
 }
 
 function itemFaults(topic: Topic, item: Item, notes: NoteSection[]): string[] {

@@ -1,13 +1,13 @@
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { dependsOnOrder } from '@cma/core/practice/checks/references.ts';
+import { sumsIn } from '@cma/core/practice/checks/sums.ts';
 import type { Question } from '@cma/core/practice/question.ts';
 import { filesIn, type Bank } from '../bank.ts';
 import { solve, type Family } from '../family.ts';
 import { pose } from '../pose.ts';
 import { nameOf, type Item, type Topic } from '../topic.ts';
 import { seeded } from './seeded.ts';
-import { stepsOf } from './working.ts';
 
 /** Figures, and the key that was worked out for them apart from the family's code. */
 type Example = [figures: unknown, key: string];
@@ -22,6 +22,8 @@ async function examplesOf({ directory }: Topic): Promise<Map<string, Example[]>>
   return new Map((await Promise.all(modules)).flatMap((module) => Object.entries(module.default)));
 }
 
+const STEP_TOLERANCE = 0.002;
+
 function exampleFaults(family: Family, examples: Example[] = []): string[] {
   if (examples.length === 0) return ['has no worked example'];
   return examples.flatMap(([figures, key]) => {
@@ -33,14 +35,14 @@ function exampleFaults(family: Family, examples: Example[] = []): string[] {
 
 export function drawFaults(question: Question): string[] {
   const { stem, explanation, options, optionNotes, correctIndex } = question;
-  const steps = stepsOf(explanation);
+  const steps = sumsIn(explanation, STEP_TOLERANCE);
   const lastLine = explanation.slice(explanation.lastIndexOf('\n') + 1);
   return [
     !question.arithmeticChecked && 'the calculation does not single out the key',
     !lastLine.includes(options[correctIndex] ?? '') && 'the working does not end on the key',
     dependsOnOrder(question, options) && 'the options cannot be shuffled, so the key would stay first',
     steps.length === 0 && 'the working has no step of the form "a × b = c"',
-    ...steps.map(({ line, holds }) => !holds && `this step is wrong: ${line}`),
+    ...steps.map(({ sum, holds }) => !holds && `this step is wrong: ${sum}`),
     /NaN|undefined|Infinity|\d\.\d{7}/.test([stem, explanation, ...optionNotes].join()) && 'a figure is unformatted',
     stem.includes('^') && 'the stem writes a power with ^',
     options.some((option) => /^₹0(?![.\d])/.test(option)) && 'an option is ₹0',

@@ -3,6 +3,7 @@ import { excerpt } from '../excerpt.ts';
 import { LIMITS } from '../limits.ts';
 import { emptyReply, idParams, type Endpoint } from './endpoint.ts';
 import { instant, storableText } from './fields.ts';
+import { questionSource } from './practice.ts';
 
 export const CHAT_MODES = ['explain', 'solve', 'summary', 'tips'] as const;
 const chatMode = z.enum(CHAT_MODES, 'Choose a mode');
@@ -41,6 +42,10 @@ const threadMessage = z.object({
   status: z.enum(['sent', 'failed']),
   /** For an answer, the message that it answers. */
   replyTo: z.string().nullable(),
+  /** For an answer: the model, or the built-in notes. */
+  source: questionSource.nullable().default(null),
+  /** For an answer from the notes, their topic. */
+  topicId: z.string().nullable().default(null),
 });
 export type ThreadMessage = z.infer<typeof threadMessage>;
 
@@ -59,6 +64,23 @@ export const assistantApi = {
     access: 'student',
     params: idParams,
     reply: z.object({ thread: chatThread, messages: z.array(threadMessage) }),
+  },
+  tag: {
+    method: 'PATCH',
+    path: '/assistant/threads/:id',
+    summary: 'Tag a thread with a subject, or take its tag off',
+    access: 'student',
+    params: idParams,
+    body: z.object({ subjectId: z.uuid().nullable() }),
+    reply: z.object({ thread: chatThread }),
+  },
+  progress: {
+    method: 'GET',
+    path: '/assistant/messages/:id/draft',
+    summary: 'Get what the model has written so far of its answer to a message',
+    access: 'student',
+    params: idParams,
+    reply: z.object({ text: z.string() }),
   },
   remove: {
     method: 'DELETE',
@@ -86,6 +108,8 @@ export const assistantApi = {
       questionId: z.uuid().nullish(),
       mode: chatMode,
       text: messageText,
+      /** `builtIn` asks for an answer from the notes though a model is connected, as after it has failed. */
+      source: questionSource.optional(),
     }),
     reply: z.object({ thread: chatThread, message: threadMessage, answer: threadMessage }),
   },

@@ -14,7 +14,7 @@ const chosenIndex = z.int().min(0).max(3).nullable();
 const choice = z.object({ chosenIndex, at: instant.optional() });
 const textOrNull = z.string().nullable().default(null);
 
-const questionSource = z.enum(['model', 'builtIn']);
+export const questionSource = z.enum(['model', 'builtIn']);
 export type QuestionSource = z.infer<typeof questionSource>;
 
 /** What stays on the server until a question is final. */

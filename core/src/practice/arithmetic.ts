@@ -70,18 +70,22 @@ function valueOf(node: jsep.Expression): Decimal {
 }
 
 /**
- * The value of `+ - * / ^`, brackets and `sqrt` over plain numbers (also `× ÷ −` and grouping commas), or null for
- * anything else and for a result that is not finite. The text is parsed, never run.
+ * The value of `+ - * / ^`, brackets and `sqrt` over plain numbers (also `× x ÷ − % ₹ √ ² ³` and grouping commas), or null
+ * for anything else and for a result that is not finite. The text is parsed, never run.
  */
 export function evaluateArithmetic(text: string): Decimal | null {
   if (text.length > MAX_LENGTH) return null;
   const plain = text
     .toLowerCase()
     .replace(/\s+/g, ' ')
-    .replace(/×/g, '*')
+    .replace(/₹|\brs\b\.?/g, '')
+    .replace(/×|(?<=[\d)%] ?)x(?= *[\d(])/g, '*')
+    .replace(/√(?=\()/g, 'sqrt')
+    .replace(/(?<=[\d)])[²³]/g, (power) => (power === '²' ? '^2' : '^3'))
     .replace(/÷/g, '/')
     .replace(/[−–]/g, '-')
-    .replace(GROUPED, (digits) => digits.replace(/,/g, ''));
+    .replace(GROUPED, (digits) => digits.replace(/,/g, ''))
+    .replace(/(?<![\d.])([\d.]+) ?%/g, '($1/100)');
   if (!PLAIN.test(plain)) return null;
   try {
     // jsep forgets brackets. Written as calls they stay in the tree, so (-2)^2 can be told from -2^2.

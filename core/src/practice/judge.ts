@@ -4,6 +4,7 @@ import { areDistinct } from './checks/distinct.ts';
 import { withoutLabels } from './checks/labels.ts';
 import { isReadable } from './checks/readable.ts';
 import { questionShape } from './checks/shape.ts';
+import { workingFault } from './checks/working.ts';
 import type { FaultRule, Verdict } from './question.ts';
 
 const faulty = (rule: FaultRule, reason: string): Verdict => ({ ok: false, fault: { rule, reason } });
@@ -30,6 +31,9 @@ export function judgeQuestion(raw: unknown): Verdict {
   if (outcome.finding === 'disagrees') {
     return faulty('calculation', `"calculation" comes to ${outcome.result}, which is not the keyed option`);
   }
+
+  const inWorking = workingFault(explanation, options, correctIndex, outcome.finding !== 'unusable');
+  if (inWorking) return faulty('working', inWorking);
 
   return {
     ok: true,

@@ -31,7 +31,8 @@ export interface Question {
 }
 
 /** `call` is no rule on a question: the model failed, fell silent or never stopped. */
-export type FaultRule = 'call' | 'wrapping' | 'shape' | 'distinct' | 'readable' | 'answer' | 'calculation' | 'repeats';
+export type FaultRule =
+  'call' | 'wrapping' | 'shape' | 'distinct' | 'readable' | 'answer' | 'calculation' | 'working' | 'repeats';
 
 export interface Fault {
   rule: FaultRule;

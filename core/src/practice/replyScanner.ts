@@ -1,3 +1,5 @@
+import { closesReasoning, REASONING_MARK } from '../reasoning.ts';
+
 /** What the scanner finds, in the order of the reply. */
 export interface ScanListener {
   question(raw: unknown): void;
@@ -22,7 +24,7 @@ const FIELDS = ['stem', 'options', 'correctIndex', 'explanation', 'answer', 'cal
 const MAX_DEPTH = 16;
 
 const KEY = String.raw`"(\w[^"\\{}<>\n]*)"\s*:`;
-const TOKEN = new RegExp(String.raw`(<\/?think(?:ing)?>)|(\{(?=\s*${KEY}))|${KEY}|\\["\\]|["{}[\]]`, 'gi');
+const TOKEN = new RegExp(String.raw`(${REASONING_MARK})|(\{(?=\s*${KEY}))|${KEY}|\\["\\]|["{}[\]]`, 'gi');
 
 const isQuestion = ({ fields }: Bracket) => fields.has('stem') || fields.has('correctIndex');
 
@@ -85,7 +87,7 @@ export class ReplyScanner {
       return;
     }
     this.abandon();
-    const closes = tag.startsWith('</');
+    const closes = closesReasoning(tag);
     if (closes && !this.inReasoning) this.listener.discard();
     this.inReasoning = !closes;
   }

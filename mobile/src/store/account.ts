@@ -1,6 +1,6 @@
 import { upgradeStorage } from '../services/storage/upgrade.ts';
 import type { AccountServices } from './accountServices.ts';
-import { createAssistant } from './assistant.ts';
+import { createAssistant } from './assistant/assistant.ts';
 import { createLeaderboard } from './leaderboard.ts';
 import { createNotes } from './notes.ts';
 import { createOnboardingDraft } from './onboardingDraft.ts';

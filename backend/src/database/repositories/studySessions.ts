@@ -20,6 +20,7 @@ export async function listSessions(db: Db, studentId: string, from: Day) {
     .select([...WORK, 'tasks.minutes as taskMinutes'])
     .where('sessions.studentId', '=', studentId)
     .where('day', '>=', from)
+    .orderBy('startedAt')
     .orderBy('sessions.id')
     .execute();
   return rows.map(({ chapterId, type, round, fromMinute, taskMinutes, ...session }) => ({

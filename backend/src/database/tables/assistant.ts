@@ -1,4 +1,5 @@
 import type { ChatMode } from '@cma/core/api/assistant.ts';
+import type { QuestionSource } from '@cma/core/api/practice.ts';
 import type { Instant } from '../tables.ts';
 
 export interface AssistantTables {
@@ -24,7 +25,11 @@ export interface AssistantTables {
     runId: string | null;
     leaseEndsAt: Instant | null;
     answerId: string;
+    /** What the model has written so far. */
+    draft: string;
     answer: string | null;
+    source: QuestionSource;
+    topicId: string | null;
     answeredAt: Instant | null;
   };
 }

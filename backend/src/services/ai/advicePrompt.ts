@@ -1,5 +1,6 @@
 import { difficulty, type Level } from '@cma/core/api/fields.ts';
 import { BREAK_LIMITS, withinBreakLimits } from '@cma/core/plan/breaks.ts';
+import { withoutReasoning } from '@cma/core/reasoning.ts';
 import { z } from 'zod';
 import type { ModelRequest } from './model.ts';
 
@@ -46,7 +47,7 @@ export function adviceRequest({ chapters, ...student }: Situation): ModelRequest
 
 /** Null for a reply that holds no advice. Reasoning, a code fence or a sentence around the object is passed over. */
 export function readAdvice(reply: string) {
-  const answer = reply.split('</think>').at(-1) ?? '';
+  const answer = withoutReasoning(reply);
   try {
     const advice = accepted.parse(JSON.parse(answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1)));
     return { ...withinBreakLimits(advice), ratings: advice.difficulties.filter((given) => given !== null) };

@@ -1,14 +1,19 @@
 import OpenAI from 'openai';
-import type { ChatCompletionChunk } from 'openai/resources/chat/completions';
+import { z } from 'zod';
+import { inTurns } from './modelQueue.ts';
 
 export interface ModelSettings {
   baseUrl: string;
   model: string;
   apiKey?: string;
-  /** The longest silence, before the first word or between two. */
+  /** The longest silence. Any bytes end one, and before the first word it may be `FIRST_WORD_PATIENCE` times as long. */
   timeoutMs: number;
   /** The longest whole reply. */
   deadlineMs: number;
+  /** The most calls at once. */
+  parallel: number;
+  /** Added to each call's `maxTokens`, for a model that reasons before it answers. */
+  reasoningTokens: number;
 }
 
 export interface ModelMessage {
@@ -21,13 +26,15 @@ export interface ModelRequest {
   maxTokens: number;
   temperature: number;
   jsonSchema?: { name: string; schema: Record<string, unknown> };
+  /** Whose call it is, so that students take turns. */
+  studentId?: string;
   signal?: AbortSignal;
   /** Called with each new piece of the reply. */
   onText?: (piece: string) => void;
 }
 
 /** Only a `complete` reply is whole. `cut off` means that the model ran out of tokens or context. */
-export type Ending = 'complete' | 'cut off' | 'cancelled' | 'silent' | 'overdue' | 'too long' | 'failed';
+export type Ending = 'complete' | 'cut off' | 'cancelled' | 'silent' | 'overdue' | 'too long' | 'busy' | 'failed';
 
 export interface ModelReply {
   /** All that arrived, however the reply ended. */
@@ -46,7 +53,19 @@ export const MAX_REPLY_BYTES = 1024 * 1024;
 /** The client buffers an event, or an error body, until it ends. This leaves room for a full reply sent as one. */
 const MAX_EVENT_BYTES = 2 * MAX_REPLY_BYTES;
 
-type Delta = ChatCompletionChunk.Choice.Delta & { reasoning?: string | null; reasoning_content?: string | null };
+/** A server may load the model, queue the call or read a long prompt first. */
+const FIRST_WORD_PATIENCE = 5;
+
+/** Some servers send the content as a list of parts, with reasoning among them. */
+const textParts = z
+  .array(z.object({ type: z.string(), text: z.string().catch('') }))
+  .transform((parts) => parts.flatMap(({ type, text }) => (type === 'text' ? text : [])).join(''));
+const thought = z.string().catch('');
+const delta = z.object({
+  content: z.union([z.string(), textParts]).catch(''),
+  reasoning: thought,
+  reasoning_content: thought,
+});
 
 function openClient({ baseUrl, apiKey, deadlineMs }: ModelSettings, onBytes: (count: number) => void): OpenAI {
   return new OpenAI({
@@ -86,7 +105,7 @@ async function ask(settings: ModelSettings, request: ModelRequest): Promise<Mode
   const cancel = () => end('cancelled');
   signal?.addEventListener('abort', cancel);
   // The client's own timeout ends when the headers arrive, so it misses a stream that stalls.
-  const silence = setTimeout(end, settings.timeoutMs, 'silent');
+  let silence = setTimeout(end, FIRST_WORD_PATIENCE * settings.timeoutMs, 'silent');
   const deadline = setTimeout(end, settings.deadlineMs, 'overdue');
 
   let text = '';
@@ -94,13 +113,14 @@ async function ask(settings: ModelSettings, request: ModelRequest): Promise<Mode
   let eventBytes = 0;
   let status: number | undefined;
 
-  function take({ content, reasoning, reasoning_content }: Delta) {
-    const thought = reasoning ?? reasoning_content ?? '';
-    if (!content && !thought) return;
-    silence.refresh();
-    room -= Buffer.byteLength(thought);
-    const size = Buffer.byteLength(content ?? '');
-    const piece = content && size > room ? firstBytes(content, room) : content;
+  function take({ content, reasoning, reasoning_content }: z.output<typeof delta>) {
+    if (room === MAX_REPLY_BYTES && (content || reasoning || reasoning_content)) {
+      clearTimeout(silence);
+      silence = setTimeout(end, settings.timeoutMs, 'silent');
+    }
+    room -= Buffer.byteLength(reasoning || reasoning_content);
+    const size = Buffer.byteLength(content);
+    const piece = size > room ? firstBytes(content, room) : content;
     room -= size;
     if (piece) {
       text += piece;
@@ -111,6 +131,7 @@ async function ask(settings: ModelSettings, request: ModelRequest): Promise<Mode
 
   try {
     const client = openClient(settings, (count) => {
+      silence.refresh();
       eventBytes += count;
       if (eventBytes > MAX_EVENT_BYTES) end('too long');
     });
@@ -118,7 +139,7 @@ async function ask(settings: ModelSettings, request: ModelRequest): Promise<Mode
       {
         model: settings.model,
         messages,
-        max_tokens: maxTokens,
+        max_tokens: maxTokens + settings.reasoningTokens,
         temperature,
         stream: true,
         ...(jsonSchema && { response_format: { type: 'json_schema', json_schema: jsonSchema } }),
@@ -128,7 +149,7 @@ async function ask(settings: ModelSettings, request: ModelRequest): Promise<Mode
     for await (const event of stream) {
       eventBytes = 0;
       const choice = event.choices?.[0];
-      if (choice?.delta && !ending) take(choice.delta);
+      if (choice?.delta && !ending) take(delta.parse(choice.delta));
       if (choice?.finish_reason) end(choice.finish_reason === 'stop' ? 'complete' : 'cut off');
       if (ending) break;
     }
@@ -147,5 +168,5 @@ async function ask(settings: ModelSettings, request: ModelRequest): Promise<Mode
 export function connectModel(settings: ModelSettings): Model {
   // Given no address, the client would turn to a hosted service.
   if (!settings.baseUrl) throw new Error('The model needs an address: set AI_BASE_URL');
-  return { ask: (request) => ask(settings, request) };
+  return inTurns({ ask: (request) => ask(settings, request) }, settings);
 }

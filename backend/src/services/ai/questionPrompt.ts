@@ -1,6 +1,8 @@
+import type { NoteSection } from '@cma/bank/notes.ts';
 import type { Level } from '@cma/core/api/fields.ts';
 import type { Fault, WrittenQuestion } from '@cma/core/practice/question.ts';
 import type { ModelRequest } from './model.ts';
+import { notesForPrompt } from './notesBudget.ts';
 
 export interface QuestionRequest {
   level: Level;
@@ -9,17 +11,18 @@ export interface QuestionRequest {
   count: number;
   /** Stems that the student has met, newest first. */
   recentStems: string[];
+  /** The chapter's notes, those to be sent first. */
+  notes?: NoteSection[];
 }
 
 export const QUESTIONS_SCHEMA_NAME = 'practice_questions';
 
-/** These keep the prompt near 2,500 tokens, so that it fits beside the reply in a small model's context. */
+/** These keep the prompt near 3,250 tokens, so that it fits beside the reply in a small model's context. */
 const MAX_STEMS = 40;
 const STEM_PREVIEW = 160;
 const MAX_REASONS = 8;
 
 const TOKENS_PER_QUESTION = 500;
-const TOKENS_FOR_REASONING = 2000;
 
 const PITCH: Record<Level, string> = {
   foundation: 'CMA Foundation: one idea or a calculation of one or two steps, answerable in about a minute',
@@ -85,7 +88,7 @@ function schemaFor(count: number) {
 
 /** The request for `count` questions. In a retry, `faults` tells the model what was wrong with its last reply. */
 export function questionPrompt(request: QuestionRequest, faults: Fault[]): ModelRequest {
-  const { level, subject, chapter, count, recentStems } = request;
+  const { level, subject, chapter, count, recentStems, notes = [] } = request;
   const stemsToAvoid = recentStems.slice(0, MAX_STEMS).map((stem) => [...stem].slice(0, STEM_PREVIEW).join(''));
   const reasons = [...new Set(faults.filter(({ rule }) => rule !== 'call').map(({ reason }) => `- ${reason}`))];
   const lines = [
@@ -95,10 +98,10 @@ export function questionPrompt(request: QuestionRequest, faults: Fault[]): Model
   ];
   return {
     messages: [
-      { role: 'system', content: INSTRUCTIONS },
+      { role: 'system', content: `${INSTRUCTIONS}\n\n${notesForPrompt(notes)}`.trim() },
       { role: 'user', content: lines.join('\n') },
     ],
-    maxTokens: TOKENS_FOR_REASONING + TOKENS_PER_QUESTION * count,
+    maxTokens: TOKENS_PER_QUESTION * count,
     temperature: 0.6,
     jsonSchema: { name: QUESTIONS_SCHEMA_NAME, schema: schemaFor(count) },
   };

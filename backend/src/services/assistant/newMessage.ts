@@ -8,17 +8,18 @@ import {
   putThread,
   type ExchangeRow,
 } from '../../database/repositories/chat.ts';
-import { listSubjects } from '../../database/repositories/subjects.ts';
 import { isFinal, ownQuestion } from '../practice/attempts.ts';
 import { notFound, refusal } from '../refusal.ts';
 import type { StudentScope } from '../student.ts';
+import { ownSubject } from '../subjects.ts';
 
 export type NewMessage = ValidRequestOf<typeof assistantApi.send>['body'];
 
 const MESSAGES_A_THREAD = 200;
 
-async function checkAttachments({ db, student }: StudentScope, { subjectId, questionId }: NewMessage) {
-  if (subjectId && !(await listSubjects(db, student.id)).some(({ id }) => id === subjectId)) throw notFound('subject');
+async function checkAttachments(scope: StudentScope, { subjectId, questionId }: NewMessage) {
+  const { db, student } = scope;
+  if (subjectId) await ownSubject(scope, subjectId);
   if (!questionId) return;
   const { attempt, question } = await ownQuestion(db, student.id, questionId);
   if (!isFinal(attempt, question)) {
@@ -59,7 +60,10 @@ export async function saveMessage(scope: StudentScope, message: NewMessage): Pro
     runId: null,
     leaseEndsAt: null,
     answerId: randomUUID(),
+    draft: '',
     answer: null,
+    source: 'model',
+    topicId: null,
     answeredAt: null,
   });
   if (!saved) throw notFound('message');

@@ -7,33 +7,36 @@ import {
   findExchange,
   startExchangeRun,
   updateExchangeRun,
+  type ExchangeRow,
 } from '../../database/repositories/chat.ts';
 import type { Run } from '../../database/repositories/generations.ts';
-import type { ModelRequest } from '../ai/model.ts';
-import { echoAnswer } from '../ai/standIn/echo.ts';
+import type { Model } from '../ai/model.ts';
+import { countModelUse } from '../ai/modelUse.ts';
 import { checkFreeUse, spendFreeUse } from '../freeLimits.ts';
 import { holdLease, leaseFrom, requireRunning, waitWhile } from '../lease.ts';
 import { notFound, refusal } from '../refusal.ts';
 import { withStudent, type StudentScope } from '../student.ts';
-import { wholeAnswer } from './answer.ts';
+import { answerFromNotes } from './builtIn/answer.ts';
+import { readInquiry, type Inquiry } from './inquiry.ts';
+import { askModel } from './modelAnswer.ts';
 import { saveMessage, type NewMessage } from './newMessage.ts';
 import { promptFor } from './prompt.ts';
+import { sectionsFor } from './sections.ts';
 import { isBeingAnswered, ownThread, toMessages, toThread } from './threads.ts';
 
 type Reply = ReplyOf<typeof assistantApi.send>;
 
 interface Job {
   run: Run;
-  text: string;
-  request: ModelRequest;
+  inquiry: Inquiry;
 }
 
 type Step = { next: 'reply'; reply: Reply } | { next: 'wait' } | { next: 'ask'; job: Job };
 
-const RUN_OVER = { runId: null, leaseEndsAt: null };
+const RUN_OVER = { runId: null, leaseEndsAt: null, draft: '' };
 
 /** `joined` is true for a call that has run or waited on this id. It shares that failure, where a new call tries again. */
-async function nextStep(scope: StudentScope, sent: NewMessage, joined: boolean): Promise<Step> {
+async function nextStep(scope: StudentScope, sent: NewMessage, model: Model | null, joined: boolean): Promise<Step> {
   const { db, student, now } = scope;
   const saved = await findExchange(db, sent.id);
   if (saved ? saved.studentId !== student.id : joined) throw notFound('message');
@@ -47,47 +50,65 @@ async function nextStep(scope: StudentScope, sent: NewMessage, joined: boolean):
 
   const exchange = saved ?? (await saveMessage(scope, sent));
   // A refusal here rolls the message back too.
-  await checkFreeUse(scope, 'assistant', await countBeingAnswered(db, student.id, now));
+  const underWay = await countBeingAnswered(db, student.id, now);
+  await checkFreeUse(scope, 'assistant', underWay);
+  if (model) await countModelUse(scope, underWay);
   const run = { id: exchange.id, runId: randomUUID() };
   await startExchangeRun(db, run, leaseFrom(now));
-  return { next: 'ask', job: { run, text: exchange.text, request: await promptFor(scope, exchange) } };
+  return { next: 'ask', job: { run, inquiry: await readInquiry(scope, exchange) } };
 }
 
-async function askModel({ model, log }: Context, { text, request }: Job, signal: AbortSignal) {
-  if (!model) return echoAnswer(text);
-  const reply = await model.ask({ ...request, signal });
-  const answer = wholeAnswer(reply);
-  if (!answer && !signal.aborted) log.warn({ ending: reply.ending, status: reply.status }, 'The model gave no answer');
-  return answer;
-}
+type Answer = Pick<ExchangeRow, 'answer' | 'source' | 'topicId'>;
 
-/** Calls the model outside any transaction, then saves the answer and spends the free message together. */
-async function runJob(context: Context, studentId: string, job: Job): Promise<void> {
-  const { db } = context;
-  const { run } = job;
+/** Gets the answer outside any transaction, holding the lease and publishing the model's words meanwhile. */
+async function answerOf(
+  context: Context,
+  studentId: string,
+  model: Model | null,
+  { run, inquiry }: Job,
+): Promise<Answer> {
+  const { db, log, random } = context;
+  let draft = () => '';
   const lease = holdLease(context, {
     find: () => findExchange(db, run.id).then((exchange) => (exchange?.runId === run.runId ? exchange : undefined)),
-    renew: (leaseEndsAt) => updateExchangeRun(db, run, { leaseEndsAt }),
+    renew: (leaseEndsAt) => updateExchangeRun(db, run, { leaseEndsAt, draft: draft() }),
+    isBehind: (held) => held.draft !== draft(),
   });
   try {
-    const answer = await askModel(context, job, lease.lost);
-    if (!answer) return;
-    await withStudent(context, studentId, async (scope) => {
-      const stillOurs = await updateExchangeRun(scope.db, run, { ...RUN_OVER, answer, answeredAt: scope.now });
-      if (stillOurs) await spendFreeUse(scope, 'assistant');
-    });
+    const found = await sectionsFor(inquiry);
+    if (!model) {
+      const { text, topicId } = await answerFromNotes(inquiry, found, random);
+      return { answer: text, source: 'builtIn', topicId };
+    }
+    const asking = askModel(model, { ...promptFor(inquiry, found), studentId, signal: lease.lost }, log);
+    draft = asking.draft;
+    return { answer: await asking.answer, source: 'model', topicId: null };
   } finally {
     await lease.stop();
-    await updateExchangeRun(db, run, RUN_OVER);
   }
+}
+
+/** Saves the answer and spends the free message together. */
+async function saveAnswer(scope: StudentScope, run: Run, answer: Answer): Promise<void> {
+  const stillOurs = await updateExchangeRun(scope.db, run, { ...RUN_OVER, ...answer, answeredAt: scope.now });
+  if (stillOurs) await spendFreeUse(scope, 'assistant');
 }
 
 /** Gives the answer to this id: the saved one, the one that another call is getting, or a new one. */
 export async function answerMessage(context: Context, studentId: string, sent: NewMessage): Promise<Reply> {
+  const model = sent.source === 'builtIn' ? null : context.model;
   for (let joined = false; ; joined = true) {
-    const step = await withStudent(context, studentId, (scope) => nextStep(scope, sent, joined));
+    const step = await withStudent(context, studentId, (scope) => nextStep(scope, sent, model, joined));
     if (step.next === 'reply') return step.reply;
-    if (step.next === 'ask') await runJob(context, studentId, step.job);
-    else await waitWhile(context, async (now) => isBeingAnswered(await findExchange(context.db, sent.id), now));
+    if (step.next === 'wait') {
+      await waitWhile(context, async (now) => isBeingAnswered(await findExchange(context.db, sent.id), now));
+      continue;
+    }
+    try {
+      const answer = await answerOf(context, studentId, model, step.job);
+      if (answer.answer) await withStudent(context, studentId, (scope) => saveAnswer(scope, step.job.run, answer));
+    } finally {
+      await updateExchangeRun(context.db, step.job.run, RUN_OVER);
+    }
   }
 }

@@ -2,15 +2,18 @@ import type { ChatThread, ThreadMessage } from '@cma/core/api/assistant.ts';
 import type { Context } from '../../context.ts';
 import {
   deleteThread,
+  findExchange,
   findThread,
   listExchanges,
   listThreads,
+  putThread,
   type ExchangeRow,
   type ThreadRow,
 } from '../../database/repositories/chat.ts';
 import type { Instant } from '../../database/tables.ts';
 import { notFound } from '../refusal.ts';
 import type { StudentScope } from '../student.ts';
+import { ownSubject } from '../subjects.ts';
 
 const THREADS_LISTED = 500;
 
@@ -21,12 +24,26 @@ export const toThread = ({ studentId: _, ...thread }: ThreadRow): ChatThread => 
 
 /** The student's message, and its answer if it has one. */
 export function toMessages(exchange: ExchangeRow, now: Instant): [ThreadMessage, ThreadMessage | null] {
-  const { id, threadId, mode, text, createdAt, answerId, answer, answeredAt } = exchange;
-  const message: ThreadMessage = { id, threadId, role: 'user', mode, text, createdAt, status: 'sent', replyTo: null };
+  const { id, threadId, mode, text, createdAt, answerId, answer, answeredAt, source, topicId } = exchange;
+  const message: ThreadMessage = {
+    id,
+    threadId,
+    role: 'user',
+    mode,
+    text,
+    createdAt,
+    status: 'sent',
+    replyTo: null,
+    source: null,
+    topicId: null,
+  };
   if (answer === null || answeredAt === null) {
     return [isBeingAnswered(exchange, now) ? message : { ...message, status: 'failed' }, null];
   }
-  return [message, { ...message, id: answerId, role: 'assistant', text: answer, createdAt: answeredAt, replyTo: id }];
+  return [
+    message,
+    { ...message, id: answerId, role: 'assistant', text: answer, createdAt: answeredAt, replyTo: id, source, topicId },
+  ];
 }
 
 export async function ownThread({ db, student }: StudentScope, id: string): Promise<ThreadRow> {
@@ -44,6 +61,19 @@ export async function readThread(scope: StudentScope, id: string) {
   const thread = toThread(await ownThread(scope, id));
   const messages = (await listExchanges(scope.db, id)).flatMap((exchange) => toMessages(exchange, scope.now));
   return { thread, messages: messages.filter((message) => message !== null) };
+}
+
+export async function tagThread(scope: StudentScope, id: string, subjectId: string | null): Promise<ChatThread> {
+  const thread = { ...(await ownThread(scope, id)), subjectId: subjectId && (await ownSubject(scope, subjectId)).id };
+  await putThread(scope.db, thread);
+  return toThread(thread);
+}
+
+/** Empty for an unknown id, since the first poll can overtake the message. */
+export async function readDraft({ db }: Context, studentId: string, id: string): Promise<string> {
+  const exchange = await findExchange(db, id);
+  if (exchange && exchange.studentId !== studentId) throw notFound('message');
+  return exchange?.draft ?? '';
 }
 
 /** An answer under way is stopped and costs nothing. Free messages already spent stay spent. */

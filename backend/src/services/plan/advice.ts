@@ -5,6 +5,7 @@ import { listUnratedChapters, rateChapter } from '../../database/repositories/ch
 import { findPlan } from '../../database/repositories/plans.ts';
 import { findStudent, updateStudent } from '../../database/repositories/students.ts';
 import { adviceRequest, readAdvice } from '../ai/advicePrompt.ts';
+import { countModelUse } from '../ai/modelUse.ts';
 import { withStudent, type StudentScope } from '../student.ts';
 import { replan } from './replan.ts';
 
@@ -22,8 +23,9 @@ async function askAndStore(context: Context, studentId: string): Promise<boolean
   const chapters = await listUnratedChapters(db, studentId, CHAPTERS_AT_ONCE);
   if (chapters.length === 0 && student.advisedBreakMin !== null) return false;
 
+  await withStudent(context, studentId, countModelUse);
   const request = adviceRequest({ level: student.level, dailyHours: toHours(student.dailyMinutes), chapters });
-  const { text, ending, status } = await model.ask({ ...request, signal: shutdown });
+  const { text, ending, status } = await model.ask({ ...request, studentId, signal: shutdown });
   const advice = ending === 'complete' ? readAdvice(text) : null;
   if (!advice) {
     log.warn({ ending, status }, 'The model gave no usable plan advice');

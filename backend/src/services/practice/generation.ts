@@ -4,6 +4,7 @@ import type { Ending, Model, ModelReply } from '../ai/model.ts';
 import { questionPrompt, type QuestionRequest } from '../ai/questionPrompt.ts';
 
 interface GenerationOptions {
+  studentId?: string;
   signal?: AbortSignal;
   /** Called when the number of questions that are ready changes. It never passes `count`, and can fall. */
   onProgress?: (ready: number) => void;
@@ -26,6 +27,7 @@ const CALL_FAULTS: Partial<Record<Ending, string>> = {
   silent: 'the model was silent for longer than AI_TIMEOUT_S',
   overdue: 'the reply took longer than AI_DEADLINE_S',
   'too long': 'the reply passed 1 MB',
+  busy: 'too many calls were waiting for the model',
   failed: 'the model could not be reached, or broke off',
 };
 
@@ -40,7 +42,7 @@ function faultsOfCall({ ending, status }: ModelReply, found: number): Fault[] {
 export async function generateQuestions(
   model: Model,
   request: QuestionRequest,
-  { signal, onProgress }: GenerationOptions = {},
+  { studentId, signal, onProgress }: GenerationOptions = {},
 ): Promise<Generation> {
   const { count, recentStems } = request;
   const callFaults: Fault[] = [];
@@ -69,6 +71,7 @@ export async function generateQuestions(
     // The reply is read to its end even once enough look ready: a late `</think>` or a second key can undo them.
     const reply = await model.ask({
       ...prompt,
+      studentId,
       signal,
       onText(piece) {
         reader.push(piece);

@@ -1,10 +1,13 @@
 import type { AttemptResult, OpenAttempt } from '@cma/core/api/practice.ts';
+import { shuffled } from '@cma/core/random.ts';
 import type { Context } from '../../context.ts';
 import { findAttempt } from '../../database/repositories/attempts.ts';
 import { findGeneration, updateRun, type Run } from '../../database/repositories/generations.ts';
 import { recentStems } from '../../database/repositories/questions.ts';
 import type { Model } from '../ai/model.ts';
+import { countModelUse } from '../ai/modelUse.ts';
 import type { QuestionRequest } from '../ai/questionPrompt.ts';
+import { bank } from '../bank.ts';
 import { ownChapter } from '../chapters.ts';
 import { checkFreeUse } from '../freeLimits.ts';
 import { requireRunning } from '../lease.ts';
@@ -18,6 +21,7 @@ import { findHeldLease, isLive, keepLease, requireIdle, takeLease, waitWhileLive
 import { startMock } from './mock.ts';
 import { saveAttempt, type ChapterOrder, type TestOrder } from './newAttempt.ts';
 import { startReview } from './review.ts';
+import { topicFor } from './topics.ts';
 import { Unloaded } from './unloaded.ts';
 
 type Attempt = OpenAttempt | AttemptResult;
@@ -55,7 +59,10 @@ async function nextStep(scope: StudentScope, model: Model | null, order: TestOrd
   if (!model) throw refusal('model_needed', 'No AI model is connected. Use the built-in questions');
 
   await checkFreeUse(scope, 'practice');
+  await countModelUse(scope);
+  const topic = topicFor(chapter, student.level);
   const request = {
+    notes: topic && shuffled(bank.notes(topic), scope.random),
     level: chapter.paperLevel ?? student.level,
     subject: chapter.subjectTitle,
     chapter: chapter.title,
@@ -80,7 +87,11 @@ async function generate(context: Context, studentId: string, { order, run, model
   const lease = keepLease(context, run);
   const signal = lease.lost;
   try {
-    const { questions, faults, calls } = await generateQuestions(model, request, { signal, onProgress: lease.report });
+    const { questions, faults, calls } = await generateQuestions(model, request, {
+      studentId,
+      signal,
+      onProgress: lease.report,
+    });
     if (!questions) {
       // Only a failed call's reason is logged: the others can quote a question.
       const causes = [...new Set(faults.map(({ rule, reason }) => (rule === 'call' ? reason : rule)))];

@@ -241,7 +241,7 @@ life-fund-surplus:
   section: life-surplus
   stem: A life fund stands at ₹860 crore and the actuary puts the net liability at ₹790 crore. Interim bonus of ₹10 crore was paid in the period. What is the surplus before that bonus?
   answer: ₹80 crore
-  explanation: The valuation shows ₹860 crore − ₹790 crore = ₹70 crore. The interim bonus has already left the fund, so it is added back.
+  explanation: The valuation shows ₹860 crore − ₹790 crore = ₹70 crore. The interim bonus has already left the fund, so adding it back gives ₹80 crore.
   wrong:
     ₹70 crore: This is the surplus after the interim bonus.
     ₹60 crore: This deducts the interim bonus a second time.

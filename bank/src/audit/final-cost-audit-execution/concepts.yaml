@@ -58,7 +58,7 @@ quantity-reconciliation:
   section: analysis
   stem: Opening stock was 400 tonnes, production 9,000 and sales 8,500. Captive use was 300, and the count shows 450. How much is unexplained?
   answer: 150 tonnes
-  explanation: Stock should be 400 + 9,000 − 8,500 − 300 = 600 tonnes, against 450 counted.
+  explanation: Stock should be 400 + 9,000 − 8,500 − 300 = 600 tonnes, against 450 counted, so 150 tonnes are unexplained.
   wrong:
     450 tonnes: This overlooks the captive use.
     250 tonnes: This overlooks the opening stock.

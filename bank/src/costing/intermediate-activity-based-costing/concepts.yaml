@@ -223,7 +223,7 @@ larger-batch-effect:
   section: hierarchy
   stem: 'A set-up costs ₹6,000. If the batch size is raised from 200 to 500 units, set-up cost per unit:'
   answer: Falls by ₹18
-  explanation: It goes from ₹6,000 ÷ 200 = ₹30 to ₹6,000 ÷ 500 = ₹12.
+  explanation: It goes from ₹6,000 ÷ 200 = ₹30 to ₹6,000 ÷ 500 = ₹12, a fall of ₹18.
   wrong:
     Falls by ₹12: ₹12 is the new cost per unit, not the fall.
     Falls by ₹20: This divides the cost by the 300 extra units.

@@ -14,7 +14,7 @@ material-cost-from-parts:
   section: price-usage
   stem: 'Material price variance is ₹3,000 adverse, mix variance ₹1,200 favourable and yield variance ₹700 adverse. The material cost variance is:'
   answer: ₹2,500 adverse
-  explanation: Usage is ₹1,200 − ₹700 = ₹500 favourable, which offsets part of the adverse price variance.
+  explanation: Usage is ₹1,200 − ₹700 = ₹500 favourable, which offsets part of the adverse price variance and leaves ₹2,500 adverse.
   wrong:
     ₹4,900 adverse: This treats the mix variance as adverse.
     ₹500 favourable: This is the usage variance alone.

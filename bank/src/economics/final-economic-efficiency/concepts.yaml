@@ -58,7 +58,7 @@ herfindahl-index:
   section: indicators
   stem: Three firms hold 50%, 30% and 20% of a market. The smaller two merge. By how many points does the Herfindahl-Hirschman index rise?
   answer: 1,200
-  explanation: It goes from 2,500 + 900 + 400 = 3,800 to 2,500 + 2,500 = 5,000.
+  explanation: It goes from 2,500 + 900 + 400 = 3,800 to 2,500 + 2,500 = 5,000, a rise of 1,200.
   wrong:
     600: The rise is twice the product of the merging shares, not the product alone.
     2,500: That is the merged firm's squared share, before its parts' 1,300 is taken off.

@@ -135,7 +135,7 @@ brand-price-premium:
   section: intangibles
   stem: A firm sells 10 lakh kg of branded rice a year at ₹90 a kg. It could sell as much unbranded at ₹70. Supporting the brand costs ₹60 lakh a year. What yearly pre-tax earnings are due to the brand?
   answer: ₹140 lakh
-  explanation: The price premium is ₹20 × 10 lakh kg = ₹200 lakh, less ₹60 lakh of support.
+  explanation: The price premium is ₹20 × 10 lakh kg = ₹200 lakh, less ₹60 lakh of support, which leaves ₹140 lakh.
   wrong:
     ₹200 lakh: That ignores the cost of keeping up the brand.
     ₹260 lakh: The support is a cost, to be deducted.

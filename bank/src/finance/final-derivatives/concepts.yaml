@@ -58,7 +58,7 @@ time-value:
   section: payoffs
   stem: A share is at ₹240. A call with a strike of ₹225 trades at ₹22. How is the call described?
   answer: In the money, with time value of ₹7
-  explanation: Its intrinsic value is ₹240 − ₹225 = ₹15, and the rest of the premium is time value.
+  explanation: Its intrinsic value is ₹240 − ₹225 = ₹15, and the other ₹7 of the premium is time value.
   wrong:
     In the money, with time value of ₹15: ₹15 is its intrinsic value.
     Out of the money, with time value of ₹22: That would describe a put with this strike.

@@ -272,7 +272,7 @@ chain-ladder:
   section: reserves
   stem: Claims paid so far for an accident year are ₹100 crore. The remaining chain ladder development factors are 1.5 and then 1.2. What reserve is needed for that year?
   answer: ₹80 crore
-  explanation: The ultimate cost is 100 × 1.5 × 1.2 = ₹180 crore, of which ₹100 crore is paid.
+  explanation: The ultimate cost is 100 × 1.5 × 1.2 = ₹180 crore, of which ₹100 crore is paid. The other ₹80 crore is reserved.
   wrong:
     ₹180 crore: That is the ultimate cost, including what has been paid.
     ₹70 crore: The factors multiply, and their increases are not simply added.

@@ -25,7 +25,7 @@ systematic-share:
   section: single-index
   stem: A share's returns have a correlation of 0.6 with the market's. How much of its variance can be diversified away?
   answer: 64%
-  explanation: The market explains 0.6² = 36% of the variance. The rest is unsystematic.
+  explanation: The market explains 0.6² = 36% of the variance. The other 64% is unsystematic.
   wrong:
     40%: This deducts the correlation without squaring it.
     36%: That is the systematic part, which stays.

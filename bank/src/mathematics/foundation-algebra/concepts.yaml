@@ -253,7 +253,7 @@ diagonals:
   section: combinations
   stem: How many diagonals has a polygon of 8 sides?
   answer: 20
-  explanation: The corners make 8 × 7 ÷ 2 = 28 pairs, of which 8 are sides.
+  explanation: The corners make 8 × 7 ÷ 2 = 28 pairs, of which 8 are sides. The other 20 are diagonals.
   wrong:
     28: That includes the 8 sides.
     40: You counted each diagonal from both its ends.

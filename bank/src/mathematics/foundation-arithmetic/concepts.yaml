@@ -133,7 +133,7 @@ terms-in-ap:
   section: arithmetic-progression
   stem: How many terms are there in the progression 7, 11, 15, …, 83?
   answer: 20
-  explanation: There are (83 − 7) ÷ 4 = 19 steps, and the terms are one more than the steps.
+  explanation: There are (83 − 7) ÷ 4 = 19 steps, and the terms are one more than the steps, so 20.
   wrong:
     19: That counts the steps between terms. Add 1.
     21: The 21st term would be 87.

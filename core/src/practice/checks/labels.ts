@@ -23,11 +23,12 @@ export function withoutLabels(options: string[]): string[] {
     SERIES.some((series) => parts.every(({ label }, index) => label === series[index])) &&
     parts.some(({ rest }) => rest !== '') &&
     !parts.some(({ rest }) => GOES_ON.test(rest));
-  return isLabelled ? parts.map(({ rest }) => rest) : options;
+  return isLabelled ? withoutLabels(parts.map(({ rest }) => rest)) : options;
 }
 
 /** The answer without its label, when that is the keyed option's label in any style. */
 export function withoutLabelOf(keyed: string, answer: string): string {
   const { label, rest } = split(answer);
-  return label === split(keyed).label ? rest : answer;
+  const own = split(keyed);
+  return own.label === undefined ? answer : withoutLabelOf(own.rest, label === own.label ? rest : answer);
 }

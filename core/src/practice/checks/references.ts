@@ -9,36 +9,53 @@ const pattern = (source: string) => new RegExp(source, 'i');
 
 /** Letters that belong to something else: an adverse variance, a clause, a firm. */
 const NOT_REFERENCES = [
+  // "₹600 (A)"
   /(?:\d%?(?: (?!so|is|hence|thus|and|or|option|choice)[a-z]+){0,2}|[aA]dverse|[vV]ariance|\(F\) (?:or|and)) ?\(A\)/g,
+  // "(A) or (F)"
   /\(A\)(?= (?:or|and) \(F\)| (?:means|for|is) adverse)/g,
+  // "section 2(1)(d)"
   /\b(?:section|clause|rule|para|paragraph|article)s? \w* ?(?:\(\w+\))+/gi,
+  // "B Ltd"
   /\b[A-D] (?:Ltd|Limited|Co|Pvt|Inc|& Co)\b/g,
 ];
 
 const IN_ANY_TEXT = [
+  // "option C", "Answer: (ii)"
   pattern(String.raw`\b${OPTION}\.?(?: is| are| was| no\.?| number)?[ :=#-]+["'(\[]?(?:[b-d]|ii|iii|iv)\b(?![/'’])`),
+  // "the answer is a.", but not "the answer is a loss"
   pattern(String.raw`\b${OPTION}(?: is)?[ :=-]+["'(\[]?a(?:$|[.,;:)\]"']| (?:is|and|or)\b)`),
+  // "option 2", "choice three"
   pattern(
     String.raw`\b(?:option|choice|alternative)s?(?: is| no\.?| number)?[ :#]*\(?(?:[1-4]|i|one|two|three|four)\b(?![.,]?\d|%)`,
   ),
+  // "answer is (2)", "answer no. 3", "index 0"
   pattern(
     String.raw`\banswer(?: is|:)? \([1-4]\)|\banswer (?:no\.? |number |#)?[1-4]\b(?![.,]?\d|%)|\b(?:index|position) [0-4]\b(?![.,]?\d)`,
   ),
+  // "OptionB", "Option A gives"
   /\b(?:[oO]ption|[cC]hoice|[aA]nswer|[aA]lternative|OPTION)s? ?[A-D]\b/,
+  // "the first two options"
   pattern(String.raw`\b(?:${PLACE}|previous|preceding|next|top|bottom|middle)(?: two| three)?(?: listed)? ${OPTION}\b`),
+  // "the option above", "the last one"
   pattern(String.raw`\bfinal (?:option|choice)\b|\b${OPTION} (?:above|below)\b|\b${PLACE} one\b(?![ -](?:year|month))`),
+  // "the second is", "the third figure"
   pattern(String.raw`\bthe ${PLACE}(?: two| three| and (?:the )?${PLACE})? (?:is|are|figure|amount|statement)\b`),
+  // "(b)", or "c)" at the start of a clause
   pattern(String.raw`(?<![\w)])[(\[][a-d][)\]]|(?:^|[.,;:] |\n)[a-d]\)`),
+  // "(2) is correct", "b is wrong"
   pattern(String.raw`(?:\([1-4]\)|\((?:i{1,3}|iv)\)|(?:^|[.,;:] |\n)[a-d]) ${JUDGED}`),
 ];
 
 const IN_AN_OPTION = [
+  // "more than the above", "any of these"
   pattern(
     String.raw`\b(?:the|all|both|none) (?:above|below|foregoing|preceding)\b|\b(?:all|none|both|neither|either|any) of these\b`,
   ),
+  // "first two only", "second and third"
   pattern(
     String.raw`\b(?:above|first|last) (?:two|three)\W*(?:only)?\W*$|\b${PLACE} (?:and|or|nor) (?:the )?${PLACE}\W*(?:only)?\W*$`,
   ),
+  // "Both (a) and (b)", "i, ii and iii"
   pattern(
     String.raw`^\W*(?:(?:both|either|neither|only|all of) )?${MARK}(?: ?${JOINER}(?: and)? ?${MARK})+(?: (?:only|both|above|are \w+))?\W*$`,
   ),
@@ -59,11 +76,15 @@ function namesAnOption(text: string, stem: string): boolean {
   return letters.some((letter) => !new RegExp(String.raw`\b${letter}\b(?<!^A(?= (?!and\b)[a-z]))`).test(stem));
 }
 
-/** "All of the above" or "None of these": right only in last place, whatever the order of the others. */
+/** "All of the above", "Both of them" or "None of these": right only in the last places, whatever the order of the others. */
 export const coversTheRest = (option: string): boolean =>
-  /^\W*(?:all|none)(?: three)?(?: of)?(?: the)? (?:above|these|them|foregoing|given)(?: (?:options|choices|statements|items))?(?: (?:is|are) \w+)?\W*$/i.test(
+  /^\W*(?:all|none|both|neither)(?: three)?(?: of)?(?: the)? (?:above|these|them|foregoing|given|two)(?: (?:options|choices|statements|items))?(?: (?:is|are) \w+)?\W*$/i.test(
     option,
   );
+
+/** All but those that cover the rest from the last places. */
+export const movableOptions = (options: string[]): string[] =>
+  coversTheRest(options.at(-1) ?? '') ? movableOptions(options.slice(0, -1)) : options;
 
 /** Whether moving these options would make one of them, the explanation or a note point at the wrong option. */
 export function dependsOnOrder({ stem, explanation, optionNotes }: Question, options: string[]): boolean {

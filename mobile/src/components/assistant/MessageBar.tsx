@@ -1,6 +1,7 @@
 import { CHAT_MODES } from '@cma/core/api/assistant.ts';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
 import type { DraftForm } from '../../hooks/assistant/useDraft.ts';
 import { styles } from '../../styles/assistant/Chat.styles.ts';
 import { layout } from '../../styles/layout.ts';
@@ -16,9 +17,11 @@ const COUNT_FROM = 200;
 export function MessageBar({ form, online }: { form: DraftForm; online: boolean }) {
   const { t } = useTranslation('assistant');
   const { draft, room, problem, canSend, edit, send } = form;
+  const modes = useRef<ScrollView>(null);
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.bar}>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+      <ScrollView ref={modes} horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
         <View role="radiogroup" aria-label={t('modeLabel')} style={styles.modes}>
           {CHAT_MODES.map((mode) => (
             <Chip
@@ -27,6 +30,9 @@ export function MessageBar({ form, online }: { form: DraftForm; online: boolean 
               label={t(`mode.${mode}`)}
               aria-checked={mode === draft.mode}
               onPress={() => edit({ mode })}
+              onLayout={({ nativeEvent }) =>
+                mode === draft.mode && modes.current?.scrollTo({ x: nativeEvent.layout.x, animated: false })
+              }
             />
           ))}
         </View>
@@ -36,7 +42,7 @@ export function MessageBar({ form, online }: { form: DraftForm; online: boolean 
       <View style={styles.fieldRow}>
         <View style={layout.fill}>
           {/* Unseen, it gives the field the height of its text, which a browser's field does not take by itself. */}
-          <Txt aria-hidden style={[styles.field, styles.fieldSizer]}>{`${draft.text} `}</Txt>
+          <Txt aria-hidden style={[styles.field, styles.fieldSizer, { maxHeight: height / 4 }]}>{`${draft.text} `}</Txt>
           {/* No maxLength: that would cut a pasted question short without a word. */}
           <TextInput
             multiline

@@ -16,7 +16,7 @@ export function SubjectTagSheet({ form, onClose }: { form: DraftForm; onClose: (
             title={title}
             checked={id === (form.subject?.id ?? null)}
             onPress={() => {
-              form.edit({ subjectId: id });
+              form.tag(id);
               onClose();
             }}
           />

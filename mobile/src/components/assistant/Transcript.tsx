@@ -56,7 +56,12 @@ export function Transcript({ conversation, mode }: { conversation: Conversation;
         )}
         {exchanges.map((exchange) => (
           <View key={exchange.id} onLayout={({ nativeEvent }) => exchange === latest && showFrom(nativeEvent.layout.y)}>
-            <ExchangeView exchange={exchange} online={online} onRetry={() => retry(exchange)} />
+            <ExchangeView
+              exchange={exchange}
+              online={online}
+              noModel={noModel}
+              onRetry={(source) => retry(exchange, source)}
+            />
           </View>
         ))}
       </ScrollView>

@@ -52,7 +52,9 @@ export function MockMarks({ result }: { result: AttemptResult }) {
         <View>
           {chapters.map((row) => (
             <View key={row.chapterId} accessible style={[layout.row, styles.marks]}>
-              <Txt style={layout.fill}>{row.chapter?.title ?? t('mock.deletedChapter')}</Txt>
+              <View style={layout.fill}>
+                <Txt>{row.chapter?.title ?? t('mock.deletedChapter')}</Txt>
+              </View>
               <Txt kind="counter">{t('mock.chapterMarks', row)}</Txt>
             </View>
           ))}

@@ -1,5 +1,5 @@
 import { useAppNavigation } from '../../navigation/useAppNavigation.ts';
-import type { Draft } from '../../store/assistant.ts';
+import type { Draft } from '../../store/assistant/unsent.ts';
 import { useAccount } from '../useAccount.ts';
 import { useOnline } from '../useOnline.ts';
 
@@ -8,7 +8,8 @@ export function useAskAssistant(): (draft: Draft & { sendNow?: boolean }) => voi
   const { assistant } = useAccount();
   const navigation = useAppNavigation();
   const online = useOnline();
-  return ({ sendNow, ...draft }) => {
+  return ({ sendNow, ...message }) => {
+    const draft = { ...message, prefilled: true };
     // A double tap must not open, or pay for, a second conversation.
     if (!navigation.isFocused()) return;
     const threadId = assistant.begin(draft);

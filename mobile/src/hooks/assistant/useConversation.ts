@@ -1,14 +1,16 @@
 import type { ThreadMessage } from '@cma/core/api/assistant.ts';
+import type { QuestionSource } from '@cma/core/api/practice.ts';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { Outgoing } from '../../store/assistant.ts';
+import type { Outgoing } from '../../store/assistant/unsent.ts';
+import { device } from '../../store/device.ts';
 import { useAccount } from '../useAccount.ts';
 import { useOnline } from '../useOnline.ts';
 
 /** A message of the student's, with its answer, or why it has none, or neither while one is awaited. */
 export interface Exchange extends Pick<Outgoing, 'id' | 'threadId' | 'mode' | 'text' | 'error'> {
-  answer?: string;
+  answer?: ThreadMessage;
 }
 
 function exchangesOf(messages: ThreadMessage[], outgoing: Outgoing[], failure: string): Exchange[] {
@@ -17,7 +19,7 @@ function exchangesOf(messages: ThreadMessage[], outgoing: Outgoing[], failure: s
     if (role === 'user') exchanges.set(id, { id, threadId, mode, text, error: status === 'failed' ? failure : null });
   }
   for (const message of outgoing) exchanges.set(message.id, message);
-  const answers = new Map(messages.map(({ replyTo, text }) => [replyTo, text]));
+  const answers = new Map(messages.map((message) => [message.replyTo, message]));
   return [...exchanges.values()].map((exchange) => ({ ...exchange, answer: answers.get(exchange.id) }));
 }
 
@@ -28,7 +30,8 @@ export function useConversation(threadId: string) {
   const { data: messages, error } = useStore(assistant.messagesOf(threadId));
   const list = useStore(assistant.threads.state, ({ data }) => data);
   const outgoing = useStore(assistant.state, (unsent) => unsent.outgoing);
-  useEffect(() => void assistant.open(threadId), [assistant, threadId, online]);
+  const inFront = useStore(device.state, (state) => state.inFront);
+  useEffect(() => void assistant.open(threadId), [assistant, threadId, online, inFront]);
 
   const ownOutgoing = outgoing.filter((message) => message.threadId === threadId);
   const exchanges = exchangesOf(messages ?? [], ownOutgoing, t('failed'));
@@ -41,8 +44,12 @@ export function useConversation(threadId: string) {
     error,
     online,
     reload: () => void assistant.open(threadId),
-    retry: (exchange: Exchange) => void assistant.resend(exchange),
+    retry: (exchange: Exchange, source?: QuestionSource) => void assistant.resend(exchange, source),
   };
 }
 
 export type Conversation = ReturnType<typeof useConversation>;
+
+/** What has been written so far of the answer to a message. */
+export const useAnswerSoFar = (id: string): string | undefined =>
+  useStore(useAccount().assistant.writing, (words) => words[id]);

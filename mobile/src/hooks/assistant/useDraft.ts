@@ -1,6 +1,6 @@
 import { messageText, roomInMessage } from '@cma/core/api/assistant.ts';
 import { useStore } from 'zustand';
-import type { Draft } from '../../store/assistant.ts';
+import type { Draft } from '../../store/assistant/unsent.ts';
 import { useAccount, useSnapshot } from '../useAccount.ts';
 import type { Conversation } from './useConversation.ts';
 
@@ -13,6 +13,7 @@ export function useDraft(threadId: string, { thread, exchanges, waiting, online 
   const subjectId = draft.subjectId === undefined ? thread?.subjectId : draft.subjectId;
   const subject = subjects.find(({ id }) => id === subjectId);
   const { error } = messageText.safeParse(draft.text);
+  const edit = (changes: Partial<Draft>) => assistant.setDraft(threadId, { ...draft, ...changes, prefilled: false });
 
   return {
     draft,
@@ -21,7 +22,12 @@ export function useDraft(threadId: string, { thread, exchanges, waiting, online 
     room: roomInMessage(draft.text),
     problem: draft.text.trim() ? error?.issues[0]?.message : undefined,
     canSend: online && !waiting && !error,
-    edit: (changes: Partial<Draft>) => assistant.setDraft(threadId, { ...draft, ...changes }),
+    edit,
+    /** A thread that the server does not hold yet, or cannot be reached for, gets its tag with the next message. */
+    tag(tagged: string | null) {
+      edit({ subjectId: tagged });
+      if (thread) void Promise.allSettled([assistant.tag(threadId, tagged)]);
+    },
     send() {
       // Read afresh, as a second tap can come before the emptied field is drawn.
       if (assistant.state.getState().drafts[threadId] !== draft) return;

@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAppNavigation } from '../../navigation/useAppNavigation.ts';
+import { unsentTexts } from '../../store/assistant/unsent.ts';
 import { formatInstant } from '../../utils/dates.ts';
 import { useAccount, useSnapshot } from '../useAccount.ts';
 import { useOnline } from '../useOnline.ts';
@@ -21,7 +22,7 @@ export function useThreads() {
   const navigation = useAppNavigation();
   const online = useOnline();
   const { data, error } = useStore(assistant.threads.state);
-  const { drafts, outgoing } = useStore(assistant.state);
+  const unsent = useStore(assistant.state);
   const [removing, setRemoving] = useState<ListedThread | null>(null);
   const { refresh } = assistant.threads;
   useFocusEffect(
@@ -31,9 +32,8 @@ export function useThreads() {
   );
 
   const rows = new Map<string, ListedThread>();
-  const typed = [...outgoing, ...Object.entries(drafts).map(([threadId, { text }]) => ({ threadId, text }))];
-  for (const { threadId: id, text } of typed) {
-    if (text.trim() && !rows.has(id)) rows.set(id, { id, title: threadTitle(text), detail: t('unsent') });
+  for (const { threadId: id, text } of unsentTexts(unsent)) {
+    if (!rows.has(id)) rows.set(id, { id, title: threadTitle(text), detail: t('unsent') });
   }
   for (const { id, title, subjectId, updatedAt } of data?.threads ?? []) {
     const subject = subjects.find((tagged) => tagged.id === subjectId)?.title;

@@ -2,7 +2,7 @@
 import { assistantApi } from '@cma/core/api/assistant.ts';
 import { instant, level, orderMode, subjectsPerDay } from '@cma/core/api/fields.ts';
 import { board } from '@cma/core/api/leaderboard.ts';
-import { attemptResult, openAttempt, practiceApi } from '@cma/core/api/practice.ts';
+import { attemptResult, openAttempt, practiceApi, questionSource } from '@cma/core/api/practice.ts';
 import { practiceOverviewApi } from '@cma/core/api/practiceOverview.ts';
 import { taskRecord } from '@cma/core/api/records.ts';
 import { statePart } from '@cma/core/api/sync.ts';
@@ -11,9 +11,11 @@ import { focusTimer } from '@cma/core/timer/timer.ts';
 import { z } from 'zod';
 
 const [chapterOrder, mockOrder] = practiceApi.start.body.options;
-const draft = assistantApi.send.body
-  .pick({ mode: true, subjectId: true, questionId: true })
-  .extend({ text: z.string() });
+const draft = assistantApi.send.body.pick({ mode: true, subjectId: true, questionId: true }).extend({
+  text: z.string(),
+  /** The app worded it, and the student has not changed it. */
+  prefilled: z.boolean().optional(),
+});
 const fetchedBoard = board.extend({ fetchedAt: instant });
 const idsBySight = z.array(z.string());
 const typedHours = z.union([z.number(), z.string()]);
@@ -57,7 +59,14 @@ const SLOTS = {
   /** Drafts by thread, and the messages that have no answer yet. `error` is null while one is awaited. */
   unsentChat: z.object({
     drafts: z.record(z.string(), draft),
-    outgoing: z.array(draft.extend({ id: z.string(), threadId: z.string(), error: z.string().nullable() })),
+    outgoing: z.array(
+      draft.extend({
+        id: z.string(),
+        threadId: z.string(),
+        source: questionSource.optional(),
+        error: z.string().nullable(),
+      }),
+    ),
   }),
   'leaderboard-global': fetchedBoard,
   'leaderboard-level': fetchedBoard,

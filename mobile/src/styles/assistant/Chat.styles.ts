@@ -46,7 +46,7 @@ export const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 10,
   },
-  fieldSizer: { opacity: 0, minHeight: size.target, maxHeight: 110, overflow: 'hidden' },
+  fieldSizer: { opacity: 0, minHeight: size.target, overflow: 'hidden' },
   input: { position: 'absolute', width: '100%', height: '100%', color: night.text, textAlignVertical: 'top' },
   send: { borderRadius: radius.full },
 });

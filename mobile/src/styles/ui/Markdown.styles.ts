@@ -1,11 +1,11 @@
 import { Platform, StyleSheet } from 'react-native';
 import { color, font, ink, night, radius, space, typeScale } from '../tokens.ts';
 
-export const CELL_WIDTH = 128;
+export const COLUMN = { padding: 2 * space.sm + 2, perCharacter: 8.2, mostCharacters: 22 };
 
 export const styles = StyleSheet.create({
   item: { flexDirection: 'row', gap: space.sm },
-  table: { flexDirection: 'column' },
+  table: { flexDirection: 'column', flexGrow: 1 },
   cell: { padding: space.sm },
 });
 
