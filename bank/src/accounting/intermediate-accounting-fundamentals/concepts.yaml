@@ -41,17 +41,17 @@ current-cost-basis:
     Historical cost: That is the amount paid when the asset was acquired.
     Realisable value: That is what the asset would fetch in an orderly sale.
     Value in use: That is the discounted cash flow expected from using the asset.
-company-books-basis:
+company-books-place:
   unit: frameworks
   section: company-books
   source: companies 128(1)
-  stem: Under the Companies Act, 2013, how must a company keep its books?
-  answer: On the accrual basis, by double entry
-  explanation: Section 128 requires both the accrual basis and the double entry system.
+  stem: Unless its Board decides on another place in India, where must a company keep its books of account?
+  answer: At its registered office
+  explanation: Section 128 names the registered office. If the Board chooses another place in India, the company must notify the Registrar.
   wrong:
-    On the cash basis, by double entry: A company may not keep its books on the cash basis.
-    On the accrual basis, by single entry: Single entry is not allowed to a company.
-    On any basis that its Board has approved: The Act leaves the Board no choice of basis.
+    At its auditor's office: The auditor has a right of access to the books, but does not keep them.
+    At the Registrar's office: The Registrar receives the financial statements, not the books.
+    At its largest branch office: A branch may keep the books of its own transactions, whatever its size.
 books-kept-eight-years:
   unit: frameworks
   section: company-books

@@ -273,16 +273,16 @@ learning-growth-measure:
     Customer: That covers satisfaction, retention and market share.
     Financial: That covers profit, returns and cash flow.
 
-process-measure:
+customer-measure:
   unit: scorecard
   section: scorecard
-  stem: Which measure belongs to the internal business process perspective of a scorecard?
-  answer: Manufacturing cycle time
-  explanation: This perspective measures how well the firm's key operations work.
+  stem: Which measure would a division report under the customer perspective of its balanced scorecard?
+  answer: Share of the market
+  explanation: This perspective shows how the division fares with buyers, through satisfaction, retention and market share.
   wrong:
-    Share of the market: This belongs to the customer perspective.
-    Growth in operating cash flow: This belongs to the financial perspective.
-    Satisfaction among employees: This belongs to learning and growth.
+    Operating cash flow: This belongs to the financial perspective.
+    Manufacturing cycle time: This belongs to the internal business process perspective.
+    Skills of the staff: This belongs to learning and growth.
 
 lagging-indicator:
   unit: scorecard

@@ -160,17 +160,17 @@ financial-enterprise-interest:
     As an investing outflow: Paying interest acquires no long-term asset.
     As a non-cash charge: The interest is actually paid to depositors.
 
-sale-of-asset-inflow:
+meaning-of-cash:
   unit: cash-flow
-  section: classifying-cash-flows
+  section: cash-flow-basics
   basis: AS 3
-  stem: A machine with a book value of ₹80,000 is sold for cash at a loss of ₹15,000. What is the investing inflow?
-  answer: ₹65,000
-  explanation: 'The statement shows the cash received: ₹80,000 − ₹15,000. The loss is added back to profit under operating activities.'
+  stem: 'Under AS 3, "cash", as distinct from cash equivalents, is made up of cash in hand and:'
+  answer: Demand deposits with banks
+  explanation: A demand deposit can be drawn at any time, so it is cash itself. Liquid, low-risk investments of up to three months are cash equivalents.
   wrong:
-    ₹80,000: This is the book value, not the cash received.
-    ₹95,000: This would be the price if the sale had made a profit.
-    ₹15,000: The loss is a book figure, not a cash flow.
+    Treasury bills with 60 days to run: If bought so near to maturity, they are cash equivalents, not cash.
+    One-year deposits with banks: They run too long to be either cash or cash equivalents.
+    Bills receivable from customers: They are receivables until they are paid.
 
 indirect-method:
   unit: cash-flow

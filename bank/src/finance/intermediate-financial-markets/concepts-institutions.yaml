@@ -33,29 +33,28 @@ monetary-policy-committee:
     The Finance Commission: It advises on sharing taxes between the Union and the States.
     The Indian Banks' Association: It is a trade body of banks, with no power over policy.
 
-cash-reserve-ratio:
+slr-eligible-asset:
   unit: institutions
   section: credit-control
-  source: rbi 42(1)
-  stem: 'The share of its demand and time liabilities that a scheduled bank must keep as a balance with the RBI is the:'
-  answer: Cash reserve ratio
-  explanation: The cash reserve ratio (CRR) is held with the RBI itself. Raising it leaves banks less to lend.
+  basis: RBI directions on CRR and SLR
+  stem: Which of a bank's holdings counts towards its statutory liquidity ratio?
+  answer: Gold that it owns
+  explanation: A bank meets the statutory liquidity ratio (SLR) with its own cash, gold and approved securities.
   wrong:
-    Statutory liquidity ratio: The bank holds those assets itself, as cash, gold or approved securities.
-    Capital adequacy ratio: That compares a bank's capital with its risk-weighted assets.
-    Credit-deposit ratio: That shows how much of its deposits a bank has lent.
+    Listed equity shares: They are easy to sell, but are not approved securities.
+    Commercial paper: That is a company's unsecured note, and is not an approved security.
+    Loans to farmers: These count towards priority sector lending, and are not liquid assets.
 
-bank-rate:
+rbi-nationalised:
   unit: institutions
-  section: credit-control
-  source: rbi 49
-  stem: 'The standard rate at which the RBI is prepared to buy or rediscount bills of exchange is the:'
-  answer: Bank rate
-  explanation: The RBI publishes the bank rate as its standard rate for buying or rediscounting eligible bills and commercial paper.
+  section: reserve-bank
+  stem: In which year was the Reserve Bank of India nationalised?
+  answer: '1949'
+  explanation: The RBI began in 1935 as a shareholders' bank, and passed into government ownership on 1 January 1949.
   wrong:
-    Repo rate: That applies to short loans against securities under a repurchase agreement.
-    Base rate: That is a benchmark that a commercial bank sets for its own loans.
-    Call rate: That is the market rate on overnight loans between banks.
+    '1935': That is when the RBI began work, with private shareholders.
+    '1955': That is when the Imperial Bank became the State Bank of India.
+    '1969': That is when 14 large commercial banks were nationalised.
 
 open-market-operations:
   unit: institutions
@@ -127,16 +126,16 @@ pension-regulator:
     IRDAI: It regulates insurers, including those that sell annuities.
     SEBI: It regulates mutual funds and the securities market.
 
-nabard:
+sidbi:
   unit: institutions
   section: regulators
-  stem: Which is the apex institution for agricultural and rural credit?
-  answer: NABARD
-  explanation: The National Bank for Agriculture and Rural Development, set up in 1982, refinances co-operative banks and regional rural banks.
+  stem: Which is India's principal institution for financing and developing micro, small and medium enterprises?
+  answer: SIDBI
+  explanation: The Small Industries Development Bank of India lends to these enterprises, and refinances others who lend to them.
   wrong:
-    SIDBI: It is the principal institution for micro, small and medium enterprises.
+    NABARD: It is the apex institution for agricultural and rural credit.
     EXIM Bank: It finances exports and imports.
-    IFCI: It was set up to give long-term finance to industry.
+    NHB: The National Housing Bank supports housing finance.
 
 sebi-duties:
   unit: institutions

@@ -306,16 +306,16 @@ signalling:
     Dilution effect: That is the fall in EPS when more shares are issued.
     Leverage effect: That is the magnifying of returns by fixed charges.
 
-bonus-issue-effect:
+clientele-effect:
   unit: dividends
-  section: bonus-and-split
-  stem: What does an issue of bonus shares leave unchanged?
-  answer: Net worth
-  explanation: A bonus issue moves reserves into share capital. No cash moves, so the total of shareholders' funds is the same.
+  section: dividend-policies
+  stem: 'Pensioners who need income choose firms with high payouts, while investors who want growth choose those with low payouts. This is the:'
+  answer: Clientele effect
+  explanation: Each payout policy attracts the group of investors whose needs it suits.
   wrong:
-    Share capital: It rises by the face value of the new shares.
-    Total reserves: They fall by the amount capitalised.
-    Earnings per share: It falls, as the same profit is spread over more shares.
+    Signalling effect: That is the market reading a change in dividend as news of future earnings.
+    Leverage effect: That is fixed charges magnifying a change in earnings.
+    Dilution effect: That is a fall in earnings per share or in control when new shares are issued.
 
 stock-split:
   unit: dividends

@@ -86,16 +86,16 @@ forfaiting:
     Recourse factoring: That covers short-term debts and leaves the risk with the seller.
     Countertrade: That is paying for imports with goods.
 
-eoq-condition:
+fsn-basis:
   unit: inventory
-  section: order-quantity
-  stem: 'At the economic order quantity in the basic model:'
-  answer: Yearly ordering cost equals yearly carrying cost
-  explanation: Larger orders cut ordering cost and raise carrying cost. Their total is least where the two are equal.
+  section: inventory-control
+  stem: 'FSN analysis groups the items in a store by:'
+  answer: How quickly they are used
+  explanation: FSN stands for fast, slow and non-moving. It shows where funds are locked up in idle stock.
   wrong:
-    Yearly ordering cost is at its lowest: That would need one huge order.
-    Yearly carrying cost is at its lowest: That would need very many tiny orders.
-    Yearly carrying cost equals the purchase cost: The purchase cost is the same at any order size in this model.
+    How critical they are to output: That is VED analysis, which ranks them as vital, essential or desirable.
+    How much is spent on them yearly: That is ABC analysis, which ranks them by usage value.
+    How hard they are to buy: That is SDE analysis, which ranks them as scarce, difficult or easy to obtain.
 
 carrying-cost:
   unit: inventory

@@ -208,16 +208,16 @@ culture-alignment:
     Adding more levels of approval: More approvals would discourage trials further.
     Printing a new slogan: Words alone change little while failure is still punished.
     Tying bonuses to error-free work: That strengthens the fear of trying anything new.
-scorecard-authors:
+critical-success-factors:
   unit: scorecard
-  section: scorecard
-  stem: Who developed the balanced scorecard?
-  answer: Kaplan and Norton
-  explanation: They proposed it in 1992, to add non-financial measures to the financial ones.
+  section: strategy-map
+  stem: What are the few areas in which things must go right, if a strategy is to work, called?
+  answer: Critical success factors
+  explanation: They name what the firm must do well, such as delivering on time. Measures are then chosen to track each of them.
   wrong:
-    Stern and Stewart: Their firm popularised economic value added.
-    Johnson and Scholes: They are known for the cultural web and for tests of strategic options.
-    Hayes and Wheelwright: They devised the product-process matrix.
+    Key performance indicators: Those are the measures that track such areas, not the areas themselves.
+    Strategic business units: Those are parts of a company that are planned as separate businesses.
+    Responsibility centres: Those are units whose managers answer for costs, revenue, profit or investment.
 not-a-perspective:
   unit: scorecard
   section: scorecard

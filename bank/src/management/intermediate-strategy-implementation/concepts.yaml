@@ -298,16 +298,16 @@ goal-congruence:
     When all divisions are set the same target: Equal targets may suit neither the divisions nor the firm.
     When actual results equal the budget: A budget can be met in ways that harm the firm.
     When staff give up their personal goals: Congruence aligns personal goals, and does not remove them.
-sub-optimisation:
+strategic-surveillance:
   unit: control
-  section: goal-congruence
-  stem: A division raises its own profit by a decision that lowers the company's total profit. What is this called?
-  answer: Sub-optimisation
-  explanation: A part gains at the cost of the whole, which shows a lack of goal congruence.
+  section: strategic-control
+  stem: With no particular issue in mind, managers follow trade journals, conferences and the news for anything that may affect their strategy. Which type of control is this?
+  answer: Strategic surveillance
+  explanation: It is broad, unfocused watching of many sources, to catch what narrower controls would miss.
   wrong:
-    Budgetary slack: That is padding a budget to make it easy to meet.
-    Positive synergy: That is units achieving more together than apart.
-    Management by exception: That is attending to significant deviations alone.
+    Premise control: That checks the particular assumptions on which the strategy rests.
+    Implementation control: That reviews the strategy's progress at milestones.
+    Special alert control: That is a rapid review after a sudden, unexpected event.
 informal-factor:
   unit: control
   section: goal-congruence
