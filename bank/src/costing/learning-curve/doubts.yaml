@@ -1,0 +1,7 @@
+doubling: workers get faster the more units they make | what does an 80% learning curve mean | time for the second unit when the first took 100 hours | average and total hours for 2, 4 and 8 units, wright model | incremental hours for the additional units
+rate: times for the first and first four units are given, find the percentage | is 70% or 90% the quicker improvement | what does a 100% learning ratio mean | when to take square root or cube root for the learning percentage
+equation: learning curve formula y = ax^b, what each letter means | how to find the learning index or coefficient using logs | hours needed when quantity is not 2, 4 or 8 | time taken for only the 15th unit | value of b for 80% and 90% curves
+steady-state: workers stop getting any faster after some units | time per unit after the learning effect ends | total hours when improvement reaches a plateau at the eighth unit
+pricing: customer orders the same item again, what should we quote | does material cost fall as workers gain practice | which costs are affected by the learning effect | should tooling paid for in the first batch be charged to the second
+standards: time allowed was fixed on the first piece and is now too easy | labour efficiency variance with the learning curve effect | why are variances always favourable once workers gain practice
+limits: when does the learning curve not apply | trained workers leave or production stops for months, what happens to speed | learning curve vs experience curve | cost falls from accumulated practice vs from being a bigger plant

@@ -1,0 +1,6 @@
+basics: whatever one firm wins the other firm loses | pure vs mixed strategy in game theory | when is a game called fair | whose gains does the payoff matrix show | average result when both sides play their best
+saddle: how to find the saddle point with maximin and minimax | number that is lowest in its row and highest in its column | when is a game strictly determinable | lower and upper values are not equal, where does the value lie
+dominance: how to reduce the size of a payoff matrix | one option is always worse than another, can i strike it out | delete the bigger column or the smaller column | principle of dominance for rows vs columns
+mixed: solving a 2x2 game without a saddle point, oddments method | how often should each player pick each option | formula for value of the game with mixed strategies | choosing randomly so that the opponent's move does not matter
+larger-games: how to solve a 2xn or mx2 game | one player has two options and the other has many | which method works for a 3x3 or bigger payoff matrix | same number added to every payoff, what changes
+non-zero-sum: neither side can do better by switching on its own | both shops start a price war and both end up worse off | best move no matter what the competitor does | meaning of nash equilibrium and prisoners dilemma
