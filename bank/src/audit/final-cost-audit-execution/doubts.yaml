@@ -1,0 +1,7 @@
+files: permanent vs current audit file in cost audit | where do we keep papers that are useful year after year | costing manual and process flow chart go in which folder | where are this year's queries and test results kept
+recording: contents of a good working paper | test showed no mistakes, do we still write it down | can the auditor just explain verbally what he checked | do we have to keep old drafts and rough notes
+evidence: is an outside document stronger proof than the company's own | written vs verbal evidence, which is better | vouching vs tracing, occurrence or completeness | how to check that nothing was left out of the books
+analysis: physical stock does not tally with production and sales | quantity reconciliation formula with captive consumption | cost per unit suddenly fell, can we accept the manager's word | analytical review against norms and previous years in cost audit
+evaluating: many tiny errors all go the same way, can we ignore them | cost moved from one product to another but total profit is the same | is materiality only about the amount of the error | how to assess uncorrected misstatements in aggregate
+representations: what does the mrl confirm and when is it taken | records are missing, can a letter from the directors replace them | does a signed management certificate reduce the auditor's liability
+stages: steps of the cost audit process in order | what comes after accepting the assignment | why talk over draft observations with the company before signing | management disagrees with the opinion, is its approval needed

@@ -1,0 +1,5 @@
+planning-factors: factors to consider in planning a cost audit assignment | which areas should get the most audit time | client's internal checks are poor, do we test more or less | does the shareholding pattern affect the plan
+first-audit: extra steps when auditing a new client for the first time | initial vs recurring cost audit engagement | do we contact last year's auditor and look at opening stock | which planning steps are repeated every year
+programme: written list of who checks what and by when | advantages and disadvantages of a cost audit programme | juniors just tick the checklist without thinking | new product found in the middle of the audit, can the steps be changed
+materials-labour: how to verify that raw material usage is not excessive | are purchase bills enough to prove consumption | gate hours are more than job card hours, what does it show | points to check for wages and stores in a cost audit
+overheads: how does the auditor verify that indirect costs are fairly shared | machine expenses are spread on sales value, is that right | how to verify half finished goods at year end | audit points for wip valuation and stage of completion

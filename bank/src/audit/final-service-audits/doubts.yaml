@@ -1,0 +1,8 @@
+hospitals: how to verify ward and room rent collections of a nursing home | calculate patient bed days from occupancy rate | stents kept by the supplier until used, are they hospital stock
+hotels-colleges: restaurant kitchen cost is rising though menu rates are the same | food cost ratio formula in hotel audit | how to verify tuition income of a school | fees collected now for next term, income or liability
+co-operatives: where can a cooperative society invest its surplus money, section 32 | special points in the audit of a cooperative society | must a society set aside 25% of profit before paying dividend | how much can a society donate to charity
+self-help-groups: village women save together and give loans to each other | best audit check for an shg | one person writes all the books of the group, how to verify | how to verify loans given to group members
+ngos: money given for one project was spent on another | can trustees change the use of a tied grant | what does a charity need to accept money from abroad | fcra points to check in an ngo audit
+government: what is checked when public money is spent | audit against provision of funds, sanctions and rules vs performance audit | canons or standards of financial propriety | officer approves an expense that benefits himself
+local-bodies: what does the audit of a municipal corporation or gram panchayat cover | how to find new buildings that are escaping house tax | why the demand and collection register cannot prove completeness
+commercial: who audits a psu and who appoints its auditor | departmental undertaking vs statutory corporation vs government company | who checks the accounts of a body created by its own act | can the cag do a second audit after the company auditor
