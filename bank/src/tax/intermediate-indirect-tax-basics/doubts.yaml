@@ -1,0 +1,9 @@
+features: shopkeeper pays the tax but who really bears it | why does tax on goods hurt the poor more | merits and demerits of indirect taxes | how do taxes discourage smoking or push up prices
+rates: ad valorem vs specific duty difference | tax charged as a percentage of price is called what | duty per kg or litre whatever the price
+direct-and-indirect: direct tax vs indirect tax with examples | impact vs incidence of a tax | which tax burden can be passed on to someone else | cbdt vs cbic full form | which tax makes the rich pay more, progressive vs regressive
+earlier-taxes: which taxes did india have before july 2017 | taxable event for excise, vat and cst | under which law was service tax charged | who kept the old tax on sales between states
+cascading: tax charged on a price that already includes tax | what was wrong with the old excise and vat system | why was gst needed in india | how does credit remove the cascading effect
+subsumed: which old taxes were merged into gst | taxes not subsumed, stamp duty and basic customs duty | how are alcohol and petrol taxed now | do cigarettes bear both excise and gst | is octroi or entry tax still charged
+taxing-powers: can government collect a tax without passing a law | what does article 265 say | union list vs state list, who taxes what | which schedule of the constitution divides powers between centre and states
+gst-amendment: which change to the constitution brought in gst | 101st act vs 122nd bill | article 246a vs 269a vs 279a | who makes the law for sales between two states | is alcohol or petrol kept out by the constitution
+council: who decides the gst rates | who heads the gst council and who are its members | voting weight of centre and states, majority needed | how many members must attend a council meeting | can the centre change gst on its own
