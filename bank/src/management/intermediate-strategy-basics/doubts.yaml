@@ -1,0 +1,11 @@
+strategy: meaning and greek origin of the word strategy | mintzberg 5 ps of strategy | deliberate vs emergent vs unrealised strategy | direction that develops by itself without any plan | features of big long term decisions by top management
+levels: corporate vs business vs functional strategy | who decides which industries the company should enter | a marketing department's plan belongs to which tier | at which level is a merger decided
+process: steps of strategic management in order | benefits and limitations of strategic management | does long term planning guarantee that a company succeeds | main aim is a lasting edge over competitors
+vision-mission: vision statement vs mission statement | statement of why the company exists | where the company dreams of being in future | defining the business too narrowly by product, levitt | strategic intent by hamel and prahalad | which comes first, vision, mission or goals
+objectives: what does smart goals stand for | boss and employee agree on targets together, mbo | financial vs strategic objectives examples | breaking company goals down to each person
+culture: shared beliefs about how things are done in a company | schein's three levels of corporate culture | company slowly falls behind a changing world | staff habits clash with the new plan, what should leaders do
+genomics: four building blocks of organisational dna | deep traits that shape a company like genes | meaning of organisational genomics in strategy | why does changing only the reporting lines not work
+scorecard: four perspectives of the bsc | who developed the balanced score card | judging a company by more than money figures | employee training or defect rate comes under which perspective
+strategy-map: lead vs lag indicators with examples | csf vs kpi, what is the difference | diagram linking staff skills to processes, customers and profit | measures that warn of future results | few things a business must get right
+eva: profit left after paying for shareholders' money too | eva formula with nopat and wacc | economic profit vs accounting profit | how can a company increase its eva
+responsibility: cost vs revenue vs profit vs investment centre | why is eva better than roi for judging managers | division head refuses a good project because his average falls | for which type of centre is eva suitable

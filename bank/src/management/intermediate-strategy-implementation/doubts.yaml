@@ -1,0 +1,11 @@
+formulation: strategy formulation vs strategy implementation | choosing a plan vs putting it into action | why does a good plan fail in execution | what each department must do to support the business plan
+production-supply: what does a manufacturing strategy decide | lean vs agile supply chain, which for fashion | small change in shop sales causes huge swings at factory | how to reduce the bullwhip effect
+marketing: stp, segmentation vs targeting vs positioning | 4 ps and 7 ps of marketing mix | launch at a high price and reduce it later | skimming vs penetration pricing difference | dividing buyers into groups with similar needs
+human-resources: what does strategic hrm cover | grooming people to take over top posts | helping laid off employees find new jobs | how to reward staff in low cost vs innovative company
+structures: functional vs divisional vs matrix organisation | employee reports to two bosses | who said that structure follows strategy | small company that outsources nearly everything | organisation with very few middle managers | owner takes every decision himself
+seven-s: hard vs soft elements of the 7s model | what sits in the middle of mckinsey's model | seven things that must fit together for a plan to work | superordinate goals are now called what
+sbu: features, advantages and disadvantages of an sbu | division run like a separate company with its own competitors | too many divisions for the ceo, how to group them | must an sbu be a separate legal entity
+bpr: redesigning the way work is done from scratch | bpr vs kaizen or tqm | who introduced reengineering and what are its steps | is computerising the old procedure enough | why do radical redesign efforts fail
+control-levels: management control vs operational or task control | anthony's three levels of planning and control | making sure routine daily jobs are done properly | how managers get others to carry out the plan
+strategic-control: four types of strategic control | checking whether our assumptions are still true | quick rethink after a sudden crisis or takeover bid | strategic surveillance vs premise control vs implementation control
+goal-congruence: employees' personal aims match the company's aims | one department gains while the whole company loses | formal and informal factors affecting goal congruence | how to reward managers so they think long term

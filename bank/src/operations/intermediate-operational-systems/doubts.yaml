@@ -1,0 +1,6 @@
+development: steps from an idea to launching a new product | dismantling a rival's product to see how it works | all departments design together at the same time | qfd and house of quality meaning | same function at lower cost, value analysis
+design-approaches: standardisation vs simplification or variety reduction | product built from blocks that can be swapped | taguchi design that works well in any conditions | fewer parts so it is easier to put together, dfma | chance that an item works without failing for some time
+process-types: job vs batch vs mass vs continuous production | intermittent vs flow production system | which system for a refinery, scooter plant or bridge | making small custom orders with general purpose machines | product process matrix of volume and variety
+process-planning: deciding the steps, machines and tools to make an item | mts vs mto vs ato vs eto | produce in advance or wait for the customer's order | at what quantity do two machines cost the same
+life-cycle: four stages of the plc | in which phase are sales highest | sales rising quickly and competitors entering, which phase | what should a factory do when a product is dying
+design-thinking: five steps of design thinking in order | solving problems by first understanding the user | building a quick cheap model to try with people | desirability vs feasibility vs viability
