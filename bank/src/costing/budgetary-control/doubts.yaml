@@ -1,0 +1,12 @@
+forecast: forecast vs budget, which comes first | predicting sales when there is no past data | experts give anonymous opinions in rounds | adding up salesmen's estimates or trying one town first
+quantitative: moving average vs exponential smoothing vs regression | adjusting the trend for a festive quarter, seasonal index | predicting next period from past sales numbers | estimating sales from another factor that drives them
+rationale: purposes and benefits of preparing budgets | feedback vs feedforward control difference | acting on a problem before it actually happens | in which sequence are the budgets prepared
+behaviour: top down vs bottom up budgeting | managers pad their estimates to make targets easy | letting staff help set their own targets | why do departments rush to spend money in march
+incremental-rolling: take last year's figures and add a percentage | add a new month as each month ends | plan with small cost cuts built in every period | incremental vs rolling or continuous budget | how is an abb prepared from cost drivers
+zero-base: start from scratch and justify every expense | who introduced zbb and where | steps of zbb, decision units and decision packages | which expenses suit budgeting from nil
+operating-budgets: how many units to make when some get rejected | how much raw material to buy given opening and closing stock | labour hours to pay for when there is idle time | machine hours needed compared with hours available | steady production when sales are seasonal
+cash: three methods of preparing a cash budget | how much is collected from debtors each month | lag in payment of wages by a quarter month | getting from profit to cash by adding back depreciation | money will run short for a month, what to do
+payments: how much cash goes to creditors this period | find purchases from material consumed and change in stock | amount we owe vendors went up, add or subtract
+flexing: output differs from plan, how to compare spending fairly | flexible budget at 90 percent capacity from two levels | how to split semi variable overhead before flexing | original budget vs flexed budget vs actual
+with-standards: standard costing vs budgetary control difference | targets per unit or totals for the whole business | can we have budgets without setting standards
+ratios: activity vs capacity vs efficiency ratio formula | actual working days compared with planned days | how are the three control ratios related | how to add up output of different products in hours

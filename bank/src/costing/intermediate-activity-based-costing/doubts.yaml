@@ -1,0 +1,8 @@
+traditional: why does spreading overhead by labour hours give wrong costs | traditional absorption costing vs abc | simple bulk product bears the cost of a complex one | overcosting and undercosting, peanut butter costing
+meaning: charging overhead by the work each product really causes | who developed activity based costing | is abc costing the same as abc analysis of inventory | can a customer be a cost object
+steps: stages of abc in order | how to calculate the cost driver rate | overhead per unit from number of set ups and orders | find the cost of one set up and charge it to products
+pools-drivers: cost pool vs cost driver difference | what makes the cost of an activity go up or down | suitable driver for purchasing, inspection and dispatch | on what basis to share set up and material handling costs
+kinds-of-driver: resource driver vs activity driver | transaction vs duration vs intensity driver | count how many times or measure how long it takes | how are salaries and rent first assigned to activities
+hierarchy: unit vs batch vs product vs facility level activities | machine set up falls in which level of cost hierarchy | factory security cannot be traced to any product | why is a longer run cheaper per piece
+merits: advantages and limitations of abc | which companies gain most from switching to activity costing | does a new way of sharing reduce total overhead | can banks and other service firms use abc
+abm: using activity costs to improve the business, abm | work the customer would not pay for, like waiting and storing | buyer who places many small rush orders earns us less | two estimates needed for tdabc

@@ -1,0 +1,8 @@
+elements: acts vs states of nature in decision making | how to build a payoff matrix when unsold stock is wasted | future conditions that the manager cannot control | one option is worse whatever happens, can we drop it
+environments: decision under risk vs under uncertainty | we know the outcomes but not their chances | which techniques apply when probabilities are known | result of every choice is known for sure
+expected-value: how to calculate emv with probabilities | average result of a gamble weighted by chances | which project is riskier, standard deviation or cv | person prefers a sure amount to a bet | risk averse vs risk neutral vs risk seeker
+information: most we should pay to know demand in advance | evpi and eppi formula with example | relation between minimum eol and evpi | is a perfectly accurate market survey worth its fee
+optimist-pessimist: choose the best of the worst outcomes | maximin vs maximax vs minimax | which rule would a hopeful or a cautious person follow | wald criterion when the table shows costs
+hurwicz-laplace: weighting best and worst results with alpha | assume every outcome has the same chance, insufficient reason | hurwicz vs laplace criterion formula | middle path between optimism and pessimism
+regret: how to build an opportunity loss table | how much i miss by not picking the best option | steps of the savage criterion | keep the biggest possible disappointment as small as possible
+trees: what do squares and circles mean, decision node vs chance node | diagram for a series of choices one after another | roll back or fold back from right to left | is a trial worth paying for before the launch | do probabilities along a branch add or multiply

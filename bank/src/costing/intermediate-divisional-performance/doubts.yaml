@@ -1,0 +1,9 @@
+decentralisation: letting branch heads take their own decisions | advantages and disadvantages of decentralisation or divisionalisation | what can go wrong when each unit runs itself
+dupont: splitting return into margin and turnover | three step du pont formula for roe | what margin is needed to reach a target return | how does borrowing raise shareholders' return, equity multiplier
+roi: roi or roce formula for a division and its limitations | manager rejects a good project as it lowers his average | why do old machines make a division look better | how to compare units of different sizes
+residual-income: profit left after a minimum return on capital | ri vs roi, which is better | ri formula with cost of capital | why does this measure favour bigger divisions
+eva: eva formula with nopat and wacc | division shows profit but earns less than its capital costs | is interest deducted when finding nopat | economic profit after paying for all funds used
+eva-drivers: four ways to increase eva | is r&d or brand spending an expense or investment for eva | what is an eva centre | how can a manager create more value from the capital used
+learning-curve: workers get faster as they repeat the job | what does an 80 percent learning or experience curve mean | hours needed for the next order after the first batch | learning curve equation and index b | find the learning rate from the first two units | where does the practice effect apply and which costs fall
+scorecard: four perspectives of bsc by kaplan and norton | judging a division on more than money figures | lead vs lag indicators examples | training hours or defect rate falls under which perspective
+variable-pay: linking bonus to several weighted targets | manager cuts training to raise profit and earn his incentive | using bsc for performance related pay

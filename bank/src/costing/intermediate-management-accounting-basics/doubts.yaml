@@ -1,0 +1,7 @@
+nature: accounts prepared to help bosses plan and take decisions | is management accounting compulsory or in a fixed format | limitations of management or managerial accounting | who reads the internal reports of a company
+tools: tools and techniques used in management accounting | main functions of managerial accounting | explaining what the numbers mean so managers can act | is statutory audit a management accounting tool
+evolution: four ifac stages in the evolution of management accounting | what was the focus before 1950 | when did attention move to cutting waste and creating value
+versus-cost: cost accounting vs management accounting difference | which has the wider scope, costing or managerial accounting | where does the data for managers' reports come from
+versus-financial: financial accounting vs management accounting difference | reports for outsiders about the past or insiders about the future | is a quick estimate better than a late exact figure | which kind of accounts does the law require
+role: is a management accountant line or staff | controller vs treasurer, who does what | scorekeeping vs attention directing vs problem solving | accountant leaks company secrets, which ethical principle is broken | does the accountant take decisions or only advise
+modern: accounting that looks at competitors and markets, sma | linked steps from design to after sales service | what information do directors need compared with supervisors | changing role of the management accountant today

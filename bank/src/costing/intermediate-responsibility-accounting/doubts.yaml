@@ -1,0 +1,5 @@
+principles: holding each manager answerable for his own area's results | should a boss be blamed for costs he cannot influence | are controllable costs the same as variable costs | prerequisites and difficulties of responsibility accounting
+centres: cost centre vs profit centre vs investment centre | unit whose head answers only for sales | manager also decides which assets to buy, what type of unit | types of responsibility centres with examples
+measures: how is each type of department's performance evaluated | engineered vs discretionary cost or expense centre | research lab output cannot be measured, how to set its budget | which centre is assessed by roi, ri or eva
+reports: what does a manager's performance report contain | should head office expenses appear in a foreman's report | do top bosses get more detail or less | features of a good responsibility report
+segment-profit: which profit figure is fair for judging a division head | controllable profit vs divisional profit or segment margin | traceable vs common fixed costs | expense that would vanish if the branch closed

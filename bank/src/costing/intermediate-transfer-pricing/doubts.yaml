@@ -1,0 +1,9 @@
+concept: price one department charges another in the same company | does the internal price change total company profit | objectives of a good transfer pricing system | half made item passed to another division is called what
+market-negotiated: when should divisions charge each other the outside rate | two managers bargain over the internal price | market based vs negotiated transfer price merits and demerits | are saved selling expenses deducted for internal sales
+cost-based: transfer at marginal cost vs full cost drawbacks | why use standard cost rather than actual between divisions | internal price to earn a required return on investment | supplying unit passes its wastage on to the buyer
+dual-two-part: selling and buying divisions record different prices | dual rate vs two part tariff | variable cost per unit plus a lump sum fee | who removes the profit that is counted twice
+congruence: good for the division but bad for the company | division buys outside while sister unit sits idle, what is lost | should head office force an internal price | goal congruence vs sub optimisation in transfer pricing
+range: lowest price the selling division should accept | minimum transfer price with spare capacity vs full capacity | must give up some outside sales to supply internally | general rule for the range of transfer prices
+ceiling: highest price the buying division would pay | how to calculate net marginal revenue | does the buying unit deduct its fixed costs to find its limit
+international: multinational shifts profit to a tax haven through prices | how does customs duty affect the price between group companies | factors in international transfer pricing | country restricts sending profits back to the parent
+arms-length: price that strangers would charge each other, alp | five methods under section 92c, cup and tnmm | agreeing the method with the tax department beforehand, apa | how does tax law test deals between related companies
