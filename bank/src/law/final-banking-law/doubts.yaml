@@ -1,0 +1,8 @@
+restrictions: how long can a bank keep non banking assets like land, section 9 | maximum stake a bank can hold in another company, section 19 | can a bank pay dividend before writing off preliminary expenses | can a bank give a loan against its own shares | share of profit a bank must put in statutory reserve
+bank-mergers: what share of bank directors must have professional expertise, section 10a | who approves the merger of two banks, rbi or nclt | shareholder majority needed for banks to merge under section 44a
+depositors: what happens to money lying in a dormant bank account for years | when do unclaimed deposits go to the deaf | can i get my money back after it is transferred to rbi
+reserve-bank-powers: who gives banks their licence and inspects them | for how long can rbi take over a bank's board | does a finance company that takes no deposits need rbi registration
+monetary-policy: who decides the repo rate in india | how many members in the mpc and who breaks a tie | what must rbi do when it fails to meet the inflation target
+enforcing-security: can a bank seize mortgaged property without going to court | notice period to a defaulting borrower under section 13(2) | days for the bank to reply to the borrower's objection | how many consortium lenders must agree to sarfaesi action | can the bank take farm land under sarfaesi | small or nearly repaid loans to which sarfaesi does not apply
+borrower-remedies: bank took possession of my property, where can i complain | time limits to go to drt and drat under sections 17 and 18 | how much must a borrower pre deposit to appeal to drat
+reconstruction: company that buys npas from banks and recovers them | with whom must an arc be registered | how does an arc raise money, what are security receipts

@@ -1,0 +1,7 @@
+insurers: minimum money needed to start an insurance company | capital required for a reinsurance company | must insurers sell policies in villages and to poorer people
+questioning-policy: can the insurer reject a death claim after three years | policyholder hid an illness, until when can the life policy be cancelled | section 45 does the three year period restart when lapsed policy is revived
+nomination: assignment vs nomination of a life policy | does the nominee lose his right when the policy is transferred | policy transferred to two people, who is paid first | must the insurer be told when a policy is assigned, section 38
+premiums: no premium no cover rule of section 64vb | posted the premium cheque before the accident, am i covered | can an agent give me cashback from his commission | is a customer who accepts a discount on premium also guilty
+authority: how many full time and part time members does irda have | who appoints the insurance regulator's chairman and for what term | cooling off period before an irdai member can join an insurer
+authority-functions: what does the insurance regulator do, powers and duties under section 14 | does irda itself sell insurance or bear risk | who licenses insurers and watches their solvency | who settles a quarrel between an insurer and a broker
+oversight: where and in how many days to challenge an irdai order | where does a customer complain against an insurance company | when and for how long can the government take over irda
