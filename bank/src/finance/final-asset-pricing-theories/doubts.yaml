@@ -1,0 +1,4 @@
+capm: required return from rf, rm and beta | why is there no reward for company specific risk | find beta from correlation and standard deviations | what are the assumptions of capm
+sml: stock plots above the line, is it undervalued or overvalued | expected return is more than capm return, should i buy | find the risk free rate from two correctly priced stocks | how do inflation and risk aversion shift the sml | cml vs sml, what is the difference
+apt: apt vs capm, one factor or many | expected return from several factor betas and risk premiums | two portfolios with equal risk give different returns, how to profit | three factors of the fama french model
+gearing: asset beta vs equity beta, geared and ungeared | does borrowing more increase a company's beta | hamada formula to unlever and relever beta with tax | pure play method using a proxy company for a new business | overall beta of a firm with several divisions

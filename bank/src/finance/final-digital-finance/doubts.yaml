@@ -1,0 +1,6 @@
+meaning: what is fintech and how does it differ from branch banking | how mobile money helps reach poor and remote customers | getting a loan on upi history without security or credit score | drawbacks and risks of digital finance
+infrastructure: layers of india stack, identity, payments and data | who runs upi, npci or rbi | opening an account online with aadhaar ekyc | sharing my bank statements with a lender through consent, account aggregator
+currencies: e rupee vs upi, what is the difference | cbdc vs bitcoin, who stands behind each | crypto coin whose value is tied to the dollar | nft vs utility token meaning | distributed ledger that is hard to tamper with
+services: software that manages my investments automatically | app only bank with no branches | raising small amounts online from lots of people | meaning of insurtech and regtech | lending on a blockchain with no middleman, defi
+regulation: trying a new fintech product on a few customers under rbi's watch | must a p2p lending app register as an nbfc | who bears the loss if a p2p borrower does not repay
+data: who is responsible when a fintech's outsourced vendor leaks customer data | fiduciary vs principal vs processor under dpdp | shopping site saves a code instead of my card number | password plus otp, what is 2fa

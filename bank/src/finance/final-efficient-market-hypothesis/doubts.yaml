@@ -1,0 +1,5 @@
+meaning: can anyone consistently beat the stock market | who gave emh and what does it say | why are share price changes unpredictable, random walk theory | does an efficient market mean prices are always right
+weak: can past prices and charts predict future share prices | tests of weak form market efficiency | how to count runs in a run test | autocorrelation, does today's price change predict tomorrow's | filter rule of buying after a fixed percentage rise
+stronger-forms: weak vs semi strong vs strong form of emh | in which form can even insiders not make extra profit | in which form is studying annual reports useless | how an event study tests price reaction to news | price keeps rising for weeks after results, which form is violated
+implications: profit went up but the share price fell, why | how should i invest if the market cannot be beaten | can changing the depreciation method raise the share price
+anomalies: patterns in returns that go against emh | small cap and low pe stocks earn more than expected | shares tend to rise in a particular month, january effect | fund manager won five years in a row, skill or chance

@@ -1,0 +1,6 @@
+institutions: imf vs world bank, the bretton woods twins | who lends to a country that runs out of foreign exchange | which currencies are in the sdr basket | ibrd vs ida vs ifc vs miga | soft loan window for the poorest countries
+euromarkets: dollars kept in a bank outside america | does eurocurrency have anything to do with the euro | several banks join to give one big international loan | why do offshore banks work on thinner spreads | which benchmark rate replaced libor
+bonds: foreign bond vs eurobond difference | where are yankee, samurai and bulldog bonds issued | rupee bonds sold overseas, who bears the currency risk
+payments: record of a country's transactions with the rest of the world | current account vs capital account in bop | where does money sent home by workers abroad appear | where are fdi, fpi and foreign loans shown in bop
+receipts: adr vs gdr, where is each listed | how can an indian company's shares trade on a foreign exchange | calculate the dollar price of a gdr from the rupee share price
+borrowing: indian company takes a loan from an overseas lender | dollar bond that can be turned into shares, why is interest low | what if fccb holders do not convert | exporter sells his bills with no liability if the buyer defaults | pre shipment packing credit vs buyer's credit

@@ -1,0 +1,6 @@
+kinds: finance lease vs operating lease difference | who bears repairs and the risk of the rented asset becoming outdated | hiring an aircraft together with its crew | three party lease where the owner borrows most of the cost
+lease-or-buy: is it cheaper to rent the machine or borrow and purchase it | which discount rate is used for lease vs buy | how to calculate nal and what a positive figure means | does the lessee lose the tax benefit of depreciation
+break-even-rental: maximum rent the user should agree to pay for an asset | minimum rent the leasing company must charge | belr formula with tax and depreciation | range of rent in which both lessor and lessee gain
+implicit-rate: what interest rate is hidden in the lease payments | how to find the lessor's irr from the annuity table | implicit rate when rent is paid at the beginning of each year
+cross-border: renting aircraft or ships from an owner in another country | benefits and risks of international leasing | both lessor and lessee claim depreciation in different countries
+leaseback: sell our building and take it back on rent | how to raise cash from an asset and keep using it | what does the seller lose in sale and lease back

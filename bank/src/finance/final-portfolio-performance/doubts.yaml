@@ -1,0 +1,6 @@
+sharpe-treynor: how to rank funds by extra return per unit of risk | sharpe vs treynor, divide by standard deviation or beta | reward to variability and reward to volatility ratios | why does a fund rank high on treynor but low on sharpe
+jensen: did the fund manager earn more than capm requires | how to calculate jensen's measure or differential return | fama's net selectivity vs alpha | is simply beating the index the same as alpha
+other-measures: return above the benchmark divided by tracking error | twrr vs mwrr, which is fair to the manager | measuring return when the client adds or takes out money midway
+timing: manager raises beta before a rally and moves to cash before a crash | how to test whether a manager can predict market moves | treynor mazuy vs henriksson merton model | what a positive squared term in the regression shows
+style: finding whether a fund really behaves like large cap, value or growth | what r squared means in returns based style analysis | fund slowly moves away from its stated way of investing
+revision: mechanical rules for rebalancing between shares and bonds | constant rupee plan vs constant ratio plan | how much equity under cppi with a floor and multiplier | which strategy buys as the market rises and sells as it falls | buy and hold vs constant mix

@@ -1,0 +1,6 @@
+fundamental: how to tell whether a stock is undervalued or overvalued | true worth is above market price, should i buy or sell | intrinsic value from eps and pe ratio | eic framework, top down vs bottom up
+economy-industry: leading vs lagging vs coincident indicators | signals that change before the economy turns | which sectors stay steady in a slowdown, cyclical vs defensive | stages of the industry life cycle
+dow: predicting share prices from past charts and volumes | three trends in dow theory and how long each lasts | temporary fall within a long bull market | how many waves in an elliott cycle
+patterns: price level where a stock keeps bouncing back or stops rising | what happens after a breakout through support or resistance | chart with three peaks and the middle one tallest | reversal vs continuation patterns like double top and flag
+averages: short average crosses above the long one, buy or sell | how to calculate ema with a smoothing constant | which average gives more importance to the latest prices | what is macd and its signal line
+oscillators: how to calculate rsi from average gain and loss | indicator above 70 or below 30, what does it signal | index is going up but most stocks are falling | what does the advance decline line show
