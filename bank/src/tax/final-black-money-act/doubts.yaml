@@ -1,0 +1,9 @@
+background: why was a separate law made for wealth stashed abroad | which department enforces the black money act | how much was payable under the 2015 one time compliance window
+scope: does the black money act cover cash hidden within india | to whom does the undisclosed foreign income law apply | is a tp adjustment treated as black money | is the same foreign income taxed again under income tax
+undisclosed-asset: cannot explain where the money for my swiss account came from | overseas property is in another's name but really mine, is it covered | is a stake in an offshore company an undisclosed asset
+charge: tax rate on hidden overseas income and property | secret foreign flat is taxed on purchase price or today's value | in which year is an old foreign asset taxed once discovered | is the basic exemption available against black money
+computation: can expenses or losses be claimed against hidden foreign income | house abroad bought partly from taxed money, how much is chargeable | proportionate reduction formula under section 5 of black money act
+procedure: time limit to finish a black money assessment | where and in how many days to challenge a black money order | how much delay in a black money appeal can be condoned
+penalties: how many times the tax is the penalty on hidden foreign wealth | total outgo of tax plus penalty on black money, 120% | calculate the section 41 penalty on an offshore asset
+reporting: forgot to show foreign shares in schedule fa, what is the fine | overseas asset bought from taxed salary but not reported, is penalty charged | 20 lakh exemption for small foreign holdings, does it cover a house
+prosecution: jail term for not disclosing an overseas account | imprisonment for deliberately evading tax on foreign assets, section 51 | can i be prosecuted over a small unreported foreign holding | does black money evasion also attract pmla

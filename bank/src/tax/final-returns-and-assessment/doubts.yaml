@@ -1,0 +1,13 @@
+who-files: must a loss making company or a foreign account holder file itr | itr due date for a company with and without transfer pricing | who signs a company's return in liquidation or cirp, section 140 | missed the due date or made a mistake, belated vs revised return deadline
+updated-return: forgot to show some income years ago, can i declare it now | extra tax on itr-u, 25% 50% 60% or 70% | time limit for an updated return under 139(8a) | can itr-u be filed twice or while assessment is pending
+scrutiny: last date for serving a 143(2) notice | i ignored the tax notices, can the officer assess ex parte, section 144 | summary vs scrutiny vs best judgment assessment | time limit for the 143(1) intimation after processing my return | by when must the officer finish the assessment, section 153
+special-audit: can the tax officer order another audit of complicated accounts, 142(2a) | who values stock when the ao directs it, cma or ca | who chooses and who pays the special auditor
+reassessment: when can the department reopen an old year's return | must i be heard under 148a before a 148 notice | how many years back can a notice for escaped income go | longer reopening limit when hidden income is 50 lakh or more
+drp: who is an eligible assessee for the drp under 144c | days to object to a draft assessment order | who sits on the drp and how long does it take | can the drp increase an addition or send the case back | must the ao follow the panel's directions
+survey: can tax officers walk into my shop without warning, 133a | can a survey start after sunset | can officers take away cash, stock or books in a survey
+search: when can an income tax raid be ordered, section 132 | can officers break open lockers and question people during a raid | can gold, cash or a jeweller's business stock be taken in a raid
+block: how many years are assessed together after a raid | tax rate on hidden income found in a search | what is the block period under 158b
+deferment: paid an advance tax instalment short, how to calculate 234c interest | advance tax due dates and cumulative percentages | paid 12% by june or 36% by september, is interest charged | 234a vs 234b vs 234c interest
+fees: late fee for filing itr after the due date, 234f | late filing charge when income is below 5 lakh | what do i pay for a delayed tax audit report, old 271b
+demand: how many days to pay after getting a tax demand | interest on unpaid demand under section 220 | when does a person become an assessee in default | gifted my land while a tax case was pending, is it valid, 281
+refunds: does the department pay interest on excess tax, 244a rate | from which date does refund interest run if itr was late | no interest when the refund is below 10% of tax

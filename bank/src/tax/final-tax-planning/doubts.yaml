@@ -1,0 +1,11 @@
+three-ways: tax planning vs tax avoidance vs tax evasion | using loopholes to save tax, is it legal | showing personal expenses as business costs is called what | what did the mcdowell case say about colourable devices
+management: tax planning vs tax management difference | filing returns and paying tds on time is called what | why does compliance matter for a tax saving plan
+kinds: what are the types of tax planning | last minute tax saving in march vs planning years ahead | permissive vs purposive tax planning
+form: llp or pvt ltd, which saves more tax | is a partner taxed on his share of the firm's profit | can a firm deduct salary and interest paid to partners | why is company profit taxed twice when owners take it out
+regime-choice: should a company opt for 115baa or stay at the normal rate | when is 25% with incentives cheaper than 22% | company has large additional depreciation, which regime is better
+incentives: how many years of tax holiday does a startup get, 80-iac | full write off of capex for cold storage or hospital, 35ad | is the cost of land allowed for a specified business | can a 35ad loss be set off against other income
+new-employees: extra deduction for creating jobs under 80jjaa | salary limit and minimum working days for new workers to qualify | calculate the 30% deduction on wages of newly hired staff | do recruits without pf count as additional employees
+capital-structure: raise money by loan or equity, which is better for tax | is preference dividend deductible like debenture interest | real cost of borrowing after the tax saving
+distributions: are free shares issued to shareholders taxable | what is the cost of bonus shares when they are sold | which payouts are treated as dividend under 2(22) | is a bonus issue to preference holders a deemed dividend
+own-or-lease: buy the machine on loan or rent it, which saves more tax | who claims depreciation on a rented asset | is the principal part of the emi deductible for business | by what date to start using an asset to get full depreciation
+shut-down: do i lose carried forward losses if i close the business | can a closed unit's loss be set off against another business | does unabsorbed depreciation lapse when the business is discontinued
