@@ -1,0 +1,6 @@
+limits: putting in the value gives zero by zero, what next | how to evaluate a limit as x approaches a number | find the value of f(x) at a given x | indeterminate form solved by the factorisation method
+derivatives: basic differentiation formulas and the power rule | product rule and quotient rule, u by v | differentiate log x, e to the x or a constant | how fast y changes with x at a point | differentiating twice, second order derivative
+cost: find marginal cost from a total cost function | which part of the cost equation is fixed | cost per unit from c(x) at a given output | mc vs ac, which one needs differentiation
+revenue: demand function is given, find mr | at what quantity are sales receipts the highest | output at which there is no profit and no loss | how to get total revenue from the price equation
+turning-points: how to find the highest or lowest value of a function | second derivative test for maxima and minima | how to know if a curve is rising or falling | stationary or critical point where the slope is zero
+best-output: how many units should be made to earn the most | condition for profit maximisation, mr equals mc | output at which cost per unit is lowest | find maximum profit from a profit function

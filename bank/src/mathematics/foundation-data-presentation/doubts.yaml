@@ -1,0 +1,8 @@
+data: primary data vs secondary data | figures i gather myself vs figures taken from a published report | discrete vs continuous variable with examples | things like gender or religion that cannot be measured in numbers | ways of collecting first hand information
+tables: row headings and column headings of a table are called what | parts of a statistical table in tabulation | figures arranged year wise or state wise, temporal and spatial | qualitative vs quantitative classification of data
+classes: inclusive vs exclusive series difference | class limits vs class boundaries, subtracting 0.5 | does 20 go in 10-20 or in the next group | how to find the midpoint and size of a class
+frequencies: running total of frequencies, how to find cf | relative frequency vs frequency density formula | what percent of students scored below a given mark | strokes used to count how many fall in each group
+diagrams: which graph shows change over the years | one dimensional vs two dimensional diagrams | multiple vs subdivided or stacked bar chart | one bar broken into the pieces of its total
+pie-chart: how to find the central angle of a sector | convert a percentage into degrees of a circle | slice of the circle is given, find the amount spent
+histogram: histogram vs bar graph difference | which graph is used to find the mode | how tall are the bars when class widths differ | graph made by joining the midpoints of classes | chart of touching bars with no gaps
+ogive: cumulative frequency curve is called what | which graph is used to find the median | what does the point where the two curves intersect give | less than vs more than ogive, how to plot

@@ -1,0 +1,12 @@
+terms: list of everything that can happen in an experiment | two things that cannot occur at the same time, disjoint events | mutually exclusive vs exhaustive vs equally likely | simple or elementary vs compound event | one result has no effect on the other
+definition: basic formula for the chance of something happening | can probability be negative or more than one | chance that it does not happen, p of not a | classical or a priori vs empirical vs subjective approach | value for a certain event and an impossible event
+odds: odds in favour vs odds against | convert odds of 3 to 2 into a probability | chance of winning is known, find the odds against it
+coins: three coins are tossed, how many outcomes | chance of getting exactly two heads | chance of at least one tail when flipping several times
+dice: two dice are thrown, chance that the sum is 7 | same number shows on both dice | chance of rolling a prime number | total outcomes when two or three dice are rolled | sum at least 10 vs sum greater than 10
+cards: how many face or picture cards are in a deck | chance of drawing a king or a heart | which suits are red and which are black | two cards drawn one after another with replacement
+balls: two balls picked from an urn, chance both are red | chance of getting one of each colour | first marble is not put back before the second | one ball taken at random, chance it is not white
+calendar: chance of 53 sundays in a leap year | probability of 53 mondays in a non leap year | why is the answer 2/7 for 366 days
+addition: formula for probability of a or b | chance that neither of the two happens | number picked is divisible by 3 or 5 | a occurs but b does not | addition rule when the events cannot occur together
+multiplication: two students try a question, chance that it gets solved | independent vs mutually exclusive events difference | multiplication rule for probability of a and b | two shooters fire, chance that only one hits the target
+conditional: chance of a when we already know b occurred | item is faulty, which machine did it come from | bayes theorem formula, inverse or posterior probability | overall chance of a defective piece from two factories | joint probability of two dependent events
+expectation: how to calculate mathematical expectation of a random variable | average gain from a game where i may win or lose | average number that shows on throwing a die | find expected profit from amounts and their chances
