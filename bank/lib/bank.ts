@@ -5,7 +5,7 @@ import { readDataFile } from './dataFile.ts';
 import type { Family } from './family.ts';
 import { parseNotes, type NoteSection } from './notes.ts';
 import { once, oncePerKey } from './once.ts';
-import { actsFile, conceptsFile, topicFile, wordingsFile, type Labels } from './schema.ts';
+import { actsFile, conceptsFile, doubtsFile, topicFile, wordingsFile, type Labels } from './schema.ts';
 import { topicIdOf, type Item, type Topic } from './topic.ts';
 
 export const filesIn = (directory: string): string[] => (existsSync(directory) ? readdirSync(directory).sort() : []);
@@ -76,6 +76,7 @@ export function openBank(root: string) {
     ids,
     topics: () => ids().map(readTopic),
     wordings: () => readDataFile(join(root, 'wordings.yaml'), wordingsFile),
+    doubts: ({ directory }: Topic) => readDataFile(join(directory, 'doubts.yaml'), doubtsFile),
     item,
     ownItems,
     families,

@@ -51,3 +51,9 @@ export type Concept = z.infer<typeof concept>;
 export const conceptsFile = z.record(name, concept);
 
 export const wordingsFile = z.record(text, text);
+
+/** By section of the notes: how a student might ask for it, parted by bars. */
+export const doubtsFile = z.record(
+  name,
+  text.transform((doubts) => doubts.split(' | ')),
+);

@@ -1,7 +1,7 @@
 // Checks the bank, or the papers, chapters and topics named, and exits 1 on any fault.
 import { parseArgs } from 'node:util';
 import { blindQuestions } from '@cma/bank/check/blind.ts';
-import { contentFaults, sizeOf } from '@cma/bank/check/content.ts';
+import { contentFaults, doubtFaults, sizeOf } from '@cma/bank/check/content.ts';
 import { nearDuplicates } from '@cma/bank/check/duplicates.ts';
 import { familyFaults } from '@cma/bank/check/families.ts';
 import { asPercent, chancesOf, guessingFaults, guessingScores, type Chances } from '@cma/bank/check/guessing.ts';
@@ -26,6 +26,7 @@ async function check({ place, topicId, floor }: Selected): Promise<string[]> {
   const [items, own] = [bank.items(topic), bank.ownItems(topic)];
   const faults = [
     ...contentFaults(topic, items, bank.notes(topic), floor),
+    ...doubtFaults(bank.doubts(topic), bank.notes(topic)),
     ...(await familyFaults(bank, topic, DRAWS)),
   ];
   for (const item of own) checked.set(item, await chancesOf(item));

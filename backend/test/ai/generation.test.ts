@@ -32,7 +32,13 @@ test('the retry asks for what is missing plus spares, and says what was wrong', 
 
 test('a second key in the retry drops both copies', async () => {
   const { standIn, model } = await standInWithClient();
-  const disputed = { ...sampleQuestion(1000), correctIndex: 0, answer: '', calculation: '' };
+  const disputed = {
+    ...sampleQuestion(1000),
+    correctIndex: 0,
+    answer: '',
+    calculation: '',
+    explanation: 'Units times price.',
+  };
   standIn.play(asReply(samples(4)), asReply([...samples(2, 1004), disputed]));
   expect(stemsOf((await generateQuestions(model, REQUEST)).questions)).toEqual(stemsOf(samples(5, 1001)));
 });

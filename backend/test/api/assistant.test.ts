@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
+import faultCases from '../../../core/test/fixtures/fault-cases.json' with { type: 'json' };
 import { answersScoring } from '../support/answers.ts';
 import { outcome } from '../support/http.ts';
 import { aSecondInstance, aServer, aServerWithModel, eventually } from '../support/perTest.ts';
@@ -21,10 +22,10 @@ const spent = async ({ context }) =>
 const factsSeen = (model) => JSON.parse(model.lastRequest.messages[0].content.split('\n').at(-1));
 const unhurried = { reply: 'A sacrifice of resources.', overMs: 600 };
 
-test('with no model the answer is an echo, and the list says so', async () => {
+test('with no model the answer comes from the notes, and the list says so', async () => {
   const student = await newStudent(await aServer());
   const { status, body } = await send(student);
-  expect([status, body.answer.text]).toEqual([201, expect.stringMatching(/no model is connected.*What is cost\?$/s)]);
+  expect([status, body.answer.text]).toEqual([201, expect.stringMatching(/^From the built-in notes on /)]);
   expect(await student.need('GET', '/assistant/threads')).toEqual({ modelConnected: false, threads: [body.thread] });
   expect(await messagesOf(student, body.thread.id)).toEqual([body.message, body.answer]);
 });
@@ -46,6 +47,7 @@ test.each([
   ['<think>a</think>Answer', 'Answer'],
   ['a</think>\nAnswer', 'Answer'],
   ['One <THINKING>a</THINKING>two<think>b', 'One two'],
+  ...faultCases.chat.filter(({ kind }) => kind === 'reasoning-shown').map(({ reply, right }) => [reply, right]),
   ['An\u0000swer\ud800', 'Answer'],
 ])('C2: the reply %j is stored as %j', async (reply, text) => {
   const { server, model } = await aServerWithModel();

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { updateStudent } from '../../src/database/repositories/students.ts';
+import { bank } from '../../src/services/bank.ts';
 import { DAY_MS } from '../../src/services/time.ts';
 import { answersScoring } from '../support/answers.ts';
 import { outcome } from '../support/http.ts';
@@ -9,6 +10,8 @@ import { newStudent, signIn } from '../support/student.ts';
 test.each(['builtIn', 'model'])('parallel %s starts on two instances give one free attempt', async (source) => {
   const { server, model, env } = await aServerWithModel();
   const student = await newStudent(server);
+  // Both instances would wait on one import, and two SQLite connections that resume together in one process block each other.
+  await bank.families(bank.topic(student.chapters[0].topicId));
   const clients = [student, student.on(await aSecondInstance(server, { env }))];
   const replies = await Promise.all(Array.from({ length: 12 }, (_, index) => clients[index % 2].startTest({ source })));
   const served = replies.map(outcome).filter((each) => !['402 free_limit', '409 generation_running'].includes(each));

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { seeded } from '@cma/bank/check/seeded.ts';
 import { expect, test } from 'vitest';
 import { lockStudent } from '../../src/database/repositories/students.ts';
 import { runDailyJob } from '../../src/jobs/daily.ts';
@@ -25,9 +26,13 @@ const TOO_LATE = ['401 unauthorized', '404 not_found', '409 already_onboarded'];
 const CHANGES = ENDPOINTS.filter(({ method }) => method !== 'GET').map((endpoint) => [endpoint.name, endpoint]);
 
 test.each(CHANGES)('%s, sent four times at once to two instances, does what one call does', async (name, endpoint) => {
-  const server = await aServer();
-  const second = await aSecondInstance(server);
+  let draw = Math.random;
+  const random = () => draw();
+  const server = await aServer({ random });
+  const second = await aSecondInstance(server, { random });
   async function effectOf(instances) {
+    // Both students are set the same questions.
+    draw = seeded(name);
     const request = await validRequest(server, endpoint, await aBusyStudent(server));
     const before = await allRows(server);
     const replies = await Promise.all(instances.map((instance) => send(instance, endpoint, request)));

@@ -16,7 +16,14 @@ test('the defaults are loopback, no model and no stand-in, and a blank counts as
 
 test('the model is read with its times in milliseconds', () => {
   const { model } = readSettings({ AI_BASE_URL: 'http://127.0.0.1:8080/v1', AI_MODEL: 'm', AI_TIMEOUT_S: '0.5' });
-  expect(model).toEqual({ baseUrl: 'http://127.0.0.1:8080/v1', model: 'm', timeoutMs: 500, deadlineMs: 600_000 });
+  expect(model).toEqual({
+    baseUrl: 'http://127.0.0.1:8080/v1',
+    model: 'm',
+    timeoutMs: 500,
+    deadlineMs: 600_000,
+    parallel: 4,
+    reasoningTokens: 2000,
+  });
 });
 
 test.each([

@@ -98,6 +98,8 @@ function requestsOf(student: BusyStudent, paperId: string, repeat: boolean) {
     },
 
     'GET /assistant/threads/:id': { params: { id: thread.id } },
+    'PATCH /assistant/threads/:id': { params: { id: thread.id }, body: { subjectId } },
+    'GET /assistant/messages/:id/draft': { params: { id: student.message } },
     'DELETE /assistant/threads/:id': { params: { id: thread.id } },
     'POST /assistant/messages': {
       body: {
@@ -107,6 +109,7 @@ function requestsOf(student: BusyStudent, paperId: string, repeat: boolean) {
         subjectId,
         questionId: finalQuestion,
         mode: 'tips',
+        source: 'builtIn',
         text: `${word} asks\nand ${word} asks again`,
       },
     },

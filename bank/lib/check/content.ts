@@ -34,6 +34,15 @@ function itemFaults(topic: Topic, item: Item, notes: NoteSection[]): string[] {
   ]).map((fault) => `${nameOf(item.id)}: ${fault}`);
 }
 
+/** Every section needs its doubts, or the search finds it only by the notes' own words. */
+export const doubtFaults = (doubts: Record<string, string[]>, notes: NoteSection[]): string[] =>
+  found([
+    ...notes.map(({ id }) => !(id in doubts) && `doubts.yaml lacks section ${id}`),
+    ...Object.keys(doubts).map(
+      (key) => !notes.some(({ id }) => id === key) && `doubts.yaml: the notes have no section "${key}"`,
+    ),
+  ]);
+
 /** What is wrong with a topic's size, units, items and notes. */
 export function contentFaults(topic: Topic, items: Item[], notes: NoteSection[], floor: number): string[] {
   const size = sizeOf(items);

@@ -1,21 +1,25 @@
 import type { SearchResult } from 'minisearch';
 import type { Meaning } from './meanings.ts';
-import type { IndexedSection, SectionIndex } from './sectionIndex.ts';
+import type { Found, SectionIndex } from './sectionIndex.ts';
 import { pairsOf } from './terms.ts';
 
 export interface Candidate {
-  found: IndexedSection;
+  found: Found;
   score: number;
   /** The message's words that the section holds, and those of them that it holds in a title or in bold. */
   met: Meaning[];
   named: Meaning[];
 }
 
-const boost = { title: 0.8, topic: 0.4, bold: 0.15, text: 1, asked: 0.85, pairs: 1 };
+const boost = { title: 0.8, topic: 0.4, bold: 0.15, text: 1, asked: 1.1, pairs: 1 };
 const OTHER_READING = 0.8;
 
+/** Such as `80c` or `as11`. */
+const isProvision = (term: string) => /\d[a-z]|[a-z]\d/.test(term);
 const isNamed = ({ match }: SearchResult) =>
-  Object.values(match).every((fields) => fields.some((field) => field !== 'text' && field !== 'asked'));
+  Object.entries(match).every(
+    ([term, fields]) => isProvision(term) || fields.some((field) => field !== 'text' && field !== 'asked'),
+  );
 
 /** Each word scores once in a section, by its best reading there. Words that stand together score again. */
 export function candidatesFor({ index, sections }: SectionIndex, meanings: Meaning[]): Candidate[] {
@@ -35,8 +39,12 @@ export function candidatesFor({ index, sections }: SectionIndex, meanings: Meani
       if (isNamed(result)) candidate.named.push(meaning);
     }
   }
-  const pairs = pairsOf(meanings.flatMap(({ readings }) => readings[0] ?? []));
-  for (const { id, score } of index.search(pairs.join(), { boost })) {
+  const pairs = meanings.flatMap(({ readings }, at) =>
+    readings.flatMap((terms) =>
+      (meanings[at + 1]?.readings ?? []).flatMap((next) => pairsOf([...terms.slice(-1), ...next.slice(0, 1)])),
+    ),
+  );
+  for (const { id, score } of index.search([...new Set(pairs)].join(), { boost })) {
     const candidate = candidates.get(id);
     if (candidate) candidate.score += score;
   }

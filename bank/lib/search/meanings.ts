@@ -1,6 +1,6 @@
 import { isFromElsewhere } from './elsewhere.ts';
 import type { SectionIndex } from './sectionIndex.ts';
-import { isFiller, rootOf, wordsOf } from './terms.ts';
+import { rootOf, withoutFiller, wordsOf } from './terms.ts';
 
 /** One word of a message. */
 export interface Meaning {
@@ -24,8 +24,8 @@ export function meaningsOf(
   isProblem: boolean,
 ): Meaning[] {
   const isOwnFigure = (word: string) => /^\d+[kl]?$/.test(word) && (isProblem || !isKnown(word));
-  const words = [...new Set(wordsOf(text))]
-    .filter((word) => !isFiller(word) && !isOwnFigure(word))
+  const words = withoutFiller([...new Set(wordsOf(text))])
+    .filter((word) => !isOwnFigure(word))
     .slice(-WORDS_READ)
     .filter((word) => !vocabulary.isMisspeltFiller(word));
   const compoundsAt = (at: number) =>
@@ -37,14 +37,16 @@ export function meaningsOf(
   const roots = words.map(rootOf);
   return words.flatMap((word, at) => {
     const root = rootOf(word);
-    const { readings: own, isGuess } = vocabulary.read(word, isKnown(root));
+    const { readings: own, isGuess, isListed } = vocabulary.read(word, isKnown(root));
     const known = [...(isFromElsewhere(root) ? [[root]] : own), ...compoundsAt(at)].filter((terms) =>
       terms.every(isKnown),
     );
     // In "max limit" the first word says nothing that the second does not.
     const readings = known.filter((terms) => terms.join() === root || !roots.includes(terms.join()));
     if (readings.length < known.length && !isKnown(root)) return [];
-    const rarity = Math.max(...(readings[0] ?? [word]).map(rarityOf));
+    const rarity = Math.min(
+      ...[readings[0] ?? [word], ...(isListed ? readings : [])].map((terms) => Math.max(...terms.map(rarityOf))),
+    );
     const isIncidental = !/\d/.test(word) && !readings.some((terms) => terms.every(isNamed));
     return {
       readings,

@@ -13,8 +13,8 @@ interface Asker {
   isProblem: boolean;
 }
 
-const SHORTLIST = 20;
-const PREFERENCE = { level: 1.3, own: 1.05, tagged: 1.3 };
+const SHORTLIST = 8;
+const PREFERENCE = { level: 1.6, own: 1.05, tagged: 1.3 };
 /** A section is offered beside the best only if it has this share of its rank. */
 const LEAST_OF_BEST = 0.3;
 /** Below this a message is taken to be about something else. */
@@ -22,22 +22,15 @@ const LEAST_FIT = 14;
 
 const weightOf = (meanings: Meaning[]) => meanings.reduce((sum, { weight }) => sum + weight, 0);
 
-/** The most of the message that any one sentence of the section holds. */
-function heldTogether({ found, met }: Candidate): number {
-  const heldBy = (sentence: string) =>
-    met.filter(({ readings }) => readings.some((terms) => terms.every((term) => sentence.includes(`,${term},`))));
-  return Math.max(...found.sentences.map((sentence) => weightOf(heldBy(sentence))));
-}
-
 /** A section fits by the share of the message that it holds. Words that speak of something else count against it. */
 function fits({ score, met, named }: Candidate, meanings: Meaning[]): boolean {
   const shareOf = (some: Meaning[]) => weightOf(some) / weightOf(meanings);
   const against = (meaning: Meaning) => {
-    if (meaning.isFromElsewhere && !named.includes(meaning)) return 0.25;
-    if (meaning.readings.length === 0) return 0.55;
+    if (meaning.isFromElsewhere && !named.includes(meaning)) return met.length > 3 ? 0.6 : 0.25;
+    if (meaning.readings.length === 0) return met.length > 3 ? 0.8 : 0.55;
     return meaning.isGuess && !named.includes(meaning) ? 0.8 : 1;
   };
-  const trust = meanings.reduce((product, meaning) => product * against(meaning), 1);
+  const trust = Math.min(...meanings.map(against));
   if (meanings.length === 1) return trust === 1;
   return (met.length > 1 || shareOf(met) > 0.5) && score * shareOf(met) * (1 + shareOf(named)) * trust >= LEAST_FIT;
 }
@@ -58,9 +51,7 @@ export async function openSearch(bank: Bank) {
         rank: candidate.score * weightOf(candidate.met) * preference(candidate.found),
       }))
       .sort((one, other) => other.rank - one.rank)
-      .slice(0, SHORTLIST)
-      .map(({ candidate, rank }) => ({ candidate, rank: rank * Math.sqrt(heldTogether(candidate)) }))
-      .sort((one, other) => other.rank - one.rank);
+      .slice(0, SHORTLIST);
     const [best] = ranked;
     if (!best || !fits(best.candidate, meanings)) return [];
     return ranked.filter(({ rank }) => rank >= best.rank * LEAST_OF_BEST).map(({ candidate }) => candidate.found);

@@ -1,21 +1,40 @@
 import { stemmer } from 'stemmer';
 
-/** Words that say how a student asks, in English and Hinglish, and not what about. */
-const FILLER = new Set(
-  `a about actually after again all also always am an and another any anyone anything are as ask asked asks at basically be
-  because been before being between bit both bro but by can cannot cant chapter clear come comes coming concept confuse confused
-  confusing confusion could define definition detail did diff differ difference different differently do does doesnt doing done dont doubt
-  each easy even ever exact exactly exam example explain find for forget forgetting forgot from get gets getting give given go goes
-  going got had happen happens has have having he hello help her here hey hi him his how i idea if im important in into is isnt it its just keep
-  key kind kindly know let like m make many may me mean meaning means meant might mixing much must my name need never no not notes now of off ok okay
-  on one only or other our out over please pls plz points put question quick quickly really remember revise s said same say says see she
-  short should show simple simply sir so solve some someone something still such summarise summarize summary suppose take taken tell term than thank
-  thanks that the their them then there these they thing things this those to too topic u understand up us use used using versus very vs want was
-  way we were what whats when where whether which while who whom why will with without word words would you your
-  already calculate calculated calculating called compute everything formula formulas list mix right sums trick wat whos whose wont didnt else ways joke lol bye na ji padta padega chahiye milta milega
-  aur bata batao bhai bhi hai hain ho hoga hota hote hoti hum ka kab kaise kar karna karte kaun ke ki kitna kitne kitni ko kya kyu kyun lagta liye maam mam
-  matlab mein nahi pe samajh samjhao se toh wala yaar`.split(/\s+/),
-);
+const setOf = (words: string) => new Set(words.trim().split(/\s+/));
+
+/** Words that say how a student asks, and not what about. */
+const FILLER = setOf(`
+  a about abt actually actualy after again all already also always am an and another any anyone anything anyway are
+  arent as ask asked asks at b4 basically basicaly bcoz bcz be because been before being between bit both bro bt btw
+  but bw by bye calculate calculated calculating called can cannot cant chapter clear come comes coming compute
+  concept confuse confused confusing confusion could coz cud cuz d dat define definition detail did didnt diff
+  differ difference different differently dis do does doesnt doing done dont doubt each easy eco else even ever
+  everything exact exactly exam example explain find for forget forgetting forgot formula formulas fr frm from get
+  gets getting give given go goes going gonna got h had happen happens has hasnt have havent having he hello help
+  her here hes hey hi him his how hv hw i id idea if im important in into is isnt it its ive joke just keep key kind
+  kinda kindly know let like list lol lot m make many may maybe me mean meaning means meant might mix mixing much
+  must my n name need never no nobody not notes now nt of off ok okay okk on one only or other our out over please
+  pls plz plzz points put question quick quickly r really remember revise right s said same say says see shd she
+  short should shouldnt show shud simple simply sir so solve some somebody someone something sort still stuck such
+  sum summarise summarize summary sums suppose take taken tell term than thank thanks that thats the their them then
+  there theres these they thing things this tho those thru thx tnx to too topic trick u understand understood up ur
+  us use used using versus very vs wanna want was wasnt wat way ways we wen wer were what whats when where whether
+  which while whn who whom whos whose wht why wich wil will with without wont word words would wouldnt wt wud you
+  your`);
+const HINGLISH = setOf(`
+  aa aata aate aati aaya aayega aayegi ab abhi agar alag andar apna apne aur baad bacha bahut banana banate banega
+  banta bata batado bataiye batana batao beech bhai bhejna bhi bich bina bola bole bolta bolte chahie chahiye
+  chalega dega dein dekh dena deta dete dikhana dikhate diya doob ek farak fark fir gaya gaye gayi hai hain hamesha
+  hi hoga hoge hogi hona hone honge hota hote hoti hu hua hue hui hum humein hun iska iske iski isko isme itna jaata
+  jaate jaati jab jata jate jati jayega jayegi ji jo jyada ka kab kaha kahan kaisa kaise kam kar kare karega karegi
+  karein karenge karke karna karne karni karo karta karte karti karu kaun kaunsa kaunsi kehte ki kis kise kisi kiska
+  kiske kiski kisko kisme kitna kitne kitni kiya ko koi kon konsa konsi kuch kya kyu kyun laga lagana lagate lagega
+  lagegi lagta lagti le lega lekin lena leta lete liya liye maam mai mam matlab mein mera mere meri mila mile milega
+  milegi milta milti mujhe na nahi nahin nhi nikale nikalna nikalta nikalte nikalu padega padegi padta padti pata
+  pehla pehle phir raha rahe rahi rakhna sab sabse sahi sakta sakte sakti samajh samjha samjhao se sirf tab tak tha
+  thi thoda toh uska uske uski usko vo wala wale wali wapas wo woh ya yaar ye yeh zyada`);
+/** Hinglish in a message that has more of it, and otherwise a head office, a cost of equity or a P/E ratio. */
+const PERHAPS_HINGLISH = setOf('ho ke pe');
 
 /**
  * Lower-case words and figures. "P/V" and "M&A" are one word each, and "AS 2" is `as2`, which outlives its filler.
@@ -30,16 +49,18 @@ export const wordsOf = (text: string): string[] =>
     .replace(/\b([a-z]+)-([a-z]+)\b/g, '$1 $2 $1$2')
     .match(/[\p{L}\p{M}\d]+/gu) ?? [];
 
-export const isFiller = (word: string): boolean => FILLER.has(word);
+export const isFiller = (word: string): boolean => FILLER.has(word) || HINGLISH.has(word);
+
+export function withoutFiller(words: string[]): string[] {
+  const isHinglish = words.some((word) => HINGLISH.has(word));
+  return words.filter((word) => !isFiller(word) && !(isHinglish && PERHAPS_HINGLISH.has(word)));
+}
 
 /** One form for "amortised", "amortize" and "amortisation". */
 export const rootOf = (word: string): string =>
   stemmer(word.replace(/(?<=..)is(?=e[sdr]?$|ing$|ation)/, 'iz').replace(/(?<=...)our/, 'or'));
 
-export const termsOf = (text: string): string[] =>
-  wordsOf(text)
-    .filter((word) => !isFiller(word))
-    .map(rootOf);
+export const termsOf = (text: string): string[] => withoutFiller(wordsOf(text)).map(rootOf);
 
 /** Neighbouring terms as one, so that "working capital" outranks "working" and "capital" apart. */
 export const pairsOf = (terms: string[]): string[] => terms.slice(1).map((term, index) => `${terms[index]} ${term}`);
@@ -56,9 +77,12 @@ const lastSentenceOf = (text: string) =>
     .split(/[.?,]\s+|\n/)
     .at(-1) ?? '';
 
-/** How alike two problems are, from 0 to 1: in all their words, and in what they end by asking. */
-export const likeness = (one: string, other: string): number =>
-  (2 * overlap(one, other) + overlap(lastSentenceOf(one), lastSentenceOf(other))) / 3;
+/** How alike a problem is to a family's example, from 0 to 1: in all their words, and in what they end by asking. */
+export function likeness(problem: string, example: string, familyName: string): number {
+  const asked = lastSentenceOf(problem);
+  const named = overlap(asked, familyName.replace(/[A-Z]/g, ' $&'));
+  return (2 * overlap(problem, example) + overlap(asked, lastSentenceOf(example)) + named) / 4;
+}
 
 const LEAST_TITLE_MATCH = 0.65;
 

@@ -48,11 +48,11 @@ export function newVocabulary(wordings: Record<string, string>) {
       const listed = phrases.get(word);
       const isOrdinary = isKnown && /.[aeiou]./.test(word);
       const guesses = [
-        ...(isKnown ? [] : corrected(word).map(rootOf)),
+        ...(uses.has(word) || (isKnown && word.length < LONG_WORD) ? [] : corrected(word).map(rootOf)),
         ...(isOrdinary ? [] : (initials.get(word) ?? [])),
       ];
       const readings = [...new Set([rootOf(word), ...(listed ?? guesses)])].map((terms) => terms.split(','));
-      return { readings, isGuess: !isKnown && !listed };
+      return { readings, isListed: listed !== undefined, isGuess: !isKnown && !listed };
     },
   };
 }

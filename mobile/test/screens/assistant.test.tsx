@@ -7,9 +7,9 @@ test('a message is sent in the chosen mode and answered', async () => {
   await openTab('Assistant');
   await press('New conversation');
   await press('Solve question', 'radio');
-  await type('Message', 'Find profit on 500*12*3');
+  await type('Message', 'Margin of safety');
   await press('Send');
-  expect(await screen.findByTestId('answer')).toHaveTextContent(/Find profit on 500\*12\*3$/);
+  expect(await screen.findByTestId('answer')).toHaveTextContent(/^From the built-in notes on .*margin of safety/is);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 
   const [{ id }] = (await call('GET', '/assistant/threads')).threads;

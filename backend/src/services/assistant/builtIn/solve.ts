@@ -1,6 +1,6 @@
 import { pose } from '@cma/bank/pose.ts';
 import type { Found } from '@cma/bank/search/sectionIndex.ts';
-import { isConcept } from '@cma/bank/topic.ts';
+import { isConcept, nameOf } from '@cma/bank/topic.ts';
 import type { Random } from '@cma/core/random.ts';
 import type { StoredQuestion } from '../../../database/repositories/questions.ts';
 import { bank } from '../../bank.ts';
@@ -27,7 +27,7 @@ export function explainQuestion(inquiry: Inquiry, question: StoredQuestion, foun
 
 const TOPICS_TRIED = 3;
 /** The share of their words that a problem and an example must have in common to be of one kind. */
-const LEAST_LIKENESS = 0.3;
+const LEAST_LIKENESS = 0.25;
 
 /** The method, and the bank's calculation that is most like the student's problem. Null if none is like it. */
 export async function solveAlike(inquiry: Inquiry, found: Found[], random: Random): Promise<BuiltInAnswer | null> {
@@ -37,7 +37,7 @@ export async function solveAlike(inquiry: Inquiry, found: Found[], random: Rando
   const examples = await Promise.all(
     families.map(async (item) => {
       const example = await pose(item, random);
-      return { item, example, likeness: likeness(inquiry.text, example.stem) };
+      return { item, example, likeness: likeness(inquiry.text, example.stem, nameOf(item.id)) };
     }),
   );
   const [best] = examples.sort((one, other) => other.likeness - one.likeness);
