@@ -29,8 +29,8 @@ test("Explain prefers the student's level", async () => {
     await anAsker({ level: 'foundation', catalogSubjectIds: ['paper-1'], subjects: [] }),
     await anAsker({ catalogSubjectIds: ['paper-5'], subjects: [] }),
   ];
-  expect((await foundation.ask('unpaid seller lien')).topicId).toBe('foundation-sale-of-goods-act');
-  expect((await intermediate.ask('unpaid seller lien')).topicId).toMatch(/^intermediate-/);
+  expect((await foundation.ask('stoppage in transit')).topicId).toBe('foundation-sale-of-goods-act');
+  expect((await intermediate.ask('stoppage in transit')).topicId).toMatch(/^intermediate-/);
 });
 
 test('a message about something else gets no notes, in any mode that searches', async () => {

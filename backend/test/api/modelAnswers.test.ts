@@ -57,10 +57,8 @@ test('A11: failed tests count towards the hourly cap, which leaves the built-in 
   const student = await newProStudent(server);
   model.play(...Array(240).fill('failing'));
   const outcomes = [];
-  while (outcomes.length < 121) {
-    server.clock.advance(20_000);
-    outcomes.push(outcome(await student.startTest({ source: 'model' })));
-  }
-  expect(outcomes.slice(119)).toEqual(['502 generation_failed', '429 rate_limited']);
+  // The advice at onboarding was the first of the 120.
+  while (outcomes.length < 120) outcomes.push(outcome(await student.startTest({ source: 'model' })));
+  expect(outcomes.slice(118)).toEqual(['502 generation_failed', '429 rate_limited']);
   expect(outcome(await student.startTest({ source: 'builtIn' }))).toBe('201');
 });

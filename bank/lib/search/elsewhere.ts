@@ -3,7 +3,7 @@ import { termsOf } from './terms.ts';
 /** Words from other walks of life. The notes may use them in an example, but a message that does is seldom a doubt. */
 const ELSEWHERE = new Set(
   termsOf(`
-  movie film cinema song singer actor actress hero episode netflix anime cartoon novel poem lyrics album guitar piano dance trailer
+  movie film cinema song singer actor actress hero episode web netflix anime cartoon novel poem lyrics album guitar piano dance trailer
   meme reel youtube instagram whatsapp facebook snapchat spotify bollywood hollywood celebrity
   cricket ipl football soccer tennis badminton hockey kabaddi chess olympic fifa wicket batsman bowler innings pubg minecraft gaming
   recipe cook bake boil oven biryani paneer dosa curry pizza noodles soup snack breakfast lunch dinner tasty spicy chicken

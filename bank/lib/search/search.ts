@@ -14,7 +14,7 @@ interface Asker {
 }
 
 const SHORTLIST = 8;
-const PREFERENCE = { level: 1.6, own: 1.05, tagged: 1.3 };
+const PREFERENCE = { level: 1.3, own: 1.05, tagged: 1.3 };
 /** A section is offered beside the best only if it has this share of its rank. */
 const LEAST_OF_BEST = 0.3;
 /** Below this a message is taken to be about something else. */

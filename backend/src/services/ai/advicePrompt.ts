@@ -8,11 +8,13 @@ export const ADVICE_SCHEMA_NAME = 'plan_advice';
 
 const rating = z.object({ chapter: z.int().min(1).max(1000), difficulty });
 const minutesWithin = ({ min, max }: { min: number; max: number }) => z.int().min(min).max(max);
-const asked = z.object({
-  breakEveryMin: minutesWithin(BREAK_LIMITS.breakEveryMin),
-  breakMin: minutesWithin(BREAK_LIMITS.breakMin),
-  difficulties: z.array(rating),
-});
+/** Without the list's length, a small model rates chapters that do not exist until its tokens run out. */
+const asked = (chapterCount: number) =>
+  z.object({
+    breakEveryMin: minutesWithin(BREAK_LIMITS.breakEveryMin),
+    breakMin: minutesWithin(BREAK_LIMITS.breakMin),
+    difficulties: z.array(rating).length(chapterCount),
+  });
 /** Looser than what is asked for, so that one bad rating does not cost the rest. */
 const accepted = z.object({
   breakEveryMin: z.number(),
@@ -41,7 +43,7 @@ export function adviceRequest({ chapters, ...student }: Situation): ModelRequest
     ],
     maxTokens: 1000 + 20 * chapters.length,
     temperature: 0,
-    jsonSchema: { name: ADVICE_SCHEMA_NAME, schema: z.toJSONSchema(asked) },
+    jsonSchema: { name: ADVICE_SCHEMA_NAME, schema: z.toJSONSchema(asked(chapters.length)) },
   };
 }
 

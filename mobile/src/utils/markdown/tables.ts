@@ -30,9 +30,9 @@ export function withWholeTables(text: string): string | null {
     const indent = /^ */.exec(header)?.[0] ?? '';
     const written = (cells: string[]) =>
       `${indent}|${[...cells, ...Array<string>(width - cells.length).fill(' ')].join(' |')} |`;
-    // The blank line keeps what follows out of the table.
-    lines.splice(at - 1, rows.length + 2, ...[heads, Array<string>(width).fill('-'), ...rows].map(written), '');
-    at += rows.length + 1;
+    // The blank lines keep the table out of a list above it, and what follows out of the table.
+    lines.splice(at - 1, rows.length + 2, '', ...[heads, Array<string>(width).fill('-'), ...rows].map(written), '');
+    at += rows.length + 2;
   }
   return lines.join('\n');
 }
