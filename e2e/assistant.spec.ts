@@ -20,7 +20,7 @@ async function ask(page: Page, text: string) {
   await button(page, 'Send').click();
 }
 
-test('with no model the echo comes under a notice, and a thread is listed, reopened and deleted', async ({
+test('with no model the notes answer under a notice, and a thread is listed, reopened and deleted', async ({
   page,
   server,
 }) => {
@@ -35,7 +35,7 @@ test('with no model the echo comes under a notice, and a thread is listed, reope
   await page.getByRole('radio', { name: 'Costing' }).click();
   await page.getByRole('radio', { name: 'Summary' }).click();
   await ask(page, 'Overheads');
-  await expect(answers(page)).toContainText(/stand-in answer.*Overheads/s);
+  await expect(answers(page)).toContainText(/From the built-in notes on .*Key points/s);
   await expect(shown(page, 'No AI model is connected')).toBeVisible();
   await page.reload();
   await expect(answers(page)).toHaveCount(1);
@@ -115,7 +115,7 @@ test.describe('with a model', () => {
     expect(model.lastRequest?.messages.at(-1)?.content).toBe(question);
     await expect(page.getByTestId('message')).toHaveText(question);
     await expect(answers(page)).toContainText(
-      'Break-evenSection 80(c) gives 500*12*3, or $40 and $25.BEP = FC ÷ CM•Steps1.Find contribution2.Divide•![chart](chart.png)',
+      'Break-evenSection 80(c) gives 500*12*3, or $40 and $25.BEP = (FC) ÷ (CM)-Steps1.Find contribution2.Divide-![chart](chart.png)',
     );
     await expect(answers(page)).not.toContainText('musing');
     await audit(page, 'chat-answer');
@@ -146,6 +146,36 @@ test.describe('with a model', () => {
     await button(page, 'Retry').click();
     await expect(answers(page)).toHaveText('Cost that does not vary with output.');
     await expect(page.getByTestId('message')).toHaveCount(1);
+  });
+
+  test('an answer shows as it is written. Cut off, it is marked failed and the notes are on offer', async ({
+    page,
+    server,
+    model,
+  }) => {
+    await openChat(page, await newStudent(server));
+    model.play({ reply: 'Sales less break-even sales. '.repeat(20), overMs: 6000, finishReason: 'length' });
+    await ask(page, 'margin of safety');
+    await expect(page.getByTestId('answer-so-far')).toContainText('Sales less');
+    await expect(shown(page, 'The assistant could not answer')).toBeVisible();
+    await expect(page.getByTestId('answer-so-far')).toHaveCount(0);
+    await button(page, 'Use the notes').click();
+    await expect(answers(page)).toContainText('From the built-in notes');
+  });
+
+  test('A12: a tag is saved at once, and a thread deleted elsewhere leaves the screen', async ({ page, server }) => {
+    const student = await newStudent(server);
+    await openChat(page, student);
+    await ask(page, 'What is cost?');
+    await expect(answers(page)).toHaveCount(1);
+    await button(page, 'Add a subject').click();
+    await page.getByRole('radio', { name: 'Costing' }).click();
+    const thread = async () => (await student.need('GET', '/assistant/threads')).threads[0];
+    await expect.poll(thread).toMatchObject({ subjectId: student.chapters[0].subjectId });
+    await student.need('DELETE', `/assistant/threads/${(await thread()).id}`);
+    await page.reload();
+    await field(page).waitFor();
+    await expect(answers(page)).toHaveCount(0);
   });
 
   test('"Ask assistant about this" prefills a message, and the model gets the whole question', async ({

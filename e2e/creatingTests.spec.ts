@@ -41,6 +41,8 @@ test('a typed chapter gets no questions until the student names its topic, which
   await expect(button(page, 'Start test')).toHaveCount(0);
   await button(page, 'Choose a topic').click();
   await audit(page, 'topic-picker');
+  await page.getByRole('radio', { name: 'Foundation' }).click();
+  await page.getByLabel('Search topics').fill('deprec');
   await page.getByRole('radio', { name: 'Depreciation' }).click();
   await expect(shown(page, 'Topic: Depreciation')).toBeVisible();
   await page.reload();

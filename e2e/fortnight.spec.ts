@@ -3,108 +3,142 @@ import { button, openTab, passProfileStep, shown, signInAs } from './support/app
 import { audit } from './support/audit.ts';
 import { expect, test } from './support/fixtures.ts';
 import { answerAll, questionsOnScreen, score, start } from './support/practice.ts';
-import { boxes, DAY_MS, MINUTE_MS, openTask, setClocks } from './support/today.ts';
+import { boxes, DAY_MS, MINUTE_MS, setClocks } from './support/today.ts';
 
-test.use({ withModel: true, timezoneId: 'Asia/Kolkata' });
+test.use({ timezoneId: 'Asia/Kolkata' });
 
-const DAYS_OFF = [6, 7];
-const OFFLINE_DAY = 10;
+const PART_DONE_DAY = 3;
+const TEST_DAY = 4;
+const DAYS_OFF = [9, 10];
+const OFFLINE_DAY = 12;
 
-test("a Foundation student's first fortnight, with two days off and one offline", async ({ page, server, context }) => {
-  test.setTimeout(600_000);
-  const pass = await setClocks(page, server, '2027-03-01T04:00:00Z');
-  await page.goto('/');
-  await signInAs(page, 'meera@example.com');
-  await passProfileStep(page, 'Foundation', 'Meera');
-  await page.getByRole('checkbox', { name: /^All papers/ }).click();
-  await button(page, 'Continue').click();
-  await page.getByLabel('Exam date').fill('2027-06-13');
-  for (let half = 0; half < 2; half += 1) await button(page, 'Half an hour more').click();
-  await button(page, 'Build plan').click();
-  await boxes(page).first().waitFor();
-  await audit(page, 'fortnight-first-day');
-  const onServer = await signIn(server, 'meera@example.com');
-  const ticked = { tasks: 0, minutes: 0 };
-  let tests = 0;
+const STUDENTS = [
+  {
+    level: 'Foundation',
+    papers: /^All papers/,
+    weekday: 3,
+    weekend: 3,
+    doubt: ['is a bet a valid contract', /wager/i],
+  },
+  { level: 'Intermediate', papers: /^Group I\b/, weekday: 2, weekend: 8, doubt: ['rowen plan bonus', /time saved/i] },
+  { level: 'Final', papers: /^Group III/, weekday: 4, weekend: 4, doubt: ['sharpe vs treynor', /beta/i] },
+];
 
-  async function timeOneBlock() {
-    await openTask(page, /^Introduction to Law Study/);
-    await button(page, 'Start').click();
-    await pass(45 * MINUTE_MS);
-    await expect(shown(page, 'Time for a break')).toBeVisible();
-    await button(page, 'Stop and log').click();
+async function setHours(page, { weekday, weekend }) {
+  async function step(hours, ending = '') {
+    const name = `Half an hour ${hours > 3 ? 'more' : 'less'}${ending}`;
+    for (let half = 0; half < 2 * Math.abs(hours - 3); half += 1) await button(page, name).click();
+  }
+  if (weekday === weekend) return step(weekday);
+  await page.getByRole('switch', { name: /^Different hours/ }).click();
+  for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) await step(weekday, ` on ${day}`);
+  for (const day of ['Saturday', 'Sunday']) await step(weekend, ` on ${day}`);
+}
+
+const minutesOf = (tasks) => tasks.reduce((sum, { minutes }) => sum + minutes, 0);
+
+for (const student of STUDENTS) {
+  test(`a first fortnight at ${student.level} with no model: a day part done, two off and one offline`, async ({
+    page,
+    server,
+    context,
+  }) => {
+    test.setTimeout(900_000);
+    const look = (name) => audit(page, `${student.level.toLowerCase()}-${name}`);
+    const pass = await setClocks(page, server, '2027-03-01T04:00:00Z');
     await page.goto('/');
-  }
+    await signInAs(page, 'meera@example.com');
+    await passProfileStep(page, student.level, 'Meera');
+    await page.getByRole('checkbox', { name: student.papers }).click();
+    await button(page, 'Continue').click();
+    await page.getByLabel('Exam date').fill('2027-12-10');
+    await setHours(page, student);
+    await shown(page, /^It fits/).scrollIntoViewIfNeeded();
+    await look('schedule');
+    await button(page, 'Build plan').click();
+    await boxes(page).first().waitFor();
+    await look('first-day');
+    const onServer = await signIn(server, 'meera@example.com');
+    const sync = () => onServer.need('GET', '/sync');
+    const first = await sync();
+    const ticked = [];
 
-  async function takeTodaysTest() {
-    await openTask(page, /Practice/);
-    await page.getByRole('radio', { name: /^Built-in/ }).click();
-    await start(page);
-    await answerAll(page, await questionsOnScreen(page, server), tests === 0 ? 2 : 4);
-    await expect(score(page)).toHaveText(tests === 0 ? '2/5' : '4/5');
-    if (tests === 0) {
-      await button(page, 'Ask assistant about this').last().click();
-      await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue(/^I chose/);
-      await audit(page, 'fortnight-ask');
+    async function doPartOf(task) {
+      await page.getByTestId('planned').getByRole('button', { name: /Study/ }).first().click();
+      await button(page, 'Start').click();
+      await pass(20 * MINUTE_MS);
+      await look('timer');
+      await button(page, 'Done for today').click();
+      await look('part-done');
+      await button(page, 'Count 20 min').click();
+      await expect(shown(page, /Done for today, .* replanned/)).toBeVisible();
+      task.minutes = 20;
+    }
+
+    async function readTestAndAsk() {
+      await openTab(page, 'Assistant');
+      await button(page, 'New conversation').click();
+      await page.getByRole('textbox', { name: 'Message' }).fill(student.doubt[0]);
       await button(page, 'Send').click();
-      await expect(shown(page, /stand-in/i).first()).toBeVisible();
-      await audit(page, 'fortnight-answer');
-      await button(page, 'Back').click();
-    }
-    await button(page, 'Back').click();
-    await expect(page.getByTestId('planned').getByRole('checkbox', { name: /Practice/, checked: false })).toHaveCount(
-      0,
-    );
-    tests += 1;
-  }
-
-  for (let day = 1; day <= 14; day += 1) {
-    if (DAYS_OFF.includes(day)) {
-      await page.goto('about:blank');
-      await pass(DAY_MS);
-      continue;
-    }
-    if (day === 8) {
+      await expect(page.getByTestId('answer')).toContainText(student.doubt[1]);
+      await expect(page.getByTestId('answer')).not.toContainText('**');
+      await look('answer');
+      await button(page, 'Take a test').click();
+      await button(page, 'Start test').waitFor();
+      await look('set-up');
+      await start(page);
+      const questions = await questionsOnScreen(page, server);
+      await look('question');
+      await answerAll(page, questions, 2);
+      await expect(score(page)).toHaveText('2/5');
+      await page.getByTestId('reviewed').last().scrollIntoViewIfNeeded();
+      await look('explanation');
       await page.goto('/');
-      await expect(shown(page, 'Plan updated for missed day')).toBeVisible();
-      await expect(shown(page, '0-day streak')).toBeVisible();
-      await expect(boxes(page, 'missed').last()).toHaveAccessibleName(/Missed on 6 Mar/);
-      await audit(page, 'fortnight-back');
     }
-    await expect(shown(page, new RegExp(`day,? ${day} March`))).toBeVisible();
-    const planned = (await onServer.need('GET', '/sync')).tasks.filter(
-      ({ date }) => Number(date.slice(8)) === day && date < '2027-04',
+
+    for (let day = 1; day <= 14; day += 1) {
+      if (DAYS_OFF.includes(day)) {
+        await page.goto('about:blank');
+        await pass(DAY_MS);
+        continue;
+      }
+      if (DAYS_OFF.includes(day - 1)) {
+        await page.goto('/');
+        await expect(shown(page, 'Plan updated for missed day')).toBeVisible();
+        await expect(shown(page, '0-day streak')).toBeVisible();
+        await look('back');
+      }
+      if (day === TEST_DAY) await readTestAndAsk();
+      await expect(shown(page, new RegExp(`day,? ${day} March`))).toBeVisible();
+      const { tasks, today } = await sync();
+      const planned = tasks.filter(({ date }) => date === today);
+      expect(minutesOf(planned)).toBe(60 * ((day - 1) % 7 < 5 ? student.weekday : student.weekend));
+      await expect(boxes(page)).toHaveCount(planned.length);
+
+      if (day === PART_DONE_DAY) await doPartOf(planned.find(({ type }) => type === 'study'));
+      await context.setOffline(day === OFFLINE_DAY);
+      for (const index of planned.keys()) await boxes(page).nth(index).check();
+      ticked.push(...planned);
+      await expect(shown(page, 'All done for today')).toBeVisible();
+      if (day === 13) await look('weekend');
+      if (day < 14) await pass(DAY_MS);
+      await context.setOffline(false);
+      await expect.poll(async () => minutesOf((await sync()).studyDays)).toBe(minutesOf(ticked));
+    }
+
+    await expect(shown(page, '4-day streak')).toBeVisible();
+    const last = await sync();
+    expect(first.remainingMinutes - last.remainingMinutes).toBe(
+      minutesOf(ticked.filter(({ type }) => type === 'study')),
     );
-    await expect(boxes(page)).toHaveCount(planned.length);
+    const begun = last.chapters.filter(({ status }) => status !== 'not_started');
+    expect(new Set(begun.map(({ subjectId }) => subjectId)).size).toBe(4);
 
-    if (day !== 8) await expect(boxes(page, 'missed')).toHaveCount(0);
-    if (day === 2) await timeOneBlock();
-    if (day === OFFLINE_DAY) await context.setOffline(true);
-    else if (planned.some(({ type }) => type === 'practice')) await takeTodaysTest();
-    for (const [index, { minutes }] of planned.entries()) {
-      await boxes(page).nth(index).check();
-      ticked.tasks += 1;
-      ticked.minutes += minutes;
+    for (const tab of ['Plan', 'Practice', 'Reports']) {
+      await openTab(page, tab);
+      await look(tab.toLowerCase());
     }
-    await expect(shown(page, 'All done for today')).toBeVisible();
-    if (day === 14) break;
-    await pass(DAY_MS);
-    await context.setOffline(false);
-  }
-
-  await expect(shown(page, '7-day streak')).toBeVisible();
-  await audit(page, 'fortnight-last-day');
-  const minutesStudied = async () =>
-    (await onServer.need('GET', '/sync')).studyDays.reduce((sum, { minutes }) => sum + minutes, 0);
-  expect(ticked.minutes).toBe(12 * 240);
-  await expect.poll(minutesStudied).toBe(ticked.minutes);
-
-  for (const tab of ['Plan', 'Practice', 'Assistant', 'Reports']) {
-    await openTab(page, tab);
-    await audit(page, `fortnight-${tab.toLowerCase()}`);
-  }
-  await button(page, 'Leaderboard').click();
-  // Streaks of 5 and 7 days earn 2 × (15 + 28). The first test scores 40% and the rest 80%.
-  await expect(shown(page, `${10 * ticked.tasks + 86 + 4 + 8 * (tests - 1)} points`)).toBeVisible();
-  await audit(page, 'fortnight-leaderboard');
-});
+    await button(page, 'Leaderboard').click();
+    await expect(shown(page, `${last.scoreDays.reduce((sum, { points }) => sum + points, 0)} points`)).toBeVisible();
+  });
+}

@@ -40,7 +40,7 @@ test('a mistake is reviewed the next day, missed again, and then learnt', async 
     await advance(days * DAY_MS);
     await review(true);
   }
-  await advance(2 * DAY_MS);
+  await advance(DAY_MS);
   expect(await student.sync()).toMatchObject({ reviewsDue: 0, chapters: [{ practice: { correct: 4, total: 5 } }, {}] });
 });
 

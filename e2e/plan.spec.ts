@@ -133,7 +133,7 @@ test('a chapter is added and edited, and bad input loses nothing', async ({ page
   await button(page, 'Keep editing').click();
   await page.getByLabel('Hours to study it').fill('2,5');
   await button(page, 'Save').click();
-  await expect(rows(page, 'chapter').last()).toContainText('सीमांत लागत2.5 hours');
+  await expect(rows(page, 'chapter').last()).toContainText('सीमांत लागत2 h 30 min');
 
   await button(page, /^Labour/).click();
   await page.getByLabel('Title').fill('Wages');

@@ -38,7 +38,7 @@ test('with no topic it can be ticked as practised from a book', async ({ page, s
   const student = await openPracticeTask(page, server, 'Class notes');
   await button(page, FROM_A_BOOK).waitFor();
   await audit(page, 'set-up-from-a-book');
-  await tickFromABook(page, 'has no topic');
+  await tickFromABook(page, 'no questions matched');
   await expect.poll(async () => (await student.sync()).tasks[1]).toMatchObject({ type: 'practice', status: 'done' });
 });
 

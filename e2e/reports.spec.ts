@@ -84,7 +84,7 @@ test('strengths and weaknesses come from practice, and each leads to a new test'
   await expect(page.getByTestId('weak').getByRole('button')).toHaveText([/^Standard costing2 of 5 right40%/]);
   await toTop(page.getByTestId('weak'));
   await audit(page, 'reports-standing');
-  await button(page, /^Standard costing/).click();
+  await button(page.getByTestId('weak'), /^Standard costing/).click();
   await expect(button(page, 'Start test')).toBeVisible();
 });
 

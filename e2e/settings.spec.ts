@@ -174,7 +174,7 @@ test.describe('with billing off', () => {
   test('a refused restore leaves the tier alone and says why', async ({ page, server }) => {
     await openSettings(page, await newStudent(server));
     await button(page, 'Restore purchase').click();
-    await expect(shown(page, 'Your tier has not changed. Subscriptions are not available')).toBeVisible();
+    await expect(shown(page, 'Your tier has not changed. Pro is not on sale')).toBeVisible();
     await expect(tier(page)).toContainText('Free');
   });
 });

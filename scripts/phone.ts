@@ -17,6 +17,8 @@ await import('../backend/src/main.ts');
 
 // Metro's cache would keep the address of an earlier run.
 const env = {
+  // Offline, the command line is signed in as nobody, and Expo Go on an iPhone refuses the project.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE,
   EXPO_PUBLIC_API_URL: `http://${address}:${process.env.PORT ?? 3000}`,
   REACT_NATIVE_PACKAGER_HOSTNAME: address,
 };

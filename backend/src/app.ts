@@ -4,8 +4,10 @@ import express, { Router, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { WEB_BUILD_DIR } from './config/paths.ts';
 import type { Context } from './context.ts';
+import { readBody } from './middlewares/body.ts';
 import { identifyCaller } from './middlewares/caller.ts';
 import { replyWithError } from './middlewares/errors.ts';
+import { passProviderReturn } from './middlewares/providerReturn.ts';
 import { limitRate } from './middlewares/rateLimits.ts';
 import { logRequests } from './middlewares/requestLog.ts';
 import { serveWebApp } from './middlewares/webApp.ts';
@@ -36,7 +38,7 @@ function createApi(context: Context, track: Track): Router {
     },
     identifyCaller(context),
     limitRate(context, { name: 'api', limit: 600, windowMs: 60_000 }),
-    express.json({ limit: '1mb' }),
+    ...readBody,
   );
   for (const { endpoint, serve } of ALL_ROUTES) {
     api[VERBS[endpoint.method]](endpoint.path, (request, response) => track(serve(context, request, response)));
@@ -67,5 +69,5 @@ export function createApp(context: Context, track: Track): Express {
       compression(),
     )
     .use('/api', createApi(context, track))
-    .use(serveWebApp(WEB_BUILD_DIR), noSuchAddress, replyWithError(context));
+    .use(passProviderReturn(), serveWebApp(WEB_BUILD_DIR), noSuchAddress, replyWithError(context));
 }

@@ -3,6 +3,8 @@ import type { Logger } from 'pino';
 import type { Settings } from './config/settings.ts';
 import type { Db } from './database/tables.ts';
 import type { Model } from './services/ai/model.ts';
+import type { Health } from './services/health.ts';
+import type { Turns } from './services/turns.ts';
 
 export type Clock = () => Date;
 
@@ -15,6 +17,8 @@ export interface Context {
   model: Model | null;
   log: Logger;
   random: Random;
+  turns: Turns;
+  health: Health;
   /** Aborts when a stopping server can wait no longer. Long work, such as a model call, ends on it. */
   shutdown: AbortSignal;
 }

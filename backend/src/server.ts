@@ -11,6 +11,8 @@ import { openDatabase } from './database/connect.ts';
 import { scheduleDailyJob } from './jobs/daily.ts';
 import { connectModel } from './services/ai/model.ts';
 import { seedCatalog } from './services/catalog/catalog.ts';
+import { watchHealth } from './services/health.ts';
+import { createTurns } from './services/turns.ts';
 
 interface Overrides {
   clock?: Clock;
@@ -44,7 +46,17 @@ export async function startServer(settings: Settings, overrides: Overrides = {})
   const model = settings.model && connectModel(settings.model);
   const db = await openDatabase(settings, log);
   const stopping = new AbortController();
-  const context: Context = { db, clock, settings, model, log, random, shutdown: stopping.signal };
+  const context: Context = {
+    db,
+    clock,
+    settings,
+    model,
+    log,
+    random,
+    turns: createTurns(),
+    health: watchHealth(db, clock),
+    shutdown: stopping.signal,
+  };
 
   let working = 0;
   const server = createServer(

@@ -1,6 +1,7 @@
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import type { ModelSettings } from '../services/ai/model.ts';
+import { hostOf, isLoopback, isPublic } from './hosts.ts';
 
 const oneOf = <const Choices extends readonly string[]>(choices: Choices) =>
   z.enum(choices, `must be one of: ${choices.join(', ')}`);
@@ -16,12 +17,14 @@ const seconds = z.coerce.number(SECONDS).positive(SECONDS).max(86_400, SECONDS);
 const address = (scheme: RegExp, example: string) =>
   z.string().refine((text) => scheme.test(text) && URL.canParse(text), `must be an address such as ${example}`);
 
+const hasPublicUrl = ({ PUBLIC_URL: url }: { PUBLIC_URL?: string }) => url !== undefined && isPublic(hostOf(url));
+
 const variables = z
   .object({
     NODE_ENV: z.string().optional(),
     PORT: whole(0, 65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
-    TRUST_PROXY: whole(0, 10).default(0),
+    TRUST_PROXY: whole(0, 10).optional(),
     DATA_DIR: z.string().default(() => envPaths('cma-study-planner', { suffix: '' }).data),
     DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database').optional(),
     AI_BASE_URL: address(/^https?:\/\//, 'http://127.0.0.1:8080/v1').optional(),
@@ -54,6 +57,9 @@ const variables = z
     if (env.AI_BASE_URL) needs('AI_MODEL', 'with AI_BASE_URL');
     if (env.AI_MODEL) needs('AI_BASE_URL', 'with AI_MODEL');
     if (env.NODE_ENV === 'production') needs('SMTP_URL', 'in production');
+    const mailLeaves = env.SMTP_URL && (env.NODE_ENV === 'production' || !isLoopback(hostOf(env.SMTP_URL)));
+    if (mailLeaves && !hasPublicUrl(env))
+      needs('MAIL_FROM', 'with SMTP_URL, unless PUBLIC_URL gives a domain to send from');
     if (env.OIDC_ISSUER) for (const name of ['OIDC_CLIENT_ID', 'PUBLIC_URL'] as const) needs(name, 'with OIDC_ISSUER');
     if (env.OIDC_CLIENT_ID) needs('OIDC_ISSUER', 'with OIDC_CLIENT_ID');
   });
@@ -83,12 +89,12 @@ function oidcOf(env: z.output<typeof variables>) {
 }
 
 const settings = variables.transform((env) => {
-  const production = env.NODE_ENV === 'production';
+  const production = env.NODE_ENV === 'production' || hasPublicUrl(env) || isPublic(env.HOST) || !!env.TRUST_PROXY;
   return {
     production,
     port: env.PORT,
     host: env.HOST,
-    proxies: env.TRUST_PROXY,
+    proxies: env.TRUST_PROXY ?? ('loopback' as const),
     dataDir: env.DATA_DIR,
     databaseUrl: env.DATABASE_URL ?? null,
     model: modelOf(env),

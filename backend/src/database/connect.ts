@@ -1,4 +1,5 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { chmod } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -32,7 +33,11 @@ const sqliteFile = (dataDir: string) => join(dataDir, 'study.sqlite');
 
 async function sqlite(dataDir: string): Promise<Dialect> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(sqliteFile(dataDir));
+  const file = sqliteFile(dataDir);
+  // SQLite gives the files that it makes beside this one the same mode.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  await Promise.allSettled([file, `${file}-wal`, `${file}-shm`].map((each) => chmod(each, 0o600)));
+  const database = new Sqlite(file);
   await switchToWal(database);
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');

@@ -9,6 +9,7 @@ import * as bank from './migrations/007-bank.ts';
 import * as mocksAndReview from './migrations/008-mocks-and-review.ts';
 import * as spansOfWork from './migrations/009-spans-of-work.ts';
 import * as answerSources from './migrations/010-answer-sources.ts';
+import * as safeAccounts from './migrations/011-safe-accounts.ts';
 import type { Db } from './tables.ts';
 
 /** Listed here rather than read from the folder, so that a bundler finds them. A released one is never edited. */
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-mocks-and-review': mocksAndReview,
   '009-spans-of-work': spansOfWork,
   '010-answer-sources': answerSources,
+  '011-safe-accounts': safeAccounts,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,6 +1,5 @@
 import { accountApi } from '@cma/core/api/account.ts';
 import { deleteAccount } from '../services/deletion.ts';
-import { checkHealth } from '../services/health.ts';
 import { onboard } from '../services/onboarding.ts';
 import { readUser } from '../services/student.ts';
 import { revokeToken } from '../services/tokens.ts';
@@ -8,7 +7,7 @@ import { route } from './route.ts';
 
 export const accountRoutes = [
   route(accountApi.health, async (context) => {
-    await checkHealth(context);
+    await context.health.check();
     return {};
   }),
   route(accountApi.remove, async (context, { accountId }) => {

@@ -27,8 +27,9 @@ type Call<E extends Endpoint> = ValidRequestOf<E> & {
 } & CallerBy[E['access']];
 type Answer<E extends Endpoint> = Promise<ReplyOf<E> | typeof ACCEPTED>;
 
-function checkAccess({ access }: Endpoint, caller: Caller | null): void {
+function checkAccess({ access }: Endpoint, { caller, wasDeleted }: Response['locals']): void {
   if (access === 'public') return;
+  if (wasDeleted) throw refusal('unauthorized', 'This account was deleted', 'account');
   if (!caller) throw refusal('unauthorized', 'Sign in to continue');
   if (access === 'student' && !caller.onboarded) throw onboardingNeeded();
 }
@@ -46,7 +47,7 @@ export function route<E extends Endpoint>(endpoint: E, handler: (context: Contex
     endpoint,
     async serve(context, request, response) {
       const { caller } = response.locals;
-      checkAccess(endpoint, caller);
+      checkAccess(endpoint, response.locals);
       const call: unknown = {
         ...caller,
         headers: request.headers,
@@ -56,7 +57,8 @@ export function route<E extends Endpoint>(endpoint: E, handler: (context: Contex
         body: validate(endpoint.body, request.body),
       };
       // Each part has passed this endpoint's own schema, which the compiler cannot follow through a generic.
-      const answer = await handler(context, call as Call<E>);
+      const handle = () => handler(context, call as Call<E>);
+      const answer = await (caller ? context.turns.admit(caller.accountId, handle) : handle());
       if (answer === ACCEPTED) response.status(202).json({});
       else response.status(endpoint.status ?? 200).json(answer);
     },

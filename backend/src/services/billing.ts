@@ -12,19 +12,23 @@ const PLANS: BillingPlan[] = [
   { id: 'yearly', days: 365 },
 ];
 
+const MOST_YEARS = 5;
+
 export const plansOnOffer = ({ billing }: Settings): BillingPlan[] => (billing === 'local' ? PLANS : []);
 
 export const entitlementOf = ({ student: { proUntil }, now }: StudentScope): Entitlement =>
   proUntil && proUntil > now ? { tier: 'pro', expiresAt: proUntil } : { tier: 'free', expiresAt: null };
 
-/** The plan runs from now and never shortens the one held, so a repeated call does no harm. */
-export async function purchase(scope: StudentScope, planId: BillingPlan['id']): Promise<Entitlement> {
+/** The plan runs on from the one held. A call repeated under the same `id` adds nothing. */
+export async function purchase(scope: StudentScope, planId: BillingPlan['id'], id?: string): Promise<Entitlement> {
   const { db, settings, student, now } = scope;
   const plan = plansOnOffer(settings).find(({ id }) => id === planId);
   if (!plan) throw refusal('billing_unavailable', 'Pro is not on sale at present');
-  const proUntil = later(now, plan.days * DAY_MS);
-  if (student.proUntil && student.proUntil > proUntil) return entitlementOf(scope);
-  return entitlementOf({ ...scope, student: await updateStudent(db, student.id, { proUntil }) });
+  if (id === student.lastPurchaseId) return entitlementOf(scope);
+  const proUntil = later(entitlementOf(scope).expiresAt ?? now, plan.days * DAY_MS);
+  if (proUntil > later(now, MOST_YEARS * 366 * DAY_MS))
+    throw refusal('billing_unavailable', `Pro can be held for at most ${MOST_YEARS} years ahead`);
+  return entitlementOf({ ...scope, student: await updateStudent(db, student.id, { proUntil, lastPurchaseId: id }) });
 }
 
 /** With no store to ask, restoring keeps a plan that is running and otherwise grants a month. */

@@ -14,7 +14,8 @@ import {
   pageOfEntries,
 } from '../database/repositories/boardEntries.ts';
 import { lockStudent } from '../database/repositories/students.ts';
-import type { Db, Instant } from '../database/tables.ts';
+import type { Db } from '../database/tables.ts';
+import type { Instant } from '../database/tables/columns.ts';
 import type { StudentScope } from './student.ts';
 import { dayIn } from './time.ts';
 

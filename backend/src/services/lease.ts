@@ -2,7 +2,7 @@
 // wait for it, end it, or take over soon after its runner dies.
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context.ts';
-import type { Instant } from '../database/tables.ts';
+import type { Instant } from '../database/tables/columns.ts';
 import { refusal } from './refusal.ts';
 import { later } from './time.ts';
 

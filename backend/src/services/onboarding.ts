@@ -44,6 +44,7 @@ function saveAnswers(context: Context, accountId: string, answers: Answers): Pro
       latestDay: today,
       seenOn: today,
       proUntil: null,
+      lastPurchaseId: null,
       createdAt: now,
     });
     if (!student) throw refusal('already_onboarded', 'Your account is already set up');

@@ -8,7 +8,7 @@ import { revisionStart } from '@cma/core/plan/revision.ts';
 import type { Context } from '../context.ts';
 import { insertCutDays } from '../database/repositories/scoreDays.ts';
 import { updateStudent } from '../database/repositories/students.ts';
-import { flag } from '../database/tables.ts';
+import { flag } from '../database/tables/columns.ts';
 import { refreshBoardEntry } from './leaderboard.ts';
 import { changeWithAdvice } from './plan/advice.ts';
 import { catchUp, replan } from './plan/replan.ts';

@@ -3,7 +3,7 @@ import { laterOf, type Day } from '@cma/core/calendar/day.ts';
 import { toHours, toMinutes } from '@cma/core/calendar/hours.ts';
 import type { Context } from '../context.ts';
 import { findStudent, lockStudent, updateStudent, type StudentRow } from '../database/repositories/students.ts';
-import type { Instant } from '../database/tables.ts';
+import type { Instant } from '../database/tables/columns.ts';
 import { onboardingNeeded } from './refusal.ts';
 import { dayIn } from './time.ts';
 
@@ -18,14 +18,16 @@ export interface StudentScope extends Omit<Context, 'model'> {
 
 /** Runs `work` in a transaction that holds the student's row, so that their requests take turns on every instance. */
 export function withStudent<T>(context: Context, id: string, work: (scope: StudentScope) => Promise<T>): Promise<T> {
-  return context.db.transaction().execute(async (db) => {
-    const locked = await lockStudent(db, id);
-    if (!locked) throw onboardingNeeded();
-    const now = context.clock().toISOString();
-    const latestDay = dayIn(locked.tz, now);
-    const student = latestDay > locked.latestDay ? await updateStudent(db, id, { latestDay }) : locked;
-    return work({ ...context, db, student, now, today: student.latestDay });
-  });
+  const transaction = () =>
+    context.db.transaction().execute(async (db) => {
+      const locked = await lockStudent(db, id);
+      if (!locked) throw onboardingNeeded();
+      const now = context.clock().toISOString();
+      const latestDay = dayIn(locked.tz, now);
+      const student = latestDay > locked.latestDay ? await updateStudent(db, id, { latestDay }) : locked;
+      return work({ ...context, db, student, now, today: student.latestDay });
+    });
+  return context.turns.take(id, transaction);
 }
 
 /** The student's day at an earlier moment, in the zone that they were in then. */

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { listPapers, type CatalogPaper } from '../database/repositories/catalog.ts';
 import { insertChapters, listChapters, type ChapterRow } from '../database/repositories/chapters.ts';
 import { insertSubjects, listSubjects, takeRemovedChapters } from '../database/repositories/subjects.ts';
-import type { Instant } from '../database/tables.ts';
+import type { Instant } from '../database/tables/columns.ts';
 import { refreshAccuracy, refreshChapters } from './chapters.ts';
 import { notFound, refusal } from './refusal.ts';
 import type { StudentScope } from './student.ts';

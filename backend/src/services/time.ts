@@ -1,6 +1,6 @@
 import type { Day } from '@cma/core/calendar/day.ts';
 import { Temporal } from 'temporal-polyfill';
-import type { Instant } from '../database/tables.ts';
+import type { Instant } from '../database/tables/columns.ts';
 import { refusal } from './refusal.ts';
 
 export const DAY_MS = 86_400_000;

@@ -5,6 +5,7 @@ import {
   deleteToken,
   ensureAccount,
   extendToken,
+  findClosedToken,
   findLiveToken,
   insertToken,
 } from '../database/repositories/accounts.ts';
@@ -46,3 +47,6 @@ export async function identify({ db, clock }: Context, token: string): Promise<C
 export async function revokeToken({ db }: Context, tokenHash: string): Promise<void> {
   await deleteToken(db, tokenHash);
 }
+
+export const wasClosed = async ({ db }: Context, token: string): Promise<boolean> =>
+  (await findClosedToken(db, hashOf(token))) !== undefined;

@@ -43,7 +43,7 @@ test.each(WITH_INPUT)('$name takes or clearly refuses each field, however it is 
   if (provider) onTestFinished(provider.close);
   const logged = [];
   const server = await aServer({
-    env: { ...provider?.env, PUBLIC_URL: 'https://study.example' },
+    env: { ...provider?.env, PUBLIC_URL: 'https://localhost' },
     logTo: { write: (line) => logged.push(line) },
   });
   const fresh = async () => validRequest(server, endpoint, await aBusyStudent(server));

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { SURE_LENGTH } from '@cma/bank/choose.ts';
 import { LEVELS } from '@cma/core/api/fields.ts';
 import { expect, test } from 'vitest';
+import faultCases from '../../../core/test/fixtures/fault-cases.json' with { type: 'json' };
 import { SYLLABUS_FILE } from '../../src/config/paths.ts';
 import { readCatalogCsv } from '../../src/services/catalog/csv.ts';
 import { aSecondInstance, aServer } from '../support/perTest.ts';
@@ -26,7 +27,9 @@ test.each([
   ['final', 100, 60],
   ['foundation', 0.1, 0.5],
 ])('at %s a weight of %d gives %d hours', (level, weight, hours) => {
-  const [{ chapters }] = readCatalogCsv(`${HEADER}\n${level},1,X,,no,Paper,1,Chapter,${weight},yes,3`);
+  const [{ chapters }] = readCatalogCsv(
+    `${HEADER}\n${level},1,X,,no,Paper,1,Chapter,${weight},yes,3\n${level},1,X,,no,Paper,2,Next,50,yes,3`,
+  );
   expect(chapters[0].defaultMinutes).toBe(hours * 60);
 });
 
@@ -50,4 +53,8 @@ test.each(LEVELS)('at %s every chapter has a topic of its own, which fills its l
     const questionCount = SURE_LENGTH[level];
     expect(await openTest({ chapterId: id, questionCount }), title).toMatchObject({ level, questionCount });
   }
+});
+
+test.each(faultCases.catalog)('O12: weights written as fractions are refused by name: %#', ({ csv }) => {
+  expect(() => readCatalogCsv(csv)).toThrow(/weights \(0\.\d+, 0\.\d+.*look like fractions/);
 });

@@ -194,3 +194,21 @@ test('writes from two phones end the same in any order, repeated, and around the
     for (const seed of [0, 2]) expect(await endState(writes, seed)).toEqual(expected);
   }
 });
+
+test("a session that arrives late and overlaps another chapter's gives the same hours as one in time", async () => {
+  async function hoursAfter(order) {
+    const server = await aServer();
+    const { first, need, sync } = await aPlanner({ dailyHours: 7 }, server);
+    const [one, other] = first.tasks.filter(({ type }) => type === 'study');
+    const session = ({ id: taskId }, startedAt) =>
+      need('POST', '/sessions', { id: randomUUID(), taskId, startedAt, minutes: 30 });
+    const steps = [
+      () => session(one, '2027-03-10T10:00:00Z'),
+      () => session(other, '2027-03-10T10:10:00Z'),
+      () => need('POST', '/tasks/completions', { completions: [{ taskId: other.id, done: true, at: NOON }] }),
+    ];
+    for (const step of order) await steps[step]();
+    return (await sync()).studyDays;
+  }
+  expect(await hoursAfter([1, 2, 0])).toEqual(await hoursAfter([0, 1, 2]));
+});

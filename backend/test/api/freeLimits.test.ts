@@ -69,14 +69,17 @@ test('Pro lifts the limit until it expires', async () => {
   expect([outcome(await student.startTest()), outcome(await student.startTest())]).toEqual(['201', '402 free_limit']);
 });
 
-test('restoring on a new device gives Pro, and nothing shortens a longer plan', async () => {
+test('restoring on a new device gives Pro, and a purchase adds to the plan held, once', async () => {
   const server = await aServer();
   const student = await newStudent(server);
   const newDevice = await signIn(server, student.email);
   expect((await newDevice.need('POST', '/billing/restore')).entitlement.tier).toBe('pro');
   const yearly = await student.need('POST', '/billing/purchase', { planId: 'yearly' });
   expect(await newDevice.need('POST', '/billing/restore')).toEqual(yearly);
-  expect(await newDevice.need('POST', '/billing/purchase', { planId: 'monthly' })).toEqual(yearly);
+  for (const device of [student, newDevice]) {
+    const { entitlement } = await device.need('POST', '/billing/purchase', { id: student.id, planId: 'monthly' });
+    expect(Date.parse(entitlement.expiresAt) - server.clock.now()).toBe((30 + 365 + 30) * DAY_MS);
+  }
 });
 
 test('with billing off there are no plans, and the tier stays', async () => {

@@ -41,7 +41,12 @@ test('the document and its page are served only outside production', async () =>
         return response.status;
       }),
     );
-  const env = { NODE_ENV: 'production', AUTH: 'code', SMTP_URL: 'smtp://127.0.0.1:2525' };
+  const env = {
+    NODE_ENV: 'production',
+    AUTH: 'code',
+    SMTP_URL: 'smtp://127.0.0.1:2525',
+    MAIL_FROM: 'codes@example.com',
+  };
   expect(await statuses(await aServer())).toEqual([200, 200, 200, 200]);
   expect(await statuses(await aServer({ env }))).toEqual([404, 404, 404, 404]);
 });

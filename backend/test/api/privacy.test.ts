@@ -40,9 +40,10 @@ test("the purge leaves no row of the student in any table, and all of another's"
   await leaver.need('DELETE', '/me');
   await runDailyJob(server.context);
   // These go by their own expiry, or deleting an account would reset the limit on guesses at a code.
-  const expiring = (rows) => ({ rate_counts: rows, sign_in_codes: rows });
+  // Closed tokens name no account, and tell its other devices why they are signed out.
+  const expiring = (rows) => ({ rate_counts: rows, sign_in_codes: rows, closed_tokens: rows });
   expect(await allRows(server)).toEqual({ ...before, ...expiring(expect.any(Array)) });
-  server.clock.advance(DAY_MS);
+  server.clock.advance(90 * DAY_MS);
   await runDailyJob(server.context);
   expect(await allRows(server)).toMatchObject(expiring([]));
 });

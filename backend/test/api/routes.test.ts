@@ -69,6 +69,7 @@ const HARMLESS = {
   // These ids are unique only among a student's own.
   'POST /sessions body.id': '201',
   'POST /subjects body.id': '201',
+  'POST /billing/purchase body.id': '200',
 };
 
 test("another student's id, in any path, query or body, shows nothing of theirs and changes nothing", async () => {

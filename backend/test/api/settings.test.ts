@@ -44,7 +44,7 @@ test('a bad address is not echoed, since it may hold a password', () => {
 });
 
 test('billing is off in production unless it is asked for', () => {
-  const production = { NODE_ENV: 'production', SMTP_URL: 'smtp://127.0.0.1:2525' };
+  const production = { NODE_ENV: 'production', SMTP_URL: 'smtp://127.0.0.1:2525', MAIL_FROM: 'codes@example.com' };
   expect(readSettings(production).billing).toBe('off');
   expect(readSettings({ ...production, BILLING: 'local' }).billing).toBe('local');
 });

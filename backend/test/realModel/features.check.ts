@@ -9,6 +9,10 @@ import { newProStudent, newStudent } from '../support/student.ts';
 if (!process.env.AI_BASE_URL) throw new Error('Set AI_BASE_URL and AI_MODEL: see docs/model.md');
 const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith('AI_')));
 
+/** Node gives up on a reply after five minutes. Asking again under the same id joins the same work, as the app does. */
+const patiently = (call) =>
+  call().catch((error) => (error.cause?.code === 'UND_ERR_HEADERS_TIMEOUT' ? patiently(call) : Promise.reject(error)));
+
 test('the model can be reached, and streams words', async () => {
   const { context } = await aServer({ env });
   const { text } = await context.model.ask({
@@ -23,7 +27,7 @@ test('a test is delivered whole and can be scored, or fails without spending the
   const server = await aServer({ env });
   const student = await newStudent(server);
   const id = randomUUID();
-  const reply = await student.startTest({ id, source: 'model' });
+  const reply = await patiently(() => student.startTest({ id, source: 'model' }));
   await annotate(outcome(reply));
   if (reply.status === 201) {
     expect(await student.finish(id, { answers: await answersScoring(server, id, 5) })).toMatchObject({ correct: 5 });
@@ -38,7 +42,7 @@ test('a test is delivered whole and can be scored, or fails without spending the
 test('a doubt is answered with no reasoning shown, or fails and is answered from the notes', async ({ annotate }) => {
   const student = await newStudent(await aServer({ env }));
   const message = { id: randomUUID(), mode: 'explain', text: 'What is the margin of safety?' };
-  const reply = await student.ask('POST', '/assistant/messages', message);
+  const reply = await patiently(() => student.ask('POST', '/assistant/messages', message));
   await annotate(outcome(reply));
   expect(['201', '502 assistant_failed']).toContain(outcome(reply));
   const { answer } = await student.need('POST', '/assistant/messages', { ...message, source: 'builtIn' });

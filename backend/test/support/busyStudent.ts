@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { purgeDeletedAccounts } from '../../src/services/deletion.ts';
 import { answersScoring } from './answers.ts';
 import { startTestServer, type TestServer } from './server.ts';
 import { startMailServer, startProvider } from './services.ts';
@@ -48,9 +49,11 @@ export async function aStudentInEveryTable(server: TestServer, word = 'Asha') {
   await student.need('DELETE', `/subjects/${subjects.find(({ paper }) => paper === '1').id}`);
   await student.need('PATCH', '/me', { tz: 'Pacific/Kiritimati' });
   await student.sync();
+  await (await newStudent(server)).need('DELETE', '/me');
+  await purgeDeletedAccounts(server.context);
   const [mail, provider] = [await startMailServer(), await startProvider()];
   Object.assign(provider.claims, { sub: word, email: student.email });
-  const env = { ...mail.env, ...provider.env, PUBLIC_URL: 'https://study.example', RATE_LIMITS: 'on' };
+  const env = { ...mail.env, ...provider.env, PUBLIC_URL: 'https://localhost', RATE_LIMITS: 'on' };
   const instance = await startTestServer({ env, database: server.database, clock: server.clock });
   try {
     const { need } = clientFor(instance);

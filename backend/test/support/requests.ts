@@ -45,7 +45,7 @@ function requestsOf(student: BusyStudent, paperId: string, repeat: boolean) {
     'POST /tasks/:id/ahead': { params: { id: task.id } },
     'GET /catalog': { query: { level: 'final' } },
     'GET /leaderboard': { query: { scope: 'level' } },
-    'POST /billing/purchase': { body: { planId: 'monthly' } },
+    'POST /billing/purchase': { body: { id: randomUUID(), planId: 'monthly' } },
 
     'POST /tasks/completions': {
       body: {
@@ -126,10 +126,10 @@ export async function validRequest(server, { name }, student: BusyStudent, { rep
 /** As a URL holds it. A lone surrogate has no encoding, so it goes as the bytes that a careless client would send. */
 const inUrl = (value) => (String(value).isWellFormed() ? encodeURIComponent(value) : '%ED%A0%80');
 
-export function send(server, { method, path }, { token, parts: { params, query = {}, body } }) {
+export function send(server, { method, path }, { token, parts: { params, query = {}, body } }, signal?) {
   const search = Object.entries(query).flatMap(([key, value]) => [value].flat().map((one) => `${key}=${inUrl(one)}`));
   const address = path.replace(/:(\w+)/g, (_, key) => inUrl(params[key]));
-  return clientFor(server, token).ask(method, [address, search.join('&')].filter(Boolean).join('?'), body);
+  return clientFor(server, token).ask(method, [address, search.join('&')].filter(Boolean).join('?'), body, signal);
 }
 
 /** Every value inside `holder`, at any depth, with its path such as `body.subjects.0.title`. */

@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import express from 'express';
 import { OAuth2Server } from 'oauth2-mock-server';
 import { SMTPServer } from 'smtp-server';
 
@@ -13,7 +14,7 @@ export async function startMailServer() {
     disabledCommands: ['STARTTLS'],
     onData(stream, { envelope }, done) {
       void text(stream).then((body) => {
-        mails.push({ to: envelope.rcptTo.map(({ address }) => address), body, code: /Enter (\d{6})/.exec(body)?.[1] });
+        mails.push({ to: envelope.rcptTo.map(({ address }) => address), body, code: /Enter (\d+)/.exec(body)?.[1] });
         done();
       });
     },
@@ -36,6 +37,41 @@ export async function startProvider() {
   };
   oidc.service.on('beforeTokenSigning', ({ payload }) => Object.assign(payload, provider.claims));
   return provider;
+}
+
+/** A stand-in that answers as Apple does: it refuses to give an email unless it may post its reply. */
+export async function startPostingProvider() {
+  const oidc = new OAuth2Server();
+  await oidc.issuer.keys.generate('RS256');
+  oidc.service.on('beforeTokenSigning', ({ payload }) =>
+    Object.assign(payload, { email: 'asha@example.com', email_verified: 'true' }),
+  );
+  const app = express()
+    .get('/.well-known/openid-configuration', (_request, response) => {
+      const issuer = oidc.issuer.url;
+      const endpoints = {
+        authorization_endpoint: `${issuer}/ask`,
+        token_endpoint: `${issuer}/token`,
+        jwks_uri: `${issuer}/jwks`,
+      };
+      response.json({ issuer, ...endpoints, response_modes_supported: ['query', 'fragment', 'form_post'] });
+    })
+    .get('/ask', async ({ query, url }, response) => {
+      if (query.response_mode !== 'form_post') return response.status(400).json({ error: 'invalid_request' });
+      const granted = await fetch(oidc.issuer.url + url.replace('/ask', '/authorize'), { redirect: 'manual' });
+      response.json({
+        ...Object.fromEntries(new URL(granted.headers.get('location')).searchParams),
+        user: '{"name":"Asha"}',
+      });
+    })
+    .use(oidc.service.requestHandler);
+  const server = app.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  oidc.issuer.url = `http://127.0.0.1:${server.address().port}`;
+  return {
+    env: { OIDC_ISSUER: oidc.issuer.url, OIDC_CLIENT_ID: 'planner' },
+    close: () => void server.close().closeAllConnections(),
+  };
 }
 
 /** A stand-in for Sentry that keeps each envelope as it arrived. */

@@ -21,7 +21,7 @@ export const typedSubject = z.object({
 const TOO_MANY_SUBJECTS = `You can have at most ${LIMITS.subjects} subjects`;
 
 export const SUBJECT_TWICE = 'You already have a subject of this name';
-const catalogId = field.storableText('Give an id from the catalogue').max(64);
+const catalogId = field.storableText('Give an id from the catalogue', 64).max(64);
 
 /** The place of the first subject, from `from` on, that has an earlier one's title but for case. −1 when none has. */
 export function firstRepeatedTitle(subjects: readonly { title: string }[], from = 0): number {
@@ -59,7 +59,7 @@ export const accountApi = {
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Tell whether the server is up',
+    summary: 'Tell whether the server is up and can save',
     access: 'public',
     reply: emptyReply,
   },

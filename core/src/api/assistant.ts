@@ -13,7 +13,7 @@ export type ChatMode = z.infer<typeof chatMode>;
 export const roomInMessage = (text: string): number => LIMITS.messageLength - [...text].length;
 
 /** Kept exactly as typed. */
-export const messageText = storableText('Type a message')
+export const messageText = storableText('Type a message', LIMITS.messageLength)
   .refine((text) => text.trim() !== '', 'Type a message')
   .refine((text) => roomInMessage(text) >= 0, `Use at most ${LIMITS.messageLength} characters`);
 

@@ -26,9 +26,9 @@ export const billingApi = {
   purchase: {
     method: 'POST',
     path: '/billing/purchase',
-    summary: 'Take a plan. Local billing charges nothing',
+    summary: 'Take a plan, which runs on from any that is held. Local billing charges nothing',
     access: 'student',
-    body: z.object({ planId: billingPlanId }),
+    body: z.object({ id: z.uuid().optional(), planId: billingPlanId }),
     reply,
   },
   restore: { method: 'POST', path: '/billing/restore', summary: 'Restore Pro', access: 'student', reply },

@@ -34,7 +34,7 @@ export const errorReply = z.object({
     code: z.string(),
     /** Fit to show to a student. */
     message: z.string(),
-    /** For `invalid_input`: the path of the first field at fault, such as `subjects.0.title`. */
+    /** For `invalid_input`: the path of the first field at fault, such as `subjects.0.title`. For `unauthorized`: `account` once that is deleted. */
     field: z.string().optional(),
   }),
 });

@@ -15,15 +15,40 @@ export const instant = z.iso.datetime({ offset: true, error: 'Enter a time in IS
 
 const characters = (text: string) => [...text].length;
 
-/** Typed text that both databases can store: no NUL or other control code, and no half of a surrogate pair. */
-export const storableText = (missing: string) =>
-  z.string(missing).regex(/^(?:[^\p{Cc}\p{Cs}]|[\t\n\r])*$/u, 'Remove the characters that cannot be shown');
+/** No field takes more, even with every character a surrogate pair and spaces to spare. */
+const LONGEST_TEXT = 4 * LIMITS.messageLength;
+/** Unicode's own bound for a safe stream. Normalising a longer run takes time by its square. */
+const MARKS_IN_A_RUN = /\p{M}{31}/u;
+const CANNOT_BE_SHOWN = 'Remove the characters that cannot be shown';
+
+/**
+ * Typed text that both databases can store: no NUL or other control code, and no half of a surrogate pair.
+ * Text that would be costly to work on is refused before any later check sees it.
+ */
+export const storableText = (missing: string, max: number) =>
+  z
+    .string(missing)
+    .max(LONGEST_TEXT, { error: `Use at most ${max} characters`, abort: true })
+    .refine((text) => !/(?![\t\n\r])[\p{Cc}\p{Cs}]/u.test(text) && !MARKS_IN_A_RUN.test(text), {
+      error: CANNOT_BE_SHOWN,
+      abort: true,
+    });
+
+/** Messaging apps put these around what is copied. Unclosed, they would turn the text beside it. */
+const DIRECTION_EMBEDDINGS = /[\u202a-\u202c\u2066-\u2069]/g;
+const DIRECTION_OVERRIDES = /[\u202d\u202e]/;
+const visibleIn = (text: string) =>
+  text
+    .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu, '')
+    .replace(/(^| )\p{M}+/gu, '$1')
+    .trim();
 
 /** One line of text in any script, with stray spaces taken out. */
 const line = (min: number, max: number, tooShort: string) =>
-  storableText(tooShort)
-    .overwrite((text) => text.normalize('NFC').replace(/\s+/g, ' ').trim())
-    .refine((text) => characters(text.replace(/\p{Cf}/gu, '').trim()) >= min, tooShort)
+  storableText(tooShort, max)
+    .overwrite((text) => text.normalize('NFC').replace(DIRECTION_EMBEDDINGS, '').replace(/\s+/g, ' ').trim())
+    .refine((text) => !DIRECTION_OVERRIDES.test(text), CANNOT_BE_SHOWN)
+    .refine((text) => characters(visibleIn(text)) >= min, tooShort)
     .refine((text) => characters(text) <= max, `Use at most ${max} characters`);
 
 export const displayName = line(
@@ -36,8 +61,8 @@ export const title = line(1, LIMITS.titleLength, 'Enter a title');
 export const email = z
   .string('Enter your email')
   .trim()
+  .max(254, { error: 'Use at most 254 characters', abort: true })
   .toLowerCase()
-  .max(254, 'Use at most 254 characters')
   .pipe(z.email('Enter one email address, such as you@example.com'));
 
 /** Hours as a number, or as people type them: `2.5`, `2,5`, ` 3 `. */
@@ -46,6 +71,7 @@ function hours({ min, max }: { min: number; max: number }) {
   const typed = z
     .string()
     .trim()
+    .max(20, { error: message, abort: true })
     .regex(/^(?:\d+[.,]?|\d*[.,]\d{1,2})$/, message)
     .transform((text) => Number(text.replace(',', '.')));
   return z.union([z.number(message), typed], message).pipe(z.number().min(min, message).max(max, message));
@@ -78,7 +104,7 @@ function isTimeZone(timeZone: string): boolean {
     return false;
   }
 }
-export const timeZone = z.string().max(64).refine(isTimeZone, 'Give a time zone such as Asia/Kolkata');
+export const timeZone = z.string().max(64, { abort: true }).refine(isTimeZone, 'Give a time zone such as Asia/Kolkata');
 
 /** Why an exam date cannot be chosen on the student's `today`, or null when it can. */
 export function examDateProblem(examDate: Day, today: Day): string | null {

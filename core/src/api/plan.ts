@@ -10,7 +10,11 @@ const MINUTES_IN_A_DAY = 1440;
 const minutes = z.int().min(1).max(MINUTES_IN_A_DAY);
 
 /** A task as it was planned. With it the server can tell one of its own that it has since replaced and forgotten. */
-const taskAsPlanned = workRecord.extend({ date: day });
+const taskAsPlanned = workRecord.extend({
+  chapterId: z.string().max(64),
+  round: z.string().max(64).nullable().default(null),
+  date: day,
+});
 
 export const asPlanned = ({ chapterId, date, leftMinutes, ...task }: Task): DatedWork => ({
   ...workOf({ ...task, chapterId: chapterId ?? '', minutes: task.minutes + leftMinutes }),

@@ -216,7 +216,7 @@ export const practiceApi = {
     params: idParams,
     body: z.object({
       reason: z.enum(REPORT_REASONS, 'Choose a reason'),
-      detail: storableText('Write the detail as text')
+      detail: storableText('Write the detail as text', LIMITS.reportDetailLength)
         .trim()
         .max(LIMITS.reportDetailLength, `Use at most ${LIMITS.reportDetailLength} characters`)
         .default(''),

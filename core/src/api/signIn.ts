@@ -11,11 +11,12 @@ export const APP_RETURN_URL = 'cmaplanner://sign-in';
 export const SOCIAL_CALLBACK_PATH = '/sign-in/callback';
 
 const SIX_DIGITS = 'Enter the six digits from the email';
-/** As people paste it: `123 456` and `123-456` count. */
+/** As people paste it: `123 456` and `123-456` count. An email that has been sent many codes gets ones of twelve digits. */
 const code = z
   .string(SIX_DIGITS)
+  .max(100, { error: SIX_DIGITS, abort: true })
   .overwrite((text) => text.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, SIX_DIGITS);
+  .regex(/^(?:\d{6}){1,2}$/, SIX_DIGITS);
 
 const open = { access: 'public', method: 'POST' } as const;
 

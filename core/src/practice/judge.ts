@@ -1,5 +1,5 @@
 import { answerIsKey } from './checks/answer.ts';
-import { checkCalculation } from './checks/calculation.ts';
+import { checkCalculation, lacksFigures } from './checks/calculation.ts';
 import { areDistinct } from './checks/distinct.ts';
 import { withoutLabels } from './checks/labels.ts';
 import { isReadable } from './checks/readable.ts';
@@ -31,6 +31,9 @@ export function judgeQuestion(raw: unknown): Verdict {
   if (outcome.finding === 'disagrees') {
     return faulty('calculation', `"calculation" comes to ${outcome.result}, which is not the keyed option`);
   }
+
+  if (lacksFigures(stem, calculation))
+    return faulty('calculation', '"calculation" uses amounts that "stem" does not give');
 
   const inWorking = workingFault(explanation, options, correctIndex, outcome.finding !== 'unusable');
   if (inWorking) return faulty('working', inWorking);

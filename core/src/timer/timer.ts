@@ -84,3 +84,12 @@ export function readTimer(stored: FocusTimer, now: number): TimerReading {
     breakSecondsLeft: toSeconds(breakMsLeft),
   };
 }
+
+/** When the timer will next move on by itself, and to what. Null while it waits for the student. */
+export function nextSignal(timer: FocusTimer): { at: number; phase: TimerPhase } | null {
+  const { block, breakSince, breakMin } = timer;
+  const [from, length] = block
+    ? [block.runningSince, blockMs(timer) - block.bankedMs]
+    : [breakSince, breakMin * MINUTE_MS];
+  return from === null ? null : { at: from + length, phase: readTimer(timer, from + length).phase };
+}

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { device } from '../store/device.ts';
+import { revokeHeld } from '../store/revocation.ts';
 import { session } from '../store/session.ts';
 import { signIn } from '../store/signIn.ts';
 import { useOnline } from './useOnline.ts';
@@ -9,7 +10,7 @@ import { useOnline } from './useOnline.ts';
 export function useLaunch() {
   useEffect(() => {
     const stopWatching = device.watch();
-    void session.resume();
+    void signIn.resumeCode().then(session.resume);
     return () => {
       stopWatching();
       session.suspend();
@@ -18,7 +19,7 @@ export function useLaunch() {
 
   const online = useOnline();
   const current = useStore(session.state);
-  useEffect(() => void signIn.meetServer(), [online, current.status]);
+  useEffect(() => void Promise.all([signIn.meetServer(), revokeHeld()]), [online, current.status]);
   const fontsSettled = useStore(device.state, (state) => state.fontsSettled);
   return fontsSettled && current.status !== 'opening' ? current : null;
 }

@@ -23,7 +23,10 @@ export function useTapShield() {
   const { spot } = useStore(lastTap);
   useEffect(() => {
     if (!spot) return;
-    const timer = setTimeout(() => lastTap.setState({ spot: null }), DOUBLE_TAP_MS);
+    const timer = setTimeout(
+      () => lastTap.setState((now) => (now.spot === spot ? { spot: null } : now)),
+      DOUBLE_TAP_MS,
+    );
     return () => clearTimeout(timer);
   }, [spot]);
   return spot;

@@ -1,6 +1,7 @@
 import { upgradeStorage } from '../services/storage/upgrade.ts';
 import type { AccountServices } from './accountServices.ts';
 import { createAssistant } from './assistant/assistant.ts';
+import { unsentTexts } from './assistant/unsent.ts';
 import { createLeaderboard } from './leaderboard.ts';
 import { createNotes } from './notes.ts';
 import { createOnboardingDraft } from './onboardingDraft.ts';
@@ -78,6 +79,8 @@ export async function openAccount(services: AccountServices) {
     assistant,
     leaderboard,
     settings,
+    /** How many changes and messages exist only on this device. */
+    countUnsent: () => outbox.state.getState().entries.length + unsentTexts(assistant.state.getState()).length,
   };
 }
 

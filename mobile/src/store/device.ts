@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { announceMark } from '../services/device/announce.ts';
+import { announce, announceMark } from '../services/device/announce.ts';
 import { keepAwake } from '../services/device/awake.ts';
 import { watchConnection } from '../services/device/connection';
 import { loadFonts } from '../services/device/fonts';
@@ -12,6 +12,7 @@ const state = createStore(() => ({ online: true, inFront: true, fontsSettled: fa
 
 export const device = {
   state,
+  announce,
   announceMark,
   keepAwake,
 

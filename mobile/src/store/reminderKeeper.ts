@@ -1,5 +1,6 @@
 import type { Task } from '@cma/core/api/records.ts';
 import { addDays } from '@cma/core/calendar/day.ts';
+import { nextSignal } from '@cma/core/timer/timer.ts';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '../locales/i18n.ts';
 import type { Reminder, ReminderPermission, ReminderScheduler } from '../services/reminders/scheduler.ts';
@@ -19,6 +20,16 @@ function remindersFor(tasks: Task[], time: string, now: Date): Reminder[] {
   });
 }
 
+/** A locked phone runs no JavaScript, so the end of a block or a break is scheduled as it begins. */
+function timerSignalOf({ timer }: Account, now: Date): Reminder[] {
+  const { active } = timer.state.getState();
+  const signal = active && nextSignal(active.timer);
+  if (!signal || signal.at <= now.getTime()) return [];
+  return [
+    { at: new Date(signal.at), title: i18n.t(`today:timer.phase.${signal.phase}`), text: active.task.chapterTitle },
+  ];
+}
+
 /** Keeps the device's reminders in step with the one account that it follows. */
 export function createReminderKeeper(scheduler: ReminderScheduler, now: () => Date) {
   const state = createStore<{ permission: ReminderPermission | null; failed: boolean }>(() => ({
@@ -30,8 +41,9 @@ export function createReminderKeeper(scheduler: ReminderScheduler, now: () => Da
   let standing: string | null = null;
 
   function wanted(): Reminder[] {
-    const time = followed?.study.state.getState().data?.snapshot?.user.reminderTime;
-    return followed && time ? remindersFor(followed.tasks.current(), time, now()) : [];
+    if (!followed) return [];
+    const time = followed.study.current()?.user.reminderTime;
+    return [...timerSignalOf(followed, now()), ...(time ? remindersFor(followed.tasks.current(), time, now()) : [])];
   }
 
   async function reschedule() {
@@ -60,7 +72,11 @@ export function createReminderKeeper(scheduler: ReminderScheduler, now: () => Da
     /** Gives the way to stop following. The reminders then stay, as they must when the app is closed. */
     follow(account: Account): () => void {
       followed = account;
-      const stops = [account.study.state.subscribe(refresh), account.tasks.subscribe(refresh)];
+      const stops = [
+        account.study.state.subscribe(refresh),
+        account.tasks.subscribe(refresh),
+        account.timer.state.subscribe(refresh),
+      ];
       void refresh();
       return () => stops.forEach((stop) => stop());
     },

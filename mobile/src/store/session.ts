@@ -15,6 +15,7 @@ import { deviceStore } from '../services/storage/deviceStore.ts';
 import { openAccount, type Account } from './account.ts';
 import { keepInSync } from './keepInSync.ts';
 import { cancelReminders, keepReminders } from './reminders.ts';
+import { revoke } from './revocation.ts';
 import { toast } from './toast.ts';
 
 /** Why the student is at Welcome, where that needs saying. */
@@ -29,8 +30,6 @@ interface SignedIn {
 }
 type SessionState = { status: 'opening' } | { status: 'signedOut'; farewell: Farewell } | SignedIn;
 
-const SIGN_OUT_TIMEOUT_MS = 4000;
-
 const state = createStore<SessionState>(() => ({ status: 'opening' }));
 
 function show(next: SessionState) {
@@ -41,16 +40,15 @@ function show(next: SessionState) {
 
 async function enter({ token, accountId }: Credentials) {
   let closed = false;
-  let deletionSent = false;
+
   const storage = openAccountStorage(deviceStore, accountId, () => toast.show(t('storageFull')));
   const api = createApi({
     serverUrl,
     token,
     onFailure(endpoint, failure) {
       crashReports.noteFailure(endpoint, failure);
-      // After a deletion whose reply was lost, the refused token is the only sign that it went through.
-      // Where the token had merely expired, the student has still asked for the data to go.
-      if (failedWith(failure, 'unauthorized')) void leave('expired', deletionSent ? 'erase' : 'keep');
+      if (!failedWith(failure, 'unauthorized')) return;
+      void (failure.field === 'account' ? leave('deleted', 'erase') : leave('expired', 'keep'));
     },
   });
 
@@ -64,14 +62,18 @@ async function enter({ token, accountId }: Credentials) {
   }
 
   async function signOut() {
-    // Signing out works offline too. The token then leaves the device, and expires on the server.
-    await Promise.allSettled([api(accountApi.signOut, {}, SIGN_OUT_TIMEOUT_MS)]);
-    await leave(null, account.outbox.state.getState().entries.length > 0 ? 'keep' : 'erase');
+    await Promise.allSettled([revoke(token)]);
+    await leave(null, account.countUnsent() > 0 ? 'keep' : 'erase');
   }
 
   async function deleteAccount() {
-    deletionSent = true;
-    await api(accountApi.remove, {});
+    try {
+      await api(accountApi.remove, {});
+    } catch (error) {
+      // The reply may have been lost. If the account is gone, this call says so and `onFailure` leaves.
+      await Promise.allSettled([api(accountApi.me, {})]);
+      if (!closed) throw error;
+    }
     await leave('deleted', 'erase');
   }
 

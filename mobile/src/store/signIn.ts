@@ -6,10 +6,23 @@ import { serverUrl } from '../services/api/serverUrl';
 import { crashReports } from '../services/crashReports/crashReports.ts';
 import { socialSignIn } from '../services/device/socialSignIn';
 import type { ProviderReturn } from '../services/device/socialSignIn.types.ts';
+import { awaitedCode } from '../services/storage/credentials.ts';
 import { session } from './session.ts';
 
 const api = createApi({ serverUrl });
-const state = createStore<{ server: ReplyOf<typeof signInApi.serverInfo> | null }>(() => ({ server: null }));
+const state = createStore<{ server: ReplyOf<typeof signInApi.serverInfo> | null; codeSentTo: string | null }>(() => ({
+  server: null,
+  codeSentTo: null,
+}));
+
+const CODE_AWAITED_MS = 600_000;
+
+async function awaitCode(email: string | null) {
+  state.setState({ codeSentTo: email });
+  await Promise.allSettled([
+    email ? awaitedCode.write({ email, until: Date.now() + CODE_AWAITED_MS }) : awaitedCode.remove(),
+  ]);
+}
 
 async function finishSocial(body: ProviderReturn | null) {
   if (body) await session.begin(await api(signInApi.finishSocial, { body }));
@@ -26,15 +39,23 @@ export const signIn = {
     if (server?.sentryDsn) await crashReports.start(server.sentryDsn).catch(console.warn);
   },
 
-  /** True when the student must now enter a code. The local stand-in needs none. */
-  async byEmail(email: string): Promise<boolean> {
+  /** Asks for a code. The local stand-in signs in with none. */
+  async byEmail(email: string) {
     const { token, accountId } = await api(signInApi.byEmail, { body: { email } });
-    if (!token || !accountId) return true;
-    await session.begin({ token, accountId });
-    return false;
+    await (token && accountId ? session.begin({ token, accountId }) : awaitCode(email));
   },
 
-  byCode: async (body: { email: string; code: string }) => session.begin(await api(signInApi.byCode, { body })),
+  async byCode(body: { email: string; code: string }) {
+    await session.begin(await api(signInApi.byCode, { body }));
+    await awaitCode(null);
+  },
+
+  giveUpCode: () => awaitCode(null),
+
+  async resumeCode() {
+    const awaited = await awaitedCode.read();
+    state.setState({ codeSentTo: awaited && awaited.until > Date.now() ? awaited.email : null });
+  },
 
   async byProvider() {
     const { url, secret } = await api(signInApi.startSocial, { body: { from: socialSignIn.from } });

@@ -6,7 +6,7 @@ import { settingsApi } from '@cma/core/api/settings.ts';
 import { syncApi, type Snapshot } from '@cma/core/api/sync.ts';
 import { applyChanges, NAME_LENGTH, withPatch, type Part } from '@cma/core/sync/parts.ts';
 import { z } from 'zod';
-import { failedWith } from '../services/api/failure.ts';
+import { failedWith, isRefusal } from '../services/api/failure.ts';
 import { storedStudy, type HeldStudy } from '../services/storage/storedStudy.ts';
 import type { AccountServices } from './accountServices.ts';
 import type { Outbox } from './outbox.ts';
@@ -58,6 +58,18 @@ export function createStudy(services: AccountServices, outbox: Outbox) {
     sync: remote.refresh,
     change,
     update,
+
+    /** Waits for a request. If it fails, its reply may only have been lost, so the server's state decides by `tookEffect`. */
+    async confirm(request: Promise<unknown>, tookEffect: (snapshot: Snapshot) => boolean) {
+      try {
+        await request;
+      } catch (error) {
+        if (isRefusal(error) && !failedWith(error, 'not_found')) throw error;
+        await remote.refresh();
+        const snapshot = current();
+        if (!snapshot || remote.state.getState().error || !tookEffect(snapshot)) throw error;
+      }
+    },
 
     /** Tells the server the device's zone if it has another, once for each change. */
     async followZone(tz: string) {

@@ -8,9 +8,11 @@ import type { Study } from './study.ts';
 /** The free limit that was reached, or `browsing` when the student asked to see the plans. */
 export type OfferReason = keyof typeof FREE_PER_DAY | 'browsing';
 
-export function createSubscription({ billing, now }: AccountServices, study: Study) {
+export function createSubscription({ billing, newId, now }: AccountServices, study: Study) {
   const state = createStore<{ reason: OfferReason | null; onPro?: () => void }>(() => ({ reason: null }));
   const close = () => state.setState({ reason: null }, true);
+
+  let purchaseId: string | undefined;
 
   async function take(entitlement: Entitlement) {
     await study.update(() => ({ entitlement }));
@@ -35,7 +37,18 @@ export function createSubscription({ billing, now }: AccountServices, study: Stu
       await study.update(() => ({ entitlement }));
       return plans;
     },
-    purchase: (planId: BillingPlan['id']) => billing.purchase(planId).then(take),
+    async purchase(planId: BillingPlan['id']) {
+      const before = study.current()?.entitlement.expiresAt ?? '';
+      const bought = await billing.purchase(planId, (purchaseId ??= newId())).catch(async (error: unknown) => {
+        // Only the reply may have been lost.
+        const held = await billing.current().catch(() => null);
+        if (held?.expiresAt && held.expiresAt > before) return held;
+        void study.sync();
+        throw error;
+      });
+      purchaseId = undefined;
+      return take(bought);
+    },
     restore: () => billing.restore().then(take),
   };
 }

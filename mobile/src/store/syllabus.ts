@@ -23,6 +23,9 @@ export function createSyllabus({ api, newId }: AccountServices, { study }: Accou
     unconfirmed = null;
   }
 
+  const remove = (list: 'subjects' | 'chapters', id: string, send: () => Promise<Snapshot>) =>
+    study.confirm(study.change(send), (snapshot) => snapshot[list].every((kept) => kept.id !== id));
+
   return {
     regenerate: () => study.change(() => api(planApi.regenerate, {})),
 
@@ -30,7 +33,7 @@ export function createSyllabus({ api, newId }: AccountServices, { study }: Accou
 
     addSubjects: (choice: BodyOf<'addSubjects'>) =>
       addOnce(choice, (id) => api(syllabusApi.addSubjects, { body: { ...choice, id } })),
-    removeSubject: (id: string) => study.change(() => api(syllabusApi.removeSubject, { params: { id } })),
+    removeSubject: (id: string) => remove('subjects', id, () => api(syllabusApi.removeSubject, { params: { id } })),
     orderSubjects: (subjectIds: string[]) =>
       study.change(() => api(syllabusApi.orderSubjects, { body: { subjectIds } })),
 
@@ -38,7 +41,7 @@ export function createSyllabus({ api, newId }: AccountServices, { study }: Accou
       addOnce(chapter, (id) => api(syllabusApi.addChapter, { body: { ...chapter, id } })),
     editChapter: (id: string, body: BodyOf<'editChapter'>) =>
       study.change(() => api(syllabusApi.editChapter, { params: { id }, body })),
-    removeChapter: (id: string) => study.change(() => api(syllabusApi.removeChapter, { params: { id } })),
+    removeChapter: (id: string) => remove('chapters', id, () => api(syllabusApi.removeChapter, { params: { id } })),
     orderChapters: (id: string, chapterIds: string[]) =>
       study.change(() => api(syllabusApi.orderChapters, { params: { id }, body: { chapterIds } })),
   };

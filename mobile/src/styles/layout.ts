@@ -3,7 +3,7 @@ import { color, size, space } from './tokens.ts';
 
 /** Arrangements that every feature needs. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.cards },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { FormattedAnswer } from '../../src/components/assistant/FormattedAnswer.tsx';
+import { Markdown } from '../../src/components/ui/Markdown.tsx';
 import { launchAsStudent, openTab, press, type } from '../support/app.tsx';
 
 test('a message is sent in the chosen mode and answered', async () => {
@@ -17,7 +17,7 @@ test('a message is sent in the chosen mode and answered', async () => {
 });
 
 test('C1: an answer is formatted, and its figures read as written', () => {
-  render(<FormattedAnswer text={'**Profit** is 500*12*3\n\n|Year|Cash|\n|-|-|\n|1|₹900|'} />);
+  render(<Markdown look="night" text={'**Profit** is 500*12*3\n\n|Year|Cash|\n|-|-|\n|1|₹900|'} />);
   expect(screen.getByText('Profit')).toHaveStyle({ fontFamily: 'Inter_700Bold' });
   expect(screen.getByText('Profit is 500*12*3')).toBeOnTheScreen();
   expect(screen.getByTestId('table')).toHaveTextContent('YearCash1₹900');

@@ -1,6 +1,6 @@
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { HoursLine, PercentBars } from '../../src/components/reports/charts.tsx';
+import { PercentBars, TrendLine } from '../../src/components/reports/charts.tsx';
 import { launchAsStudent, openTab, press } from '../support/app.tsx';
 
 test('Reports shows its figures', async () => {
@@ -13,7 +13,12 @@ test('Reports shows its figures', async () => {
 test('both charts draw, each with its text alternative', () => {
   const size = { width: 311, height: 180 };
   render(
-    <HoursLine {...size} accessibilityLabel="Hours" data={[0, 7].map((hours) => ({ label: `${hours} Mar`, hours }))} />,
+    <TrendLine
+      {...size}
+      leastTop={4}
+      accessibilityLabel="Hours"
+      data={[0, 7].map((value) => ({ label: `${value} Mar`, value }))}
+    />,
   );
   expect(screen.getByRole('image', { name: 'Hours' })).toBeOnTheScreen();
   render(<PercentBars {...size} accessibilityLabel="Shares" data={[{ label: '1', percent: 25, fill: 'blue' }]} />);

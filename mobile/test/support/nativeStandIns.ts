@@ -30,6 +30,7 @@ jest.mock('expo-notifications', () => {
     AndroidImportance: { DEFAULT: 5 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationChannelAsync: jest.fn(async () => null),
+    setNotificationHandler: (handler) => void (system.handler = handler),
     getPermissionsAsync: async () => system.permission,
     requestPermissionsAsync: async () => (system.permission = { granted: system.allows, canAskAgain: false }),
     scheduleNotificationAsync: async (request) => String(system.scheduled.push(request)),

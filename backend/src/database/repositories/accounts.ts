@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Db, Instant, Tables } from '../tables.ts';
+import type { Db, Tables } from '../tables.ts';
+import type { Instant } from '../tables/columns.ts';
 
 /** The account with this email, made now if there is none. */
 export const ensureAccount = (db: Db, email: string, now: Instant) =>
@@ -32,9 +33,14 @@ export const deleteExpiredTokens = (db: Db, accountId: string, now: Instant) =>
 /** Frees the email and takes away every way in. The rows wait for `eraseAccount`. */
 export async function closeAccount(db: Db, id: string, now: Instant): Promise<void> {
   await db.updateTable('accounts').set({ email: null, deletedRequestedAt: now }).where('id', '=', id).execute();
+  const tokens = db.selectFrom('tokens').select(['hash', 'expiresAt']).where('accountId', '=', id);
+  await db.insertInto('closedTokens').columns(['hash', 'expiresAt']).expression(tokens).execute();
   await db.deleteFrom('tokens').where('accountId', '=', id).execute();
   await db.deleteFrom('identities').where('accountId', '=', id).execute();
 }
+
+export const findClosedToken = (db: Db, hash: string) =>
+  db.selectFrom('closedTokens').select('hash').where('hash', '=', hash).executeTakeFirst();
 
 export const findClosedAccount = (db: Db) =>
   db.selectFrom('accounts').select('id').where('deletedRequestedAt', 'is not', null).limit(1).executeTakeFirst();

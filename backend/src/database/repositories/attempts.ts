@@ -1,5 +1,6 @@
 import type { Day } from '@cma/core/calendar/day.ts';
-import type { Db, Instant, Tables } from '../tables.ts';
+import type { Db, Tables } from '../tables.ts';
+import type { Instant } from '../tables/columns.ts';
 
 export type AttemptRow = Tables['attempts'];
 

@@ -1,4 +1,5 @@
-import type { Db, Instant, Tables } from '../tables.ts';
+import type { Db, Tables } from '../tables.ts';
+import type { Instant } from '../tables/columns.ts';
 import type { Run } from './generations.ts';
 
 export type ThreadRow = Tables['chatThreads'];

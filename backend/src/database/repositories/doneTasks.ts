@@ -1,5 +1,6 @@
 import type { Day } from '@cma/core/calendar/day.ts';
-import type { Db, Instant } from '../tables.ts';
+import type { Db } from '../tables.ts';
+import type { Instant } from '../tables/columns.ts';
 import { WORK } from './tasks.ts';
 
 const doneTasksOf = (db: Db, studentId: string) =>

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Question } from '@cma/core/practice/question.ts';
 import { z } from 'zod';
-import { flag, type Db, type Tables } from '../tables.ts';
+import type { Db, Tables } from '../tables.ts';
+import { flag } from '../tables/columns.ts';
 
 type QuestionRow = Tables['questions'];
 type Choice = Pick<QuestionRow, 'chosenIndex' | 'chosenAt'>;

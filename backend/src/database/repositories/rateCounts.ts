@@ -1,4 +1,5 @@
-import type { Db, Instant, Tables } from '../tables.ts';
+import type { Db, Tables } from '../tables.ts';
+import type { Instant } from '../tables/columns.ts';
 
 /** Adds hits to a key's count for one window, and gives the new total. */
 export async function addHits(db: Db, count: Tables['rateCounts']): Promise<number> {
@@ -15,3 +16,5 @@ export async function addHits(db: Db, count: Tables['rateCounts']): Promise<numb
 
 export const deleteEndedCounts = (db: Db, now: Instant) =>
   db.deleteFrom('rateCounts').where('resetsAt', '<=', now).execute();
+
+export const deleteCounts = (db: Db, key: string) => db.deleteFrom('rateCounts').where('key', '=', key).execute();

@@ -1,4 +1,5 @@
-import type { Db, Instant, Tables } from '../tables.ts';
+import type { Db, Tables } from '../tables.ts';
+import type { Instant } from '../tables/columns.ts';
 
 export const replaceCode = (db: Db, code: Tables['signInCodes']) =>
   db

@@ -1,7 +1,8 @@
 // The plan's rows. `doneTasks.ts` reads what was done of them.
 import type { Day } from '@cma/core/calendar/day.ts';
 import type { Insertable, Selectable } from 'kysely';
-import type { Db, Instant, Tables } from '../tables.ts';
+import type { Db, Tables } from '../tables.ts';
+import type { Instant } from '../tables/columns.ts';
 import { inBatches } from './batches.ts';
 
 export type TaskRow = Selectable<Tables['tasks']>;

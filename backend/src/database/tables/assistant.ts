@@ -1,6 +1,6 @@
 import type { ChatMode } from '@cma/core/api/assistant.ts';
 import type { QuestionSource } from '@cma/core/api/practice.ts';
-import type { Instant } from '../tables.ts';
+import type { Instant } from './columns.ts';
 
 export interface AssistantTables {
   chatThreads: {

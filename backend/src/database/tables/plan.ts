@@ -3,7 +3,7 @@ import type { Day } from '@cma/core/calendar/day.ts';
 import type { DatedWork } from '@cma/core/plan/days.ts';
 import type { Fit } from '@cma/core/plan/schedule.ts';
 import type { Generated } from 'kysely';
-import type { Flag, Instant } from '../tables.ts';
+import type { Flag, Instant } from './columns.ts';
 
 export interface PlanTables {
   /** A JSON list of subject and chapter ids. Their own `position` keeps the syllabus order. */

@@ -1,7 +1,7 @@
 import type { Level } from '@cma/core/api/fields.ts';
 import type { AttemptSummary, QuestionSource, REPORT_REASONS } from '@cma/core/api/practice.ts';
 import type { Day } from '@cma/core/calendar/day.ts';
-import type { Flag, Instant } from '../tables.ts';
+import type { Flag, Instant } from './columns.ts';
 
 export interface PracticeTables {
   /** A test that the model is writing, or one that ended with no attempt. Its id becomes the attempt's. */

@@ -1,4 +1,4 @@
-import type { Instant } from '../tables.ts';
+import type { Instant } from './columns.ts';
 
 export interface SignInTables {
   /** The latest code for an email, which need not have an account. */

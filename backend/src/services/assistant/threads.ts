@@ -10,7 +10,7 @@ import {
   type ExchangeRow,
   type ThreadRow,
 } from '../../database/repositories/chat.ts';
-import type { Instant } from '../../database/tables.ts';
+import type { Instant } from '../../database/tables/columns.ts';
 import { notFound } from '../refusal.ts';
 import type { StudentScope } from '../student.ts';
 import { ownSubject } from '../subjects.ts';

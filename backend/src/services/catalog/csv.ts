@@ -4,7 +4,7 @@ import { LIMITS } from '@cma/core/limits.ts';
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 import type { CatalogPaper } from '../../database/repositories/catalog.ts';
-import { flag } from '../../database/tables.ts';
+import { flag } from '../../database/tables/columns.ts';
 import { readSheet, type SheetRow } from './sheet.ts';
 import { toPercent, toWeight } from './weight.ts';
 
@@ -80,6 +80,15 @@ function conflictsOf(row: Row, samePaper: Row[]): string[] {
   ];
 }
 
+/** A spreadsheet keeps 60% as 0.6, which read as a percentage would make a half-hour chapter. */
+function fractionalWeights(rows: Row[]): string[] {
+  const weights = rows.flatMap(({ weightPercent }) => weightPercent ?? []);
+  if (!rows[0] || weights.length === 0 || weights.some((weight) => weight > 1) || weights.length >= 100) return [];
+  return [
+    `Line ${rows[0].line}, weightPercent: Paper ${rows[0].paper}'s weights (${weights.slice(0, 5).join(', ')}) look like fractions. Give percentages, such as 60 for 0.6`,
+  ];
+}
+
 /** Groups the rows by paper, or throws with the bad ones, each named by its line. */
 function checkRows(sheet: SheetRow[]): Row[][] {
   const papers = new Map<string, Row[]>();
@@ -103,6 +112,7 @@ function checkRows(sheet: SheetRow[]): Row[][] {
     }
     if (problems.length >= PROBLEMS_SHOWN) throw new Error([...problems, 'Later lines were not checked'].join('\n'));
   }
+  problems.push(...[...papers.values()].flatMap(fractionalWeights));
   if (problems.length > 0) throw new Error(problems.join('\n'));
   if (papers.size === 0) throw new Error('The file has no chapters');
   return [...papers.values()];

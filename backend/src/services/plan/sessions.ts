@@ -1,9 +1,9 @@
 import type { ValidRequestOf } from '@cma/core/api/endpoint.ts';
 import { planApi } from '@cma/core/api/plan.ts';
-import { earlierOf } from '@cma/core/calendar/day.ts';
-import { insertSession } from '../../database/repositories/studySessions.ts';
+import { addDays, earlierOf } from '@cma/core/calendar/day.ts';
+import { insertSession, listSessions } from '../../database/repositories/studySessions.ts';
 import { dayAt, type StudentScope } from '../student.ts';
-import { toInstant } from '../time.ts';
+import { later, toInstant } from '../time.ts';
 import { recount } from './recount.ts';
 import { replan } from './replan.ts';
 import { recallTasks } from './taskRows.ts';
@@ -25,5 +25,10 @@ export async function logSession(
     startedAt,
     day: dayAt(scope, startedAt),
   });
-  if (task && (await recount(scope, [task.chapterId]))) await replan(scope);
+  // Overlapping minutes count once, so this session can take some from another chapter's.
+  const others = await listSessions(db, student.id, addDays(dayAt(scope, startedAt), -1));
+  const touched = others.filter(
+    (other) => other.startedAt >= startedAt && other.startedAt < later(startedAt, minutes * 60_000),
+  );
+  if (await recount(scope, [...new Set(touched.flatMap(({ work }) => work?.chapterId ?? []))])) await replan(scope);
 }

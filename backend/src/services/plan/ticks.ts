@@ -4,7 +4,7 @@ import { earlierOf, type Day } from '@cma/core/calendar/day.ts';
 import { beats } from '@cma/core/plan/ticks.ts';
 import type { AttemptRow } from '../../database/repositories/attempts.ts';
 import { listPracticeTasks, updateTask, type TaskRow } from '../../database/repositories/tasks.ts';
-import type { Instant } from '../../database/tables.ts';
+import type { Instant } from '../../database/tables/columns.ts';
 import { dayAt, type StudentScope } from '../student.ts';
 import { startOfDay, toInstant } from '../time.ts';
 import { recount } from './recount.ts';

@@ -11,7 +11,8 @@ import {
   type GenerationRow,
   type Run,
 } from '../../database/repositories/generations.ts';
-import type { Db, Instant } from '../../database/tables.ts';
+import type { Db } from '../../database/tables.ts';
+import type { Instant } from '../../database/tables/columns.ts';
 import { holdLease, leaseFrom, waitWhile } from '../lease.ts';
 import { notFound, refusal } from '../refusal.ts';
 import type { StudentScope } from '../student.ts';

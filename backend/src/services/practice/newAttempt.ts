@@ -5,7 +5,7 @@ import { findLatestAttempt, insertAttempt, type AttemptRow } from '../../databas
 import { deleteGeneration } from '../../database/repositories/generations.ts';
 import { insertQuestions, type NewQuestion } from '../../database/repositories/questions.ts';
 import { noteSeen } from '../../database/repositories/seenItems.ts';
-import { flag } from '../../database/tables.ts';
+import { flag } from '../../database/tables/columns.ts';
 import { spendFreeUse } from '../freeLimits.ts';
 import { notFound } from '../refusal.ts';
 import type { StudentScope } from '../student.ts';

@@ -2,7 +2,7 @@ import { earlierOf, laterOf } from '@cma/core/calendar/day.ts';
 import { isRight, practicePoints } from '@cma/core/practice/scoring.ts';
 import { listOverdueMocks, updateAttempt, type AttemptRow } from '../../database/repositories/attempts.ts';
 import { listQuestions, type StoredQuestion } from '../../database/repositories/questions.ts';
-import { flag, type Instant } from '../../database/tables.ts';
+import { flag, type Instant } from '../../database/tables/columns.ts';
 import { refreshAccuracy } from '../chapters.ts';
 import { tickPracticeTask } from '../plan/ticks.ts';
 import { recomputeScores } from '../scores.ts';

@@ -1,9 +1,10 @@
+import { hostOf, isLoopback } from '../../config/hosts.ts';
 import type { Context } from '../../context.ts';
 import { refusal } from '../refusal.ts';
 
 const SMTP_TIMEOUT_MS = 8000;
 
-/** Mails the code, or prints it in the terminal where there is no mail server. Production always has one. */
+/** Mails the code, or prints it in the terminal where there is no mail server.  */
 export async function deliverCode(
   { settings, log }: Context,
   email: string,
@@ -15,6 +16,7 @@ export async function deliverCode(
   try {
     await createTransport({
       url: settings.smtpUrl,
+      requireTLS: !isLoopback(hostOf(settings.smtpUrl)),
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,
       socketTimeout: SMTP_TIMEOUT_MS,

@@ -8,7 +8,12 @@ import { refusal } from '../refusal.ts';
 import { hashOf, issueToken } from '../tokens.ts';
 
 const PROVIDER_TIMEOUT_S = 8;
-const verified = z.object({ email: emailField, email_verified: z.literal([true, 'true']) });
+const yes = z.literal([true, 'true', '1', 1]);
+/** Microsoft Entra gives no `email_verified`. Its `xms_edov` says that the owner of the email's domain vouches for it. */
+const verified = z.union([
+  z.object({ email: emailField, email_verified: yes }),
+  z.object({ email: emailField, xms_edov: yes }),
+]);
 
 /**
  * The app that begins a sign-in keeps one secret, and the state, nonce and PKCE verifier all derive from it.
@@ -49,6 +54,8 @@ export async function startSocial(context: Context, from: 'app' | 'web') {
     nonce: expectedNonce,
     code_challenge: await client.calculatePKCECodeChallenge(pkceCodeVerifier),
     code_challenge_method: 'S256',
+    // Apple gives an email only to a reply that is posted.
+    ...(config.serverMetadata().response_modes_supported?.includes('form_post') && { response_mode: 'form_post' }),
   });
   return { url: url.href, secret };
 }

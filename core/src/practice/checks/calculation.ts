@@ -59,3 +59,8 @@ export function checkCalculation(calculation: string, options: string[], correct
   );
   return { finding: hasRival || isDoubtfulPercent(key, result) ? 'agrees' : 'singles out the key' };
 }
+
+/** A small model copies the prompt's sum under a stem with no figure in it, which nobody could answer. */
+export const lacksFigures = (stem: string, calculation: string | null | undefined): boolean =>
+  /(?<![\d.])(?!10+\b)\d{4}/.test(calculation?.replaceAll(',', '') ?? '') &&
+  !/\d|hundred|thousand|lakh|crore|million/i.test(stem);

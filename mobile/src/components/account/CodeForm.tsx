@@ -6,10 +6,9 @@ import { Button } from '../ui/Button.tsx';
 import { FormField } from '../ui/FormField.tsx';
 import { Notice } from '../ui/Notice.tsx';
 
-export function CodeForm({ email, onBack }: { email: string; onBack: () => void }) {
+export function CodeForm({ email }: { email: string }) {
   const { t } = useTranslation('account');
-  const { control, submit, check, resend, printed } = useCodeForm(email);
-  const error = resend.error ?? check.error;
+  const { control, submit, check, resend, printed, error, giveUp } = useCodeForm(email);
   return (
     <View style={layout.stack}>
       <FormField
@@ -26,7 +25,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
       <Button label={t('code.submit')} busy={check.busy} onPress={submit} />
       <View style={layout.spread}>
         <Button kind="text" label={t('code.resend')} busy={resend.busy} onPress={resend.run} />
-        <Button kind="text" label={t('code.back')} onPress={onBack} />
+        <Button kind="text" label={t('code.back')} onPress={giveUp} />
       </View>
     </View>
   );

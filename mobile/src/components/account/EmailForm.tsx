@@ -6,9 +6,9 @@ import { Button } from '../ui/Button.tsx';
 import { FormField } from '../ui/FormField.tsx';
 import { Notice } from '../ui/Notice.tsx';
 
-export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }) {
+export function EmailForm() {
   const { t } = useTranslation(['account', 'common']);
-  const { control, submit, byEmail, byProvider, provider, error } = useEmailForm(onCodeSent);
+  const { control, submit, byEmail, byProvider, provider, error } = useEmailForm();
   return (
     <View style={layout.stack}>
       <FormField

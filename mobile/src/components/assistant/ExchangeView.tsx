@@ -1,7 +1,9 @@
 import type { QuestionSource } from '@cma/core/api/practice.ts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useAnswerSoFar, type Exchange } from '../../hooks/assistant/useConversation.ts';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { styles } from '../../styles/assistant/Chat.styles.ts';
 import { layout } from '../../styles/layout.ts';
 import { night } from '../../styles/tokens.ts';
@@ -21,6 +23,8 @@ interface Props {
 export function ExchangeView({ exchange: { id, text, answer, error }, online, noModel, onRetry }: Props) {
   const { t } = useTranslation('assistant');
   const soFar = useAnswerSoFar(id);
+  const [wasAwaited] = useState(!answer);
+  useAnnouncement(wasAwaited && answer && t('answered'));
   return (
     <View style={layout.stack}>
       <View style={[styles.bubble, styles.own]} testID="message">

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { layout } from '../../styles/layout.ts';
 import { night } from '../../styles/tokens.ts';
 import { Icon, type IconName } from '../ui/Icon.tsx';
@@ -13,6 +14,7 @@ interface Props {
 /** A line of status on the dark page. */
 export function Remark({ text, bad = false, icon = bad ? 'alert-circle-outline' : undefined }: Props) {
   const color = bad ? night.bad : night.secondary;
+  useAnnouncement(bad && text);
   return (
     <View role={bad ? 'alert' : 'status'} style={[layout.tightRow, layout.shrink]}>
       {icon && <Icon name={icon} size={16} color={color} />}

@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Load it with `import()`: its gesture and animation libraries are large, and nothing else uses them. */
-export function SortableRows({ order: { shown, count, offset, move }, top }: Props) {
+export default function SortableRows({ order: { shown, count, offset, move }, top }: Props) {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   return (
     <GestureHandlerRootView>
@@ -22,6 +22,9 @@ export function SortableRows({ order: { shown, count, offset, move }, top }: Pro
         <Sortable.Grid
           key={offset}
           customHandle
+          // By default a press must stay still for 200 ms first, so a handle that is simply pulled does nothing.
+          dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           data={shown}
           rowGap={space.sm}
           scrollableRef={scroller}

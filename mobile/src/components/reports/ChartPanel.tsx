@@ -1,44 +1,45 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useFetched } from '../../hooks/useFetched.ts';
 import { layout } from '../../styles/layout.ts';
 import { styles } from '../../styles/reports/Reports.styles.ts';
 import { color, space } from '../../styles/tokens.ts';
+import { lazily } from '../ui/lazily.tsx';
 import { Txt } from '../ui/Txt.tsx';
+import type * as Charts from './charts.tsx';
 
-// On the web this keeps the chart library out of the first load.
-const loadCharts = () => import('./charts.tsx');
-
-interface Props {
+interface Size {
+  width: number;
   height: number;
-  children: (charts: Awaited<ReturnType<typeof loadCharts>>, size: { width: number; height: number }) => ReactNode;
 }
 
-/** Holds a chart's place, and draws it once its code has arrived and the panel's width is known. */
-export function ChartPanel({ height, children }: Props) {
-  const { t } = useTranslation(['reports', 'common']);
-  const { data: charts, error } = useFetched(loadCharts);
-  const [width, setWidth] = useState(0);
+type Draw = (charts: typeof Charts, size: Size) => ReactNode;
 
-  if (error) {
-    return (
+const Chart = lazily<{ draw: Draw; size: Size }>(
+  () =>
+    import('./charts.tsx').then((charts) => ({ default: ({ draw, size }) => size.width > 0 && draw(charts, size) })),
+  function Waiting({ onRetry }) {
+    const { t } = useTranslation(['reports', 'common']);
+    return onRetry ? (
       <Txt kind="detail" tone="secondary">
         {t('chartMissing')}
       </Txt>
+    ) : (
+      <ActivityIndicator color={color.action} aria-label={t('common:loading')} />
     );
-  }
+  },
+);
+
+/** Holds a chart's place, and draws it once its code has arrived and the panel's width is known. */
+export function ChartPanel({ height, children }: { height: number; children: Draw }) {
+  const [width, setWidth] = useState(0);
   return (
     <View
       testID="chart-panel"
       style={[layout.centered, styles.panel, { height }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - space.md)}
     >
-      {charts && width > 0 ? (
-        children(charts, { width, height })
-      ) : (
-        <ActivityIndicator color={color.action} aria-label={t('common:loading')} />
-      )}
+      <Chart draw={children} size={{ width, height }} />
     </View>
   );
 }

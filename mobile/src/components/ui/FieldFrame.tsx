@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { styles } from '../../styles/ui/Field.styles.ts';
 import { Txt } from './Txt.tsx';
 
@@ -11,6 +12,7 @@ export interface FieldText {
 
 /** A label above a control, and its hint below. An error goes under the label, where no footer or keyboard can hide it. */
 export function FieldFrame({ label, hint, error, children }: FieldText & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.frame}>
       <Txt kind="strong">{label}</Txt>

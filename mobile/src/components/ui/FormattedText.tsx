@@ -1,16 +1,10 @@
-import { useFetched } from '../../hooks/useFetched.ts';
 import { markdownLooks } from '../../styles/ui/Markdown.styles.ts';
+import { lazily } from './lazily.tsx';
 import type { MarkdownProps } from './Markdown.tsx';
 import { Txt } from './Txt.tsx';
 
-const loadFormatting = () => import('./Markdown.tsx');
-
 /** Plain text until the formatter has loaded, which in a browser takes a connection. */
-export function FormattedText(props: MarkdownProps) {
-  const { data: formatting } = useFetched(loadFormatting);
-  return formatting ? (
-    <formatting.Markdown {...props} />
-  ) : (
-    <Txt style={markdownLooks[props.look].textgroup}>{props.text}</Txt>
-  );
-}
+export const FormattedText = lazily<MarkdownProps>(
+  async () => ({ default: (await import('./Markdown.tsx')).Markdown }),
+  ({ look, text }) => <Txt style={markdownLooks[look].textgroup}>{text}</Txt>,
+);

@@ -5,7 +5,7 @@ import { layout } from '../../styles/layout.ts';
 import { COLUMN, markdownLooks, styles } from '../../styles/ui/Markdown.styles.ts';
 import { markdownParser, markerOf } from '../../utils/markdown/parser.ts';
 
-const contentOf = ({ content, children }: ASTNode): string => content + children.map(contentOf).join('');
+const contentOf = ({ content, children }: ASTNode): string => children.map(contentOf).join('') || content;
 
 /** The library's types leave out `sourceInfo`, which holds an item's number as it was written. */
 const numberOf = (node: ASTNode) => ('sourceInfo' in node ? String(node.sourceInfo) : '');

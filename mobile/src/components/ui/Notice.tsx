@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { layout } from '../../styles/layout.ts';
 import { tint } from '../../styles/tokens.ts';
 import { styles } from '../../styles/ui/Notice.styles.ts';
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'warning', icon = ICONS[tone], children }: Props) {
+  useAnnouncement(tone === 'bad' && text);
   return (
     <View role={tone === 'bad' ? 'alert' : 'status'} style={[styles.notice, tint[tone]]}>
       <Icon name={icon} size={18} tone={tone} />

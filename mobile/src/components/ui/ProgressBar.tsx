@@ -12,6 +12,7 @@ export function ProgressBar({ label, value, max, height = 4 }: Props) {
   const now = Math.min(value, max);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -11,11 +11,11 @@ async function leaveBy(way: 'signOut' | 'deleteAccount') {
 }
 
 export function useSignOut() {
-  const { outbox } = useAccount();
+  const { outbox, countUnsent } = useAccount();
   const [unsent, setUnsent] = useState(0);
   const ask = useAction(async () => {
     await outbox.flush();
-    const left = outbox.state.getState().entries.length;
+    const left = countUnsent();
     if (left > 0) setUnsent(left);
     else await leaveBy('signOut');
   });

@@ -1,5 +1,6 @@
 import { signInApi } from '@cma/core/api/signIn.ts';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -10,12 +11,14 @@ import { useFetched } from '../useFetched.ts';
 
 const useServer = () => useStore(signIn.state, ({ server }) => server);
 
-export function useEmailForm(onCodeSent: (email: string) => void) {
+export const useCodeSentTo = () => useStore(signIn.state, ({ codeSentTo }) => codeSentTo);
+
+export function useEmailForm() {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInApi.byEmail.body),
     defaultValues: { email: '' },
   });
-  const byEmail = useAction(async ({ email }: { email: string }) => (await signIn.byEmail(email)) && onCodeSent(email));
+  const byEmail = useAction(({ email }: { email: string }) => signIn.byEmail(email));
   const byProvider = useAction(signIn.byProvider);
   const returning = useFetched(signIn.resumeProvider);
   return {
@@ -34,10 +37,19 @@ export function useCodeForm(email: string) {
     resolver: zodResolver(signInApi.byCode.body),
     defaultValues: { email, code: '' },
   });
-  const check = useAction(signIn.byCode);
-  const resend = useAction(() => signIn.byEmail(email).then(() => toast.show(t('code.resent'))));
+  const [latest, setLatest] = useState<'check' | 'resend'>('check');
+  const check = useAction((values: { email: string; code: string }) =>
+    signIn.byCode(values).finally(() => setLatest('check')),
+  );
+  const resend = useAction(async () => {
+    setLatest('resend');
+    await signIn.byEmail(email);
+    toast.show(t('code.resent'));
+  });
   return {
     control,
+    error: { check, resend }[latest].error,
+    giveUp: signIn.giveUpCode,
     check,
     resend,
     printed: useServer()?.mailsCodes === false,

@@ -6,9 +6,6 @@ import { useAccount } from '../useAccount.ts';
 import { useAction } from '../useAction.ts';
 import { useOnline } from '../useOnline.ts';
 
-/** How many rows a small phone shows without scrolling. */
-const ROWS_IN_VIEW = 5;
-
 export function useLeaderboard() {
   const [scope, setScope] = useState<BoardScope>('global');
   const { state, refresh } = useAccount().leaderboard.boards[scope];
@@ -20,14 +17,14 @@ export function useLeaderboard() {
     }, [online, refresh]),
   );
 
-  const ownRowInView = board?.rows.slice(0, ROWS_IN_VIEW).some(({ isMe }) => isMe);
+  const isListed = board?.rows.some(({ isMe }) => isMe);
   return {
     scope,
     setScope,
     board,
     error,
     online,
-    pinned: ownRowInView ? null : board?.me,
+    pinned: isListed ? null : board?.me,
     refresh: useAction(refresh),
   };
 }

@@ -7,12 +7,14 @@ const FIRST_TIME = '19:00';
 
 export function useReminder() {
   const { settings } = useAccount();
-  const on = useSnapshot().user.reminderTime !== null;
+  const { reminderTime } = useSnapshot().user;
+  const on = reminderTime !== null;
   const permission = useStore(reminders.state, (state) => state.permission);
   const failed = useStore(reminders.state, (state) => state.failed);
 
   const turn = useAction(async (wanted: boolean) => {
-    await settings.change({ reminderTime: wanted ? FIRST_TIME : null });
+    if (reminderTime) await settings.lastReminderTime.write(reminderTime);
+    await settings.change({ reminderTime: wanted ? ((await settings.lastReminderTime.read()) ?? FIRST_TIME) : null });
     if (wanted && permission === 'askable') await reminders.ask();
   });
   const mend = useAction(() => (failed ? reminders.refresh() : reminders.ask()));

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { device } from '../../store/device.ts';
+import { reminders } from '../../store/reminders.ts';
 import { isSameWork } from '../../utils/ticks.ts';
 import { useAccount, useSnapshot } from '../useAccount.ts';
 import { useTasks } from '../useTasks.ts';
@@ -47,7 +48,10 @@ export function useFocusTimer(taskId: string) {
     secondsLeft: reading?.secondsLeft ?? timer.minutesToTime(task) * 60,
     breaks: plan,
     otherTask: reading ? undefined : active?.task,
-    start: () => void timer.start(task, plan),
+    start() {
+      void timer.start(task, plan);
+      if (reminders.state.getState().permission === 'askable') void reminders.ask();
+    },
     pause: timer.pause,
     resume: timer.resume,
     takeBreak: timer.takeBreak,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeForm } from '../../components/account/CodeForm.tsx';
@@ -7,13 +6,14 @@ import { Icon } from '../../components/ui/Icon.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { Txt } from '../../components/ui/Txt.tsx';
+import { useCodeSentTo } from '../../hooks/account/useSignIn.ts';
 import type { Farewell } from '../../store/session.ts';
 import { styles } from '../../styles/account/Welcome.styles.ts';
 import { layout } from '../../styles/layout.ts';
 
 export function WelcomeScreen({ farewell }: { farewell: Farewell }) {
   const { t } = useTranslation(['account', 'common']);
-  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
+  const codeSentTo = useCodeSentTo();
   return (
     <Screen>
       <View style={styles.hero}>
@@ -29,11 +29,7 @@ export function WelcomeScreen({ farewell }: { farewell: Farewell }) {
         <Txt tone="secondary">{t('tagline')}</Txt>
       </View>
       {farewell && <Notice tone={farewell === 'deleted' ? 'info' : 'warning'} text={t(`farewell.${farewell}`)} />}
-      {codeSentTo ? (
-        <CodeForm email={codeSentTo} onBack={() => setCodeSentTo(null)} />
-      ) : (
-        <EmailForm onCodeSent={setCodeSentTo} />
-      )}
+      {codeSentTo ? <CodeForm email={codeSentTo} /> : <EmailForm />}
     </Screen>
   );
 }

@@ -45,6 +45,7 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>) {
               <Button kind="text" label={t('openSettings')} onPress={() => navigation.navigate('Settings')} />
             </Notice>
           )}
+          {board.me && <Txt kind="strong">{t('yourRank', { rank: board.me.rank })}</Txt>}
           <Txt kind="caption" tone="secondary">
             {t('period', { days: BOARD.days })}
             {!problem && ` · ${t('updated', { time: formatInstant(board.fetchedAt) })}`}

@@ -2,23 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { DiscardDialog } from '../../components/plan/DiscardDialog.tsx';
 import { SaveBar } from '../../components/plan/SaveBar.tsx';
 import { Header } from '../../components/ui/Header.tsx';
+import { lazily } from '../../components/ui/lazily.tsx';
 import { Loading } from '../../components/ui/Loading.tsx';
 import { Notice } from '../../components/ui/Notice.tsx';
 import { Pills } from '../../components/ui/Pills.tsx';
 import { Screen } from '../../components/ui/Screen.tsx';
 import { Txt } from '../../components/ui/Txt.tsx';
 import { useReorder } from '../../hooks/plan/useReorder.ts';
-import { useFetched } from '../../hooks/useFetched.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 
-const loadDragging = () => import('../../components/plan/SortableRows.tsx');
+const SortableRows = lazily(
+  () => import('../../components/plan/SortableRows.tsx'),
+  function Waiting({ onRetry }) {
+    const { t } = useTranslation('plan');
+    return <Loading error={onRetry && t('reorder.missing')} onRetry={onRetry} />;
+  },
+);
 
 export function ReorderScreen({ route, navigation }: ScreenProps<'Reorder'>) {
   const { t } = useTranslation('plan');
   const subjectId = route.params?.subjectId;
   const order = useReorder(subjectId);
   const { count, parts, offset, setOffset, edited, save, guard } = order;
-  const dragging = useFetched(loadDragging);
+
   const top = (
     <>
       {count > 0 ? <Txt tone="secondary">{t('reorder.hint')}</Txt> : <Notice text={t('subjects.gone')} />}
@@ -40,11 +46,7 @@ export function ReorderScreen({ route, navigation }: ScreenProps<'Reorder'>) {
         <SaveBar label={t('reorder.save')} disabled={!edited} busy={save.busy} error={save.error} onPress={save.run} />
       }
     >
-      {dragging.data ? (
-        <dragging.data.SortableRows order={order} top={top} />
-      ) : (
-        <Loading error={dragging.error} onRetry={dragging.retry} />
-      )}
+      <SortableRows order={order} top={top} />
       {guard.asking && <DiscardDialog onAnswer={guard.answer} />}
     </Screen>
   );

@@ -6,6 +6,9 @@ const SYNC_FAILURE = 'SyncFailure';
 export function startSentry(dsn: string): (what: string) => void {
   Sentry.init({
     dsn,
+    // The native SDKs send their reports themselves, past `beforeSend`.
+    enableNative: false,
+    enableNativeNagger: false,
     // Breadcrumbs carry console text and the queries of URLs.
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,

@@ -70,6 +70,7 @@ const SLOTS = {
   }),
   'leaderboard-global': fetchedBoard,
   'leaderboard-level': fetchedBoard,
+  lastReminderTime: z.string(),
   resultOrder: idsBySight,
   threadOrder: idsBySight,
   notesOrder: idsBySight,

@@ -59,15 +59,18 @@ export function createGeneration(
         if (awaited(wanted)) show({ status: 'working', order: wanted, ready });
         return true;
       },
-      () => false,
+      (error: unknown) => isRefusal(error),
     );
 
-  async function waitForTest(wanted: TestOrder): Promise<void> {
+  /** A phone cuts the connection of an app in the background, so a lost one is tried once more. */
+  async function waitForTest(wanted: TestOrder, wasCut = false): Promise<void> {
     try {
       await answering.receive(await api(practiceApi.start, { body: wanted }, MODEL_WAIT_MS));
     } catch (error) {
-      if (!failedWith(error, 'slow') || !awaited(wanted) || !(await countReady(wanted))) throw error;
-      if (awaited(wanted)) await waitForTest(wanted);
+      const isCut = failedWith(error, 'unreachable');
+      if (!(isCut ? !wasCut : failedWith(error, 'slow')) || !awaited(wanted) || !(await countReady(wanted)))
+        throw error;
+      if (awaited(wanted)) await waitForTest(wanted, isCut);
     }
   }
 

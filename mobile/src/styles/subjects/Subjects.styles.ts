@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   barred: { paddingVertical: space.cards },
   electives: { paddingTop: space.cards },
   typed: { backgroundColor: color.raised },
-  chapter: { flexDirection: 'row', gap: space.sm },
+  chapter: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   mark: { width: 40, height: 40, borderRadius: radius.md },
   hours: { width: '28%' },
 });
