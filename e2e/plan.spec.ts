@@ -142,7 +142,7 @@ test('a chapter is added and edited, and bad input loses nothing', async ({ page
   await button(page, 'Save').click();
   await expect(shown(page, 'The server cannot be reached. Check')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(rows(page, 'chapter').nth(1)).toContainText('Wages2 hours · Difficulty 5');
+  await expect(rows(page, 'chapter').nth(1)).toContainText('Wages2 h · Difficulty 5');
   expect(await studyOrder(student)).toEqual(['Materials', 'Wages', 'Overheads', 'सीमांत लागत', 'Contracts']);
 });
 

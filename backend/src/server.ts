@@ -9,7 +9,7 @@ import type { Settings } from './config/settings.ts';
 import type { Clock, Context } from './context.ts';
 import { openDatabase } from './database/connect.ts';
 import { scheduleDailyJob } from './jobs/daily.ts';
-import { connectModel } from './services/ai/model.ts';
+
 import { seedCatalog } from './services/catalog/catalog.ts';
 import { watchHealth } from './services/health.ts';
 import { createTurns } from './services/turns.ts';
@@ -43,7 +43,7 @@ function urlOf(server: Server): string {
 export async function startServer(settings: Settings, overrides: Overrides = {}): Promise<RunningServer> {
   const { clock = () => new Date(), random = Math.random, logTo, graceMs = 5000, dailyJob = true } = overrides;
   const log = createLog(settings, logTo);
-  const model = settings.model && connectModel(settings.model);
+  const model = settings.model && (await import('./services/ai/model.ts')).connectModel(settings.model);
   const db = await openDatabase(settings, log);
   const stopping = new AbortController();
   const context: Context = {

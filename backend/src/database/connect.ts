@@ -12,7 +12,7 @@ import {
   type DatabaseConnection,
   type Dialect,
 } from 'kysely';
-import pg from 'pg';
+
 import type { Logger } from 'pino';
 import type { Settings } from '../config/settings.ts';
 import { migrate } from './migrate.ts';
@@ -54,7 +54,8 @@ async function sqlite(dataDir: string): Promise<Dialect> {
   return Object.assign(dialect, { createDriver: () => driver, createAdapter: () => adapter });
 }
 
-function postgres(connectionString: string, log: Logger): Dialect {
+async function postgres(connectionString: string, log: Logger): Promise<Dialect> {
+  const { default: pg } = await import('pg');
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
   // With no listener on both, a restart of the database would end this process.
   const noteLoss = (err: Error) => log.warn({ err }, 'Lost a database connection');
@@ -64,7 +65,7 @@ function postgres(connectionString: string, log: Logger): Dialect {
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase({ databaseUrl, dataDir }: Settings, log: Logger): Promise<Db> {
-  const dialect = databaseUrl ? postgres(databaseUrl, log) : await sqlite(dataDir);
+  const dialect = await (databaseUrl ? postgres(databaseUrl, log) : sqlite(dataDir));
   const db = new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
   try {
     await migrate(db);

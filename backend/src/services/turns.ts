@@ -16,19 +16,16 @@ const WITH_RESULT = { throwOnTimeout: true } as const;
 export function createTurns() {
   const ownQueue = keyedQueues(1);
   const shared = new PQueue({ concurrency: TRANSACTIONS_AT_ONCE });
-  const calls = new Map<string, number>();
+  const calls = new Map<string, { count: number; since: number }>();
 
   return {
     /** Serves a call, unless the student has too many under way. */
     async admit<T>(studentId: string, serve: () => Promise<T>): Promise<T> {
-      const before = calls.get(studentId) ?? 0;
-      if (before >= CALLS_OF_ONE_STUDENT) throw refusal('rate_limited', 'Too many requests at once. Wait a moment');
-      calls.set(studentId, before + 1);
-      return serve().finally(() => {
-        const left = (calls.get(studentId) ?? 1) - 1;
-        if (left > 0) calls.set(studentId, left);
-        else calls.delete(studentId);
-      });
+      const own = calls.get(studentId) ?? { count: 0, since: performance.now() };
+      if (own.count >= CALLS_OF_ONE_STUDENT) throw refusal('rate_limited', 'Too many requests at once. Wait a moment');
+      calls.set(studentId, own);
+      own.count += 1;
+      return serve().finally(() => (own.count -= 1) === 0 && calls.delete(studentId));
     },
 
     /** Runs a student's transactions one at a time. In a flood, each is followed by a rest as long as itself. */
@@ -42,7 +39,9 @@ export function createTurns() {
           if (queue.size >= FLOOD) void queue.add(() => sleep(took), { priority: 1 });
         });
       }
-      return queue.add(() => shared.add(run, WITH_RESULT), WITH_RESULT);
+      // The oldest call goes first, so that one of several transactions is finished, and its memory freed, before others begin.
+      const priority = -(calls.get(studentId)?.since ?? performance.now());
+      return queue.add(() => shared.add(run, { ...WITH_RESULT, priority }), WITH_RESULT);
     },
   };
 }

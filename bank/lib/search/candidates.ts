@@ -1,4 +1,3 @@
-import type { SearchResult } from 'minisearch';
 import type { Meaning } from './meanings.ts';
 import type { Found, SectionIndex } from './sectionIndex.ts';
 import { pairsOf } from './terms.ts';
@@ -11,32 +10,48 @@ export interface Candidate {
   named: Meaning[];
 }
 
-const boost = { title: 0.8, topic: 0.4, bold: 0.15, text: 1, asked: 1.1, pairs: 1 };
+const FIELDS = [
+  { name: 'title', weight: 0.8, names: true },
+  { name: 'topic', weight: 0.4, names: true },
+  { name: 'bold', weight: 0.25, names: true },
+  { name: 'text', weight: 1, names: false },
+  { name: 'asked', weight: 1.4, names: false },
+] as const;
 const OTHER_READING = 0.8;
 
 /** Such as `80c` or `as11`. */
 const isProvision = (term: string) => /\d[a-z]|[a-z]\d/.test(term);
-const isNamed = ({ match }: SearchResult) =>
-  Object.entries(match).every(
-    ([term, fields]) => isProvision(term) || fields.some((field) => field !== 'text' && field !== 'asked'),
-  );
 
-/** Each word scores once in a section, by its best reading there. Words that stand together score again. */
-export function candidatesFor({ index, sections }: SectionIndex, meanings: Meaning[]): Candidate[] {
-  const candidates = new Map<unknown, Candidate>();
-  const resultsOf = (terms: string[], at: number) =>
-    index.search(terms.join(), { boost, combineWith: 'AND', boostTerm: () => (at ? OTHER_READING : 1) / terms.length });
+/** By section, the score of the word's best reading there. */
+function hitsOf({ fields }: SectionIndex, { readings }: Meaning) {
+  const best = new Map<number, { score: number; isNamed: boolean }>();
+  for (const [at, terms] of readings.entries()) {
+    const hits: typeof best = new Map();
+    const share = at === 0 ? 1 : OTHER_READING;
+    for (const { name, weight, names } of FIELDS) {
+      for (const [id, score] of fields[name].find(terms)) {
+        const hit = hits.get(id) ?? { score: 0, isNamed: names || terms.every(isProvision) };
+        hit.score += (share * weight * score) / Math.sqrt(terms.length);
+        hits.set(id, hit);
+      }
+    }
+    for (const [id, hit] of hits) if (hit.score > (best.get(id)?.score ?? 0)) best.set(id, hit);
+  }
+  return best;
+}
 
+/** Each word scores once in a section. Words that stand together in a title or in bold score again. */
+export function candidatesFor(notes: SectionIndex, meanings: Meaning[]): Candidate[] {
+  const candidates = new Map<number, Candidate>();
   for (const meaning of meanings) {
-    for (const result of meaning.readings.flatMap(resultsOf).sort((one, other) => other.score - one.score)) {
-      const found = sections[Number(result.id)];
-      const candidate: Candidate | undefined =
-        candidates.get(result.id) ?? (found && { found, score: 0, met: [], named: [] });
-      if (!candidate || candidate.met.includes(meaning)) continue;
-      candidates.set(result.id, candidate);
-      candidate.score += result.score;
+    for (const [id, { score, isNamed }] of hitsOf(notes, meaning)) {
+      const found = notes.sections[id];
+      if (!found) continue;
+      const candidate: Candidate = candidates.get(id) ?? { found, score: 0, met: [], named: [] };
+      candidates.set(id, candidate);
+      candidate.score += score;
       candidate.met.push(meaning);
-      if (isNamed(result)) candidate.named.push(meaning);
+      if (isNamed) candidate.named.push(meaning);
     }
   }
   const pairs = meanings.flatMap(({ readings }, at) =>
@@ -44,7 +59,7 @@ export function candidatesFor({ index, sections }: SectionIndex, meanings: Meani
       (meanings[at + 1]?.readings ?? []).flatMap((next) => pairsOf([...terms.slice(-1), ...next.slice(0, 1)])),
     ),
   );
-  for (const { id, score } of index.search([...new Set(pairs)].join(), { boost })) {
+  for (const [id, score] of [...new Set(pairs)].flatMap((pair) => notes.fields.pairs.find([pair]))) {
     const candidate = candidates.get(id);
     if (candidate) candidate.score += score;
   }

@@ -14,6 +14,8 @@ export interface Meaning {
 }
 
 const WORDS_READ = 60;
+/** Two letters can be the initials of a hundred names. */
+const MOST_READINGS = 12;
 const SHORTEST_COMPOUND = 7;
 /** What a word counts for when no section is about it, as with the people and things of a story. */
 const INCIDENTAL = 0.7;
@@ -49,7 +51,7 @@ export function meaningsOf(
     );
     const isIncidental = !/\d/.test(word) && !readings.some((terms) => terms.every(isNamed));
     return {
-      readings,
+      readings: readings.slice(0, MOST_READINGS),
       isGuess,
       isFromElsewhere: isFromElsewhere(root),
       weight: rarity * (isIncidental ? INCIDENTAL : 1),

@@ -18,7 +18,7 @@ const PREFERENCE = { level: 1.3, own: 1.05, tagged: 1.3 };
 /** A section is offered beside the best only if it has this share of its rank. */
 const LEAST_OF_BEST = 0.3;
 /** Below this a message is taken to be about something else. */
-const LEAST_FIT = 14;
+const LEAST_FIT = 10;
 
 const weightOf = (meanings: Meaning[]) => meanings.reduce((sum, { weight }) => sum + weight, 0);
 

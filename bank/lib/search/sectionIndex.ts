@@ -1,5 +1,5 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import MiniSearch from 'minisearch';
+import Sqlite from 'better-sqlite3';
 import type { Bank } from '../bank.ts';
 import type { NoteSection } from '../notes.ts';
 import type { Topic } from '../topic.ts';
@@ -14,45 +14,68 @@ export interface Found {
 /** The terms that a section sets in bold or in capitals. */
 const boldIn = (markdown: string): string[] => markdown.match(/(?<=\*\*)\b[^*\n]+(?=\*\*)|\b[A-Z]{3,}\b/g) ?? [];
 
+/** One of SQLite's full-text tables, which take a fifth of the memory of an index made of JavaScript maps. */
+function newField(database: Sqlite.Database, name: string) {
+  database.exec(`create virtual table ${name} using fts5(terms, content='', tokenize="ascii tokenchars '_'")`);
+  const insert = database.prepare(`insert into ${name} (rowid, terms) values (?, ?)`);
+  const select = database
+    .prepare<[string], [id: number, score: number]>(`select rowid, -bm25(${name}) from ${name} where terms match ?`)
+    .raw();
+  return {
+    add: (id: number, terms: string[]) => insert.run(id, terms.join(' ')),
+    /** The sections that hold every term. A term is only letters and digits, so in quotes it is never syntax. */
+    find: (terms: string[]) => select.all(terms.map((term) => `"${term}"`).join(' ')),
+  };
+}
+
 /** Every section of every topic's notes, by the roots of its words. Other requests are served between topics. */
 export async function indexSections(bank: Bank) {
   const sections: Found[] = [];
   const holders = new Map<string, number>();
   const named = new Set<string>();
   const vocabulary = newVocabulary(bank.wordings());
-  const index = new MiniSearch({
-    fields: ['title', 'topic', 'bold', 'text', 'asked', 'pairs'],
-    tokenize: (terms) => terms.split(','),
-    processTerm: (term) => term,
-  });
+  const database = new Sqlite(':memory:');
+  const field = (name: string) => newField(database, name);
+  const fields = {
+    title: field('title'),
+    topic: field('topic'),
+    bold: field('bold'),
+    text: field('text'),
+    asked: field('asked'),
+    pairs: field('pairs'),
+  };
 
   function add(found: Found, doubts: string[]) {
     const { title, markdown } = found.section;
     const names = [title, ...boldIn(markdown)];
-
     const [titled = [], ...bold] = names.map(termsOf);
-    const fields = {
-      title: titled,
-      topic: termsOf(found.topic.title),
-      bold: bold.flat(),
-      text: termsOf(markdown),
-      asked: doubts.flatMap(termsOf),
-      pairs: [titled, ...bold].flatMap(pairsOf),
-    };
+    const terms = new Map([
+      [fields.title, titled],
+      [fields.topic, termsOf(found.topic.title)],
+      [fields.bold, bold.flat()],
+      [fields.text, termsOf(markdown)],
+      [fields.asked, doubts.flatMap(termsOf)],
+    ]);
+    const id = sections.push(found) - 1;
+    for (const [into, own] of terms) into.add(id, own);
+    fields.pairs.add(id, [titled, ...bold].flatMap(pairsOf));
+
     vocabulary.learnText([title, markdown, ...doubts].join('\n'));
     for (const name of names) vocabulary.learnName(name);
-    for (const term of [...fields.title, ...fields.bold]) named.add(term);
-    for (const term of new Set(Object.values(fields).flat())) holders.set(term, (holders.get(term) ?? 0) + 1);
-    index.add({ id: sections.push(found) - 1, ...fields });
+    for (const term of [titled, ...bold].flat()) named.add(term);
+    for (const term of new Set([...terms.values()].flat())) holders.set(term, (holders.get(term) ?? 0) + 1);
   }
 
-  for (const topic of bank.topics()) {
-    await yieldToOthers();
+  const addTopic = database.transaction((topic: Topic) => {
     const doubts = bank.doubts(topic);
     for (const section of bank.notes(topic)) add({ topic, section }, doubts[section.id] ?? []);
+  });
+  for (const topic of bank.topics()) {
+    await yieldToOthers();
+    addTopic(topic);
   }
   return {
-    index,
+    fields,
     sections,
     vocabulary,
     isKnown: (term: string) => holders.has(term),

@@ -63,7 +63,7 @@ export const rootOf = (word: string): string =>
 export const termsOf = (text: string): string[] => withoutFiller(wordsOf(text)).map(rootOf);
 
 /** Neighbouring terms as one, so that "working capital" outranks "working" and "capital" apart. */
-export const pairsOf = (terms: string[]): string[] => terms.slice(1).map((term, index) => `${terms[index]} ${term}`);
+export const pairsOf = (terms: string[]): string[] => terms.slice(1).map((term, index) => `${terms[index]}_${term}`);
 
 function overlap(one: string, other: string): number {
   const [first, second] = [one, other].map((text) => new Set(termsOf(text).filter((term) => !/^\d+$/.test(term))));

@@ -14,6 +14,8 @@ export function newVocabulary(wordings: Record<string, string>) {
   const uses = new SearchableMap<number>();
   const phrases = new Map<string, Set<string>>();
   const initials = new Map<string, Set<string>>();
+  const mentions = new Map<string, number>();
+  const byMentions = (one: string, other: string) => (mentions.get(other) ?? 0) - (mentions.get(one) ?? 0);
   const add = (to: typeof phrases, word: string, phrase: string) =>
     to.set(word, (to.get(word) ?? new Set()).add(termsOf(phrase).join()));
   for (const [phrase, words] of Object.entries(wordings)) for (const word of wordsOf(words)) add(phrases, word, phrase);
@@ -36,6 +38,8 @@ export function newVocabulary(wordings: Record<string, string>) {
     /** A title or a bold term, which a student may type by its initials. */
     learnName(name: string) {
       const words = wordsOf(name.replace(/\(.*|-/g, ' '));
+      const phrase = termsOf(words.join(' ')).join();
+      mentions.set(phrase, (mentions.get(phrase) ?? 0) + 1);
       for (const short of [words, words.filter((word) => !isFiller(word))].map(initialsOf)) {
         if (short.length > 1 && short.length <= LONGEST_INITIALS && termsOf(name).length > 1)
           add(initials, short, words.join(' '));
@@ -49,7 +53,7 @@ export function newVocabulary(wordings: Record<string, string>) {
       const isOrdinary = isKnown && /.[aeiou]./.test(word);
       const guesses = [
         ...(uses.has(word) || (isKnown && word.length < LONG_WORD) ? [] : corrected(word).map(rootOf)),
-        ...(isOrdinary ? [] : (initials.get(word) ?? [])),
+        ...(isOrdinary ? [] : [...(initials.get(word) ?? [])].sort(byMentions)),
       ];
       const readings = [...new Set([rootOf(word), ...(listed ?? guesses)])].map((terms) => terms.split(','));
       return { readings, isListed: listed !== undefined, isGuess: !isKnown && !listed };

@@ -20,7 +20,7 @@ export interface Generation {
 const MAX_CALLS = 2;
 
 /** The retry is the last chance, so it asks for more than are missing. */
-const withSpares = (missing: number) => missing + 3 + Math.floor(missing / 4);
+export const withSpares = (missing: number) => missing + 3 + Math.floor(missing / 4);
 
 const CALL_FAULTS: Partial<Record<Ending, string>> = {
   'cut off': 'the model ran out of tokens or context',

@@ -62,5 +62,5 @@ export function checkCalculation(calculation: string, options: string[], correct
 
 /** A small model copies the prompt's sum under a stem with no figure in it, which nobody could answer. */
 export const lacksFigures = (stem: string, calculation: string | null | undefined): boolean =>
-  /(?<![\d.])(?!10+\b)\d{4}/.test(calculation?.replaceAll(',', '') ?? '') &&
+  /(?<![\d.])(?!10+\b)\d+000\b/.test(calculation?.replaceAll(',', '') ?? '') &&
   !/\d|hundred|thousand|lakh|crore|million/i.test(stem);

@@ -6,5 +6,5 @@ import { Txt } from './Txt.tsx';
 /** Plain text until the formatter has loaded, which in a browser takes a connection. */
 export const FormattedText = lazily<MarkdownProps>(
   async () => ({ default: (await import('./Markdown.tsx')).Markdown }),
-  ({ look, text }) => <Txt style={markdownLooks[look].textgroup}>{text}</Txt>,
+  ({ look, text }) => <Txt style={markdownLooks[look].line}>{text}</Txt>,
 );

@@ -45,14 +45,14 @@ const cell: RenderFunction = (node, children, parents) => {
 
 const rules: RenderRules = {
   textgroup: (node, children, _parents, look) => (
-    <Text key={node.key} selectable style={look.textgroup}>
+    <Text key={node.key} selectable style={look.line}>
       {children}
     </Text>
   ),
   // The library's own rule loses the numbers of a list that lies inside a bulleted one.
   list_item: (node, children, _parents, look) => (
     <View key={node.key} style={styles.item}>
-      <Text style={look.textgroup}>{markerOf(node.markup, numberOf(node), contentOf(node))}</Text>
+      <Text style={look.line}>{markerOf(node.markup, numberOf(node), contentOf(node))}</Text>
       <View style={[layout.fill, layout.tight]}>{children}</View>
     </View>
   ),

@@ -15,7 +15,7 @@ function lookOf(colors: { text: string; outline: string; page: string }) {
   const rule = { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.outline };
   const code = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), backgroundColor: colors.page };
   return StyleSheet.create({
-    textgroup: text,
+    line: text,
     body: { ...text, gap: space.sm },
     heading1: typeScale.cardTitle,
     heading2: typeScale.cardTitle,
