@@ -16,7 +16,7 @@ export const concept = (stem: string, changes = {}) => ({
 });
 
 const TOPIC = { title: 'Sample', level: 'final', units: { one: 'The first unit' } };
-export const NOTES = `## Fixed cost {#first}\n\n${'word '.repeat(300)}`;
+const NOTES = `## Fixed cost {#first}\n\n${'word '.repeat(300)}`;
 
 /** A bank in a temporary folder, whose topic `sample` has these concepts. */
 export function aBank(concepts: object, { topic = {}, notes = NOTES, files = {} } = {}) {

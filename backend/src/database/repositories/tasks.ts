@@ -12,7 +12,7 @@ type Status = TaskRow['status'];
 export const WORK = ['chapterId', 'type', 'round', 'fromMinute'] as const;
 
 // Each read names its statuses, which lets it use the index on status and date.
-export const tasksOf = (db: Db, studentId: string, ...statuses: Status[]) =>
+const tasksOf = (db: Db, studentId: string, ...statuses: Status[]) =>
   db.selectFrom('tasks').where('studentId', '=', studentId).where('status', 'in', statuses);
 
 /** A superseded task that is planned again comes back under its id. */

@@ -21,7 +21,7 @@ export const bulleted = (lines: string[]): string => lines.map((line) => `* ${li
 export const inParagraphs = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join('\n\n');
 
 /** The student's own title for the topic's chapter, or else the topic's with its level. */
-export function chapterName({ chapters }: Inquiry, { id, title, level }: Topic): string {
+function chapterName({ chapters }: Inquiry, { id, title, level }: Topic): string {
   const own = chapters.find(({ topicId }) => topicId === id);
   return literal(own?.title ?? `${title} (${level.charAt(0).toUpperCase()}${level.slice(1)})`);
 }

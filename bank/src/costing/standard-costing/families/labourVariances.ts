@@ -30,7 +30,7 @@ const COST_NOTE = 'You found the labour cost variance, which is rate, efficiency
 export const labourRateVariance = defineFamily({
   draw: drawWages,
   pose(figures) {
-    const { output, rate, actualRate, hoursPaid } = figures;
+    const { rate, actualRate, hoursPaid } = figures;
     const { facts, allowed, worked, wages, onRate, onEfficiency, onCost } = wagesOf(figures);
     const saving = rate - actualRate;
     return {

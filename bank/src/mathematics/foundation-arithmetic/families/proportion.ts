@@ -1,5 +1,5 @@
 import { defineFamily } from '@cma/bank/family.ts';
-import { figure, fixed, rupees, wholeRupees } from '@cma/bank/units.ts';
+import { fixed, rupees, wholeRupees } from '@cma/bank/units.ts';
 
 const twoPlaces = fixed(2);
 const whole = fixed(0);

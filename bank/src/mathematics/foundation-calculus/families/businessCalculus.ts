@@ -1,5 +1,5 @@
 import { defineFamily, type Dice } from '@cma/bank/family.ts';
-import { figure, rupees, wholeRupees } from '@cma/bank/units.ts';
+import { rupees, wholeRupees } from '@cma/bank/units.ts';
 import { units } from '@cma/bank/figures/quantities.ts';
 
 export const marginalCostAtOutput = defineFamily({
