@@ -30,7 +30,7 @@ certificate: cert
 cheque: chq check
 closing: cl
 coercion: threat threaten forced gunpoint
-company: co ltd
+company: co ltd cos
 compensate: reimburse
 compulsory: mandatory
 conceal: hid hide hides hidden hiding
@@ -62,6 +62,8 @@ disclose: hid hide hides
 discount: disc
 dishonour: bounce bounced bounces
 distribution: dist
+dividend: div
+division: div
 employee: staff worker
 engineer: engg
 equipment: equip
@@ -81,12 +83,13 @@ float: slack
 foreign exchange: forex fx
 foreign: abroad dollar overseas
 fraud: cheat cheated lie lied
-friend: frnd
+friend: frnd frnds
 goods: item items stuff
 goodwill: gw
 government: govt gov
 grant: subsidy
 gross profit: gp
+high court: hc
 highest: max maximum biggest
 hour: hr hrs
 imprisonment: jail prison punishment
@@ -111,7 +114,7 @@ lowest: min minimum smallest
 management: mgmt mgt
 manager: boss
 manufacture: mfg
-market: mkt
+market: mkt mkts
 maturity: expiry
 maximum: max most
 mean: average avg
@@ -161,6 +164,7 @@ revoke: cancel withdraw
 rise: increase up
 sale: sell sold selling
 scarce: shortage limited
+schedule: sch
 second: 2nd
 section: sec
 seller: shopkeeper vendor
@@ -175,6 +179,7 @@ subordinate: junior
 subsidy: grant
 sunk: spent
 supplier: vendor seller
+supreme court: sc
 surety: guarantor
 tax deducted at source: tds
 tenure: continue

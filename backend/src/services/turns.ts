@@ -9,6 +9,7 @@ const TRANSACTIONS_AT_ONCE = 8;
 
 /** More waiting than the app ever sends together. */
 const FLOOD = 5;
+const SHORTEST_REST_MS = 3;
 const LONGEST_REST_MS = 1000;
 const WITH_RESULT = { throwOnTimeout: true } as const;
 
@@ -36,7 +37,9 @@ export function createTurns() {
         const start = performance.now();
         return transaction().finally(() => {
           const took = Math.min(performance.now() - start, LONGEST_REST_MS);
-          if (queue.size >= FLOOD) void queue.add(() => sleep(took), { priority: 1 });
+          // Node accepts one connection a turn, so without a short rest a flood would wait unseen, with others behind it.
+          const rest = queue.size >= FLOOD ? took : took / 10;
+          if (rest >= SHORTEST_REST_MS) void queue.add(() => sleep(rest), { priority: 1 });
         });
       }
       // The oldest call goes first, so that one of several transactions is finished, and its memory freed, before others begin.

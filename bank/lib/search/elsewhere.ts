@@ -9,7 +9,7 @@ const ELSEWHERE = new Set(
   recipe cook bake boil oven biryani paneer dosa curry pizza noodles soup snack breakfast lunch dinner tasty spicy chicken
   trip journey visit tourist vacation visa passport flight beach temple sightseeing weather rain snow monsoon
   gym workout yoga diet muscle pain fever headache cough acne hair skin sleep calories
-  laptop iphone android wifi bluetooth charger screenshot ms python java javascript html git keyboard font
+  laptop iphone android wifi bluetooth charger screenshot ms python java javascript html css git keyboard font
   physics chemistry chemical biology atom molecule planet gravity organism geography river ocean mountain
   dog cat puppy pet kitten girlfriend boyfriend crush wedding horoscope zodiac hobby favourite bored outfit haircut bicycle
   morning night tonight weekend`),

@@ -18,7 +18,7 @@ const PREFERENCE = { level: 1.3, own: 1.05, tagged: 1.3 };
 /** A section is offered beside the best only if it has this share of its rank. */
 const LEAST_OF_BEST = 0.3;
 /** Below this a message is taken to be about something else. */
-const LEAST_FIT = 10;
+const LEAST_FIT = 40;
 
 const weightOf = (meanings: Meaning[]) => meanings.reduce((sum, { weight }) => sum + weight, 0);
 
@@ -32,7 +32,11 @@ function fits({ score, met, named }: Candidate, meanings: Meaning[]): boolean {
   };
   const trust = Math.min(...meanings.map(against));
   if (meanings.length === 1) return trust === 1;
-  return (met.length > 1 || shareOf(met) > 0.5) && score * shareOf(met) * (1 + shareOf(named)) * trust >= LEAST_FIT;
+  const evidence = Math.min(Math.max(met.length, 2) + Number(shareOf(named) > 0.5), 4);
+  return (
+    (met.length > 1 || shareOf(met) > 0.5) &&
+    score * shareOf(met) * (1 + shareOf(named)) * trust * evidence >= LEAST_FIT
+  );
 }
 
 export async function openSearch(bank: Bank) {

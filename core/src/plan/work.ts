@@ -35,7 +35,11 @@ export function coverOf(first: readonly AnyWork[] = []) {
 
   function add(work: AnyWork): void {
     const [from, to] = [work.fromMinute, work.fromMinute + work.minutes];
-    const spans = lines.get(lineOf(work)) ?? [];
+    const spans = lines.get(lineOf(work));
+    if (!spans) return void lines.set(lineOf(work), [[from, to]]);
+    // Most work carries on from the last span.
+    const last = spans.at(-1);
+    if (last && last[0] <= from && from <= last[1]) return void (last[1] = Math.max(last[1], to));
     const joined = [from, to, ...spans.filter(([start, end]) => end >= from && start <= to).flat()];
     lines.set(lineOf(work), [
       ...spans.filter(([, end]) => end < from),

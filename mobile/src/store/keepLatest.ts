@@ -1,7 +1,7 @@
 import type { AccountStorage } from '../services/storage/accountStorage.ts';
 
 /** Device storage is small, and a full store could not take a tick. So only the copies seen last are kept. */
-export const KEPT_ON_DEVICE = { results: 100, thread: 50, notes: 120 };
+export const KEPT_ON_DEVICE = { results: 60, thread: 50, notes: 50 };
 
 /** Gives the way to note that a copy in the folder was seen, which drops the oldest beyond the folder's limit. */
 export function keepLatest(

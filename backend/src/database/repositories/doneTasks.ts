@@ -23,11 +23,17 @@ export function listDoneWork(db: Db, studentId: string, chapterIds?: string[]) {
 
 /** The tasks of these chapters that are done or were timed. */
 export function listTouchedTasks(db: Db, studentId: string, chapterIds: string[]) {
-  const timedIds = db.selectFrom('studySessions').select('taskId').where('studentId', '=', studentId);
-  return doneTasksOf(db, studentId)
+  return db
+    .selectFrom('tasks')
     .selectAll()
+    .where('studentId', '=', studentId)
     .where('chapterId', 'in', chapterIds)
-    .union(db.selectFrom('tasks').selectAll().where('id', 'in', timedIds).where('chapterId', 'in', chapterIds))
+    .where(({ eb, or, exists, selectFrom }) =>
+      or([
+        eb('doneAt', 'is not', null),
+        exists(selectFrom('studySessions').select('day').whereRef('taskId', '=', 'tasks.id')),
+      ]),
+    )
     .execute();
 }
 

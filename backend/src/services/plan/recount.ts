@@ -2,7 +2,7 @@ import { addDays, earlierOf } from '@cma/core/calendar/day.ts';
 import { countWork } from '@cma/core/plan/counting.ts';
 import { withoutOverlap } from '@cma/core/timer/sessions.ts';
 import { listTouchedTasks } from '../../database/repositories/doneTasks.ts';
-import { listSessions } from '../../database/repositories/studySessions.ts';
+import { listSessions, listTimedDays } from '../../database/repositories/studySessions.ts';
 import { updateTask, type TaskRow } from '../../database/repositories/tasks.ts';
 import { refreshChapters } from '../chapters.ts';
 import { recomputeScores } from '../scores.ts';
@@ -27,8 +27,13 @@ export async function recount(scope: StudentScope, chapterIds: string[], ticked:
   if (chapterIds.length === 0) return false;
   const touched = await listTouchedTasks(db, student.id, chapterIds);
   const tasks = [...ticked, ...touched.filter(({ id }) => !ticked.some((task) => task.id === id))];
-  const firstDate = tasks.map(({ date }) => date).reduce(earlierOf, today);
-  const sessions = withoutOverlap(await listSessions(db, student.id, addDays(firstDate, -1)));
+  // A session can lose minutes only to one that began that day or the day before.
+  const timedDays = await listTimedDays(
+    db,
+    tasks.map(({ id }) => id),
+  );
+  const days = new Set(timedDays.flatMap((day) => [addDays(day, -1), day]));
+  const sessions = withoutOverlap(await listSessions(db, student.id, [...days]));
   const changed = countWork(tasks, sessions, today).filter(({ task, count }) =>
     COUNT.some((field) => task[field] !== count[field]),
   );
