@@ -9,7 +9,7 @@ const TRANSACTIONS_AT_ONCE = 8;
 
 /** More waiting than the app ever sends together. */
 const FLOOD = 5;
-const SHORTEST_REST_MS = 3;
+const SHORTEST_REST_MS = 15;
 const LONGEST_REST_MS = 1000;
 const WITH_RESULT = { throwOnTimeout: true } as const;
 
@@ -38,7 +38,7 @@ export function createTurns() {
         return transaction().finally(() => {
           const took = Math.min(performance.now() - start, LONGEST_REST_MS);
           // Node accepts one connection a turn, so without a short rest a flood would wait unseen, with others behind it.
-          const rest = queue.size >= FLOOD ? took : took / 10;
+          const rest = queue.size >= FLOOD ? took : took / 3;
           if (rest >= SHORTEST_REST_MS) void queue.add(() => sleep(rest), { priority: 1 });
         });
       }

@@ -12,7 +12,7 @@ const ELSEWHERE = new Set(
   laptop iphone android wifi bluetooth charger screenshot ms python java javascript html css git keyboard font
   physics chemistry chemical biology atom molecule planet gravity organism geography river ocean mountain
   dog cat puppy pet kitten girlfriend boyfriend crush wedding horoscope zodiac hobby favourite bored outfit haircut bicycle
-  morning night tonight weekend`),
+  morning night tonight weekend robot bot chatbot sky sun moon star translate korean french spanish japanese scooty bullet`),
 );
 
 export const isFromElsewhere = (term: string): boolean => ELSEWHERE.has(term);
