@@ -15,6 +15,7 @@ const foldersIn = (directory: string) =>
     .filter((entry) => entry.isDirectory())
     .map(({ name }) => name);
 
+/** The package runs bundled copies of these modules, and ships their sources only so that they can be listed. */
 async function importFamilies({ subject, id, directory }: Topic): Promise<Map<string, Family>> {
   const modules = filesIn(join(directory, 'families')).map(
     (file): Promise<Record<string, Family>> =>
