@@ -1,5 +1,5 @@
 import { clientFor, newStudent, signIn } from '../backend/test/support/student.ts';
-import { button, openAs, openTab, shown, signInAs } from './support/app.ts';
+import { button, loseReply, openAs, openTab, shown, signInAs } from './support/app.ts';
 import { audit } from './support/audit.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -12,8 +12,6 @@ const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
 const firstTick = (page) => page.getByRole('checkbox').first();
 const doneCount = async (student) =>
   (await student.need('GET', '/sync')).tasks.filter(({ status }) => status === 'done').length;
-
-const loseReply = (page, url) => page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 async function signOut(page) {
   await button(page, 'Settings').click();

@@ -1,5 +1,5 @@
 import { newStudent } from '../backend/test/support/student.ts';
-import { button, openAs, openTab, shown, typeSubject } from './support/app.ts';
+import { button, loseReply, openAs, openTab, shown, typeSubject } from './support/app.ts';
 import { audit } from './support/audit.ts';
 import { expect, test } from './support/fixtures.ts';
 import { aFinger, drag, openChapters, openSubjects, radio, rows, studyOrder } from './support/plan.ts';
@@ -176,6 +176,7 @@ test('deleting a chapter or a subject asks first, and keeps the points earned', 
   await expect(rows(page, 'chapter')).toHaveText([/Labour/, /Overheads/]);
 
   await button(page, 'Remove subject').click();
+  await loseReply(page, '**/api/subjects/*');
   await button(page, 'Remove').click();
   await expect(shown(page, 'No subjects yet')).toBeVisible();
   await audit(page, 'plan-empty');

@@ -178,3 +178,13 @@ test.describe('with billing off', () => {
     await expect(tier(page)).toContainText('Free');
   });
 });
+
+test('O13: a reminder that is switched off and on keeps its time', async ({ page, server }) => {
+  const student = await newStudent(server);
+  await student.need('PATCH', '/me', { reminderTime: '06:30' });
+  await openSettings(page, student);
+  await toggle(page, 'Daily reminder').click();
+  await expect(page.getByLabel('Reminder time')).toHaveCount(0);
+  await toggle(page, 'Daily reminder').click();
+  await expect(page.getByLabel('Reminder time')).toHaveValue('06:30');
+});

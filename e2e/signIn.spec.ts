@@ -21,6 +21,11 @@ testWith(startMailServer)('signs in with an emailed code', async ({ page, servic
   await signInAs(page, 'asha@example.com');
   await expect(shown(page, 'We sent it to asha@example.com')).toBeVisible();
   const { code } = service.mails[0];
+  // O5: a restart returns to the code field, and a failed resend hides no later error.
+  await page.reload();
+  await page.route('**/api/auth/email', (route) => route.abort());
+  await button(page, 'Send a new code').click();
+  await expect(shown(page, 'cannot be reached')).toBeVisible();
   await page.getByLabel('Six-digit code').fill(code === '000000' ? '000001' : '000000');
   await button(page, 'Sign in').click();
   await expect(shown(page, 'That code is not right')).toBeVisible();

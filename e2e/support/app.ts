@@ -38,3 +38,7 @@ export async function typeSubject(page: Page, title: string, chapters: [title: s
     await page.getByLabel('Hours', { exact: true }).nth(index).fill(hours);
   }
 }
+
+/** The next such call reaches the server, and its reply does not come back. */
+export const loseReply = (page: Page, url: string) =>
+  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
