@@ -41,6 +41,7 @@ test('a message about something else gets no notes, in any mode that searches', 
       'chicken stock for 4 people',
       'capital of australia',
       'who won ipl',
+      'r u a real person or robot',
       '???',
       '\u0301'.repeat(20),
     ]) {

@@ -16,3 +16,7 @@ const ELSEWHERE = new Set(
 );
 
 export const isFromElsewhere = (term: string): boolean => ELSEWHERE.has(term);
+
+/** "Are you a real person?" is about the assistant, whatever its words. */
+export const isAboutTheAssistant = (text: string): boolean =>
+  /^\W*(?:(?:who|what|how) )?(?:are|r) (?:you|u) ?(?:an? |real|human|$|\W)/i.test(text);

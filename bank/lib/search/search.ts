@@ -1,6 +1,7 @@
 import type { Level } from '@cma/core/api/fields.ts';
 import type { Bank } from '../bank.ts';
 import { candidatesFor, type Candidate } from './candidates.ts';
+import { isAboutTheAssistant } from './elsewhere.ts';
 import { meaningsOf, type Meaning } from './meanings.ts';
 import { indexSections, type Found } from './sectionIndex.ts';
 
@@ -44,6 +45,7 @@ export async function openSearch(bank: Bank) {
 
   /** The sections that fit the text, best first. None when nothing does. */
   function find(text: string, { level, own, tagged, isProblem }: Asker): Found[] {
+    if (isAboutTheAssistant(text)) return [];
     const meanings = meaningsOf(notes, text, isProblem);
     const preference = ({ topic }: Found) =>
       (topic.level === level ? PREFERENCE.level : 1) *
