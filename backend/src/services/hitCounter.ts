@@ -9,8 +9,7 @@ export interface RateRule {
 
 const BLOCKS_IN_A_LIMIT = 30;
 
-export const windowEnd = (nowMs: number, windowMs: number): Date =>
-  new Date((Math.floor(nowMs / windowMs) + 1) * windowMs);
+const windowEnd = (nowMs: number, windowMs: number): Date => new Date((Math.floor(nowMs / windowMs) + 1) * windowMs);
 
 /**
  * Counts hits by key in fixed windows, in the database, so that all instances share one limit. A write for each
@@ -42,4 +41,15 @@ export function hitCounter({ db, clock }: Context, { name, limit, windowMs }: Ra
     const leftInBlock = size - block.taken;
     return { totalHits: (await block.total) - leftInBlock, resetTime };
   };
+}
+
+/** Counts one request exactly. Tells whether it is within the rule, and gives the way to take it back. */
+export async function countRequest(
+  { db, clock, settings }: Pick<Context, 'db' | 'clock' | 'settings'>,
+  { name, limit, windowMs }: RateRule,
+  whose: string,
+) {
+  const window = { key: `${name}:${whose}`, resetsAt: windowEnd(clock().getTime(), windowMs).toISOString() };
+  const add = async (hits: number) => (settings.rateLimits ? addHits(db, { ...window, hits }) : 0);
+  return { allowed: (await add(1)) <= limit, undo: () => add(-1) };
 }

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import type { Context } from '../../context.ts';
-import { addHits, deleteCounts } from '../../database/repositories/rateCounts.ts';
+import { deleteCounts } from '../../database/repositories/rateCounts.ts';
 import { replaceCode, spendCode, takeTry } from '../../database/repositories/signIn.ts';
-import { windowEnd, type RateRule } from '../hitCounter.ts';
+import { countRequest, type RateRule } from '../hitCounter.ts';
 import { refusal } from '../refusal.ts';
 import { DAY_MS, later } from '../time.ts';
 import { hashOf, issueToken } from '../tokens.ts';
@@ -27,23 +27,16 @@ const PER_ADDRESS: RateRule = { name: 'codes-address', limit: 50, windowMs: MINU
 
 const codeHashOf = (email: string, code: string) => hashOf(`${email} ${code}`);
 
-/** Counts one request. Tells whether it is within the rule, and gives the way to take it back. */
-async function count({ db, clock, settings }: Context, { name, limit, windowMs }: RateRule, whose: string) {
-  const window = { key: `${name}:${whose}`, resetsAt: windowEnd(clock().getTime(), windowMs).toISOString() };
-  const add = async (hits: number) => (settings.rateLimits ? addHits(db, { ...window, hits }) : 0);
-  return { allowed: (await add(1)) <= limit, undo: () => add(-1) };
-}
-
 /** A new code takes the place of the email's last one. One that cannot be mailed changes nothing. */
 export async function sendCode(context: Context, email: string, address: string): Promise<void> {
   const emailHash = hashOf(email);
-  if (!(await count(context, PER_ADDRESS, address)).allowed) {
+  if (!(await countRequest(context, PER_ADDRESS, address)).allowed) {
     throw refusal('rate_limited', 'Too many codes were asked for. Try again in a minute');
   }
-  const counts = await Promise.all(PER_EMAIL.map((rule) => count(context, rule, emailHash)));
+  const counts = await Promise.all(PER_EMAIL.map((rule) => countRequest(context, rule, emailHash)));
   const kind = counts.every(({ allowed }) => allowed) ? SHORT : LONG;
   if (kind === LONG) {
-    const long = await count(context, LONG_CODES, emailHash);
+    const long = await countRequest(context, LONG_CODES, emailHash);
     if (!long.allowed) return void (await long.undo());
     counts.push(long);
   }
