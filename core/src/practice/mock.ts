@@ -1,4 +1,5 @@
 import type { Level } from '../api/fields.ts';
+import { groupBy } from '../groupBy.ts';
 import { shuffled, type Random } from '../random.ts';
 import { isRight } from './scoring.ts';
 
@@ -47,10 +48,11 @@ const WEAKEST_SHOWN = 3;
 export function marksByChapter(
   questions: { chapterId: string | null; chosenIndex: number | null; correctIndex: number }[],
 ) {
-  const chapters = [...new Set(questions.map(({ chapterId }) => chapterId))].map((chapterId) => {
-    const own = questions.filter((question) => question.chapterId === chapterId);
-    return { chapterId, marks: MARKS_A_QUESTION * own.filter(isRight).length, outOf: MARKS_A_QUESTION * own.length };
-  });
+  const chapters = [...groupBy(questions, ({ chapterId }) => chapterId)].map(([chapterId, own]) => ({
+    chapterId,
+    marks: MARKS_A_QUESTION * own.filter(isRight).length,
+    outOf: MARKS_A_QUESTION * own.length,
+  }));
   const weakest = chapters
     .filter(({ marks, outOf }) => marks < outOf)
     .sort((a, b) => a.marks / a.outOf - b.marks / b.outOf || b.outOf - a.outOf)

@@ -1,4 +1,5 @@
 import { pose } from '@cma/bank/pose.ts';
+import { groupBy } from '@cma/core/groupBy.ts';
 import { REVIEW_LENGTH } from '@cma/core/practice/question.ts';
 import { lastCall, scheduleOf } from '@cma/core/practice/review.ts';
 import { isRight } from '@cma/core/practice/scoring.ts';
@@ -23,8 +24,7 @@ export const countReviewsDue = (scope: StudentScope) => countDue(scope.db, dueRu
 export async function reschedule({ db, student }: StudentScope, questions: { reviewKey: string }[]): Promise<void> {
   const keys = [...new Set(questions.map(({ reviewKey }) => reviewKey))];
   const asked = await listAnswersTo(db, student.id, keys);
-  const rows = keys.flatMap((reviewKey) => {
-    const own = asked.filter((answer) => answer.reviewKey === reviewKey);
+  const rows = [...groupBy(asked, ({ reviewKey }) => reviewKey)].flatMap(([reviewKey, own]) => {
     const recalls = own.flatMap((answer) =>
       answer.finishedOn ? [{ ...answer, day: answer.finishedOn, right: isRight(answer) }] : [],
     );
