@@ -14,7 +14,7 @@ export interface Found {
 /** The terms that a section sets in bold or in capitals. */
 const boldIn = (markdown: string): string[] => markdown.match(/(?<=\*\*)\b[^*\n]+(?=\*\*)|\b[A-Z]{3,}\b/g) ?? [];
 
-/** One of SQLite's full-text tables, which take a fifth of the memory of an index made of JavaScript maps. */
+/** One of SQLite's full-text tables, which take far less memory than an index made of JavaScript maps. */
 function newField(database: Sqlite.Database, name: string) {
   database.exec(`create virtual table ${name} using fts5(terms, content='', tokenize="ascii tokenchars '_'")`);
   const insert = database.prepare(`insert into ${name} (rowid, terms) values (?, ?)`);

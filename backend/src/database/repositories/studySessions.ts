@@ -12,8 +12,7 @@ export const insertSession = (db: Db, session: Insertable<Tables['studySessions'
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-/** Each with its task's work. */
-// `when` is a first day, or the very days wanted.
+/** Each with its task's work. `when` is a first day, or the very days wanted. */
 export async function listSessions(db: Db, studentId: string, when: Day | Day[]) {
   if (when.length === 0) return [];
   const rows = await db
